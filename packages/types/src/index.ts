@@ -1,0 +1,6 @@
+export * from './account';
+export * from './catalog';
+export * from './chart';
+export * from './http';
+export * from './setlist';
+export * from './song';

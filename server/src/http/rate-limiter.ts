@@ -1,0 +1,37 @@
+import {
+  RateLimiterPostgres,
+  RateLimiterRes,
+  type RateLimiterAbstract,
+} from 'rate-limiter-flexible';
+import type { Database } from '../database/pool';
+
+export interface RateLimit {
+  name: string;
+  maxCount: number;
+  windowSeconds: number;
+}
+
+/** Creates a limiter that counts in PostgreSQL, so the limit holds across server processes. */
+export function createSharedRateLimiter(database: Database, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
+    storeClient: database,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxCount,
+    duration: limit.windowSeconds,
+  });
+}
+
+/** Counts one use of `key`, and returns false when that exceeds the limit. */
+export async function tryConsumeQuota(limiter: RateLimiterAbstract, key: string): Promise<boolean> {
+  try {
+    await limiter.consume(key);
+    return true;
+  } catch (rejection) {
+    if (rejection instanceof RateLimiterRes) return false;
+    throw rejection;
+  }
+}

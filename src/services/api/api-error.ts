@@ -1,0 +1,18 @@
+/** A refused or failed API call. `status` is 0 when no complete response arrived. */
+export class ApiError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorStatus(error: unknown, status: number): boolean {
+  return error instanceof ApiError && error.status === status;
+}
+
+export function isNetworkError(error: unknown): boolean {
+  return hasErrorStatus(error, 0);
+}

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { AccidentalPreference, LyricScript, UiLanguage } from '@stuti/types';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+/** Settings of this device. */
+export interface Preferences {
+  /** Null follows the system's appearance. */
+  themeName: string | null;
+  /** Null follows the device's language. */
+  uiLanguage: UiLanguage | null;
+  /** Empty means every language. */
+  songLanguages: string[];
+  accidentalPref: AccidentalPreference | null;
+  lyricScript: LyricScript;
+  isHapticsEnabled: boolean;
+  hasSeenWelcome: boolean;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  themeName: null,
+  uiLanguage: null,
+  songLanguages: [],
+  accidentalPref: null,
+  lyricScript: 'native',
+  isHapticsEnabled: true,
+  hasSeenWelcome: false,
+};
+
+export const usePreferences = create<Preferences>()(
+  persist(() => DEFAULT_PREFERENCES, {
+    name: 'stuti:device:preferences',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function updatePreferences(changes: Partial<Preferences>): void {
+  usePreferences.setState(changes);
+}

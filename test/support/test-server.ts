@@ -1,0 +1,46 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { createSmtpCodeDelivery } from '@stuti/server/accounts/smtp-code-delivery';
+import { createServer } from '@stuti/server/create-server';
+import type { ServerSettings } from '@stuti/server/dependencies';
+import { createLogger } from '@stuti/server/operations/logger';
+import { startMailbox } from '../../dev/mailbox/mailbox';
+import { createTestDatabase } from './test-database';
+import { TEST_MAIL_FROM, TEST_TOKEN_SECRET } from './test-settings';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Starts the real server in this process, with a throwaway database and SMTP on loopback. */
+export async function startTestServer(
+  settings: Partial<ServerSettings> = {},
+  logger = createLogger('error'),
+) {
+  const { database, databaseUrl, drop } = await createTestDatabase();
+  const mailbox = await startMailbox();
+  const dependencies = {
+    database,
+    logger,
+    codeDelivery: createSmtpCodeDelivery(mailbox.smtpUrl, TEST_MAIL_FROM),
+    settings: {
+      publicUrl: 'http://127.0.0.1',
+      tokenSecret: TEST_TOKEN_SECRET,
+      trustedProxyCount: 0,
+      requestsPerMinute: 1_000_000,
+      ...settings,
+    },
+  };
+  const server = createServer(dependencies);
+  await once(server.httpServer.listen(0, '127.0.0.1'), 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.httpServer.address() as AddressInfo).port}`,
+    database,
+    databaseUrl,
+    dependencies,
+    mailbox,
+    async close() {
+      await server.close();
+      await mailbox.close();
+      await drop();
+    },
+  };
+}
