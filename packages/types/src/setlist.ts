@@ -27,3 +27,23 @@ export interface Setlist {
   updatedAt: string;
   items: SetlistItem[];
 }
+
+/** The fields that a setlist's owner edits. */
+export type SetlistFields = Pick<
+  Setlist,
+  'name' | 'serviceDate' | 'notes' | 'sharesNotes' | 'visibility'
+>;
+
+export type SetlistItemInput = Pick<SetlistItem, 'songId'> &
+  Partial<Pick<SetlistItem, 'id' | 'keyOverride' | 'note' | 'order'>>;
+
+/** Body of `PATCH /setlists/:id`. `items` replaces the whole list. */
+export interface SetlistPatch extends Partial<SetlistFields> {
+  items?: SetlistItemInput[];
+}
+
+/** Body of `POST /setlists`. */
+export interface SetlistInput extends SetlistPatch {
+  id?: string;
+  name: string;
+}

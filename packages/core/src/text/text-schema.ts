@@ -1,0 +1,39 @@
+import { string, type StringSchema } from 'yup';
+
+export interface TextLimits {
+  min?: number;
+  max: number;
+}
+
+const NUL = '\u0000';
+// With the u flag a valid pair is one code point, so this matches only an unpaired surrogate.
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
+
+/** Counts NFC code points, so a limit is the same in every script and on every keyboard. */
+export function countCharacters(text: string): number {
+  return Array.from(text.normalize('NFC')).length;
+}
+
+/** An optional string that is trimmed, normalized to NFC, and storable in PostgreSQL. */
+export function createTextSchema({ min = 0, max }: TextLimits): StringSchema<string | undefined> {
+  return string()
+    .transform((value) => (typeof value === 'string' ? value.normalize('NFC').trim() : value))
+    .test({
+      name: 'characters',
+      message: '${path} must not contain NUL characters or unpaired surrogates',
+      test: (value) => !value || !(value.includes(NUL) || LONE_SURROGATE_PATTERN.test(value)),
+    })
+    .test({
+      name: 'min',
+      params: { min },
+      message: '${path} must be at least ${min} characters',
+      skipAbsent: true,
+      test: (value = '') => min === 0 || countCharacters(value) >= min,
+    })
+    .test({
+      name: 'max',
+      params: { max },
+      message: '${path} must be at most ${max} characters',
+      test: (value) => !value || value.length <= max || countCharacters(value) <= max,
+    });
+}
