@@ -1,6 +1,102 @@
+import {
+  codeRequestSchema,
+  profileSchema,
+  sessionRequestSchema,
+} from '@stuti/core/accounts/account-schemas';
+import { CODE_LENGTH, MAX_CODE_ATTEMPTS } from '@stuti/core/accounts/sign-in-rules';
+import { ACCOUNT_EXPORT_VERSION, type AuthSession, type User } from '@stuti/types';
 import type { AccountApi } from '@/services/api/account-api';
+import { ApiError } from '@/services/api/api-error';
 import type { MemoryContext } from './memory-context';
+import type { MemoryDatabase } from './memory-database';
+import { createMemoryId } from './memory-id';
+import { findOrCreateMemoryUser } from './memory-users';
+import { parseInput } from './memory-validation';
 
-export function createMemoryAccountApi(_context: MemoryContext): AccountApi {
-  return {};
+interface MemoryCode {
+  code: string;
+  attemptCount: number;
+}
+
+interface AccountTables {
+  codesByEmail: Map<string, MemoryCode[]>;
+  accessTokensByRefreshToken: Map<string, string>;
+}
+
+/** Every subject that stores records of a user has an entry here. */
+const SUBJECT_EXPORTERS: ((database: MemoryDatabase, userId: string) => object)[] = [];
+
+function createAccountTables(): AccountTables {
+  return { codesByEmail: new Map(), accessTokensByRefreshToken: new Map() };
+}
+
+export function createMemoryAccountApi({ database, requireMember }: MemoryContext): AccountApi {
+  const { codesByEmail, accessTokensByRefreshToken } = database.getTables(createAccountTables);
+
+  function consumeCode(email: string, code: string): boolean {
+    const codes = codesByEmail.get(email) ?? [];
+    const validCodes = codes.filter((candidate) => candidate.attemptCount < MAX_CODE_ATTEMPTS);
+    for (const candidate of validCodes) candidate.attemptCount += 1;
+    const isMatch = validCodes.some((candidate) => candidate.code === code);
+    if (isMatch) codesByEmail.delete(email);
+    return isMatch;
+  }
+
+  function issueTokens(user: User, accessToken: string): AuthSession {
+    const refreshToken = createMemoryId();
+    accessTokensByRefreshToken.set(refreshToken, accessToken);
+    database.userIdsByAccessToken.set(accessToken, user.id);
+    return { accessToken, refreshToken, user };
+  }
+
+  return {
+    async requestCode(request) {
+      const { email } = parseInput(codeRequestSchema, request);
+      const code = Math.random().toFixed(CODE_LENGTH).slice(-CODE_LENGTH);
+      codesByEmail.set(email, [...(codesByEmail.get(email) ?? []), { code, attemptCount: 0 }]);
+      database.deliverSignInCode(email, code);
+    },
+
+    async createSession(request) {
+      const { email, code, initialProfile } = parseInput(sessionRequestSchema, request);
+      if (!consumeCode(email, code)) throw new ApiError(401, 'invalid_code', 'code is not valid.');
+      return issueTokens(findOrCreateMemoryUser(database, email, initialProfile), createMemoryId());
+    },
+
+    async refreshSession(refreshToken) {
+      const accessToken = accessTokensByRefreshToken.get(refreshToken) ?? '';
+      const user = database.users.get(database.userIdsByAccessToken.get(accessToken) ?? '');
+      if (!user) throw new ApiError(401, 'unauthorized', 'refreshToken is not valid.');
+      return issueTokens(user, accessToken);
+    },
+
+    async revokeSession(refreshToken) {
+      database.userIdsByAccessToken.delete(accessTokensByRefreshToken.get(refreshToken) ?? '');
+    },
+
+    getUser: requireMember,
+
+    async updateProfile(changes) {
+      const user = { ...(await requireMember()), ...parseInput(profileSchema, changes) };
+      database.users.set(user.id, user);
+      return user;
+    },
+
+    async exportAccount() {
+      const user = await requireMember();
+      const header = {
+        version: ACCOUNT_EXPORT_VERSION,
+        exportedAt: new Date().toISOString(),
+        user,
+      };
+      const subjects = SUBJECT_EXPORTERS.map((exportSubject) => exportSubject(database, user.id));
+      return Object.assign(header, ...subjects);
+    },
+
+    async deleteAccount() {
+      const user = await requireMember();
+      database.users.delete(user.id);
+      for (const listener of database.userDeletionListeners) listener(user.id);
+    },
+  };
 }

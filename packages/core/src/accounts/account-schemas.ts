@@ -1,0 +1,52 @@
+import { UI_LANGUAGES } from '@stuti/types';
+import { array, object, string } from 'yup';
+import { createTextSchema } from '../text/text-schema';
+import { CODE_LENGTH } from './sign-in-rules';
+
+const MAX_EMAIL_LENGTH = 254;
+const MAX_DISPLAY_NAME_LENGTH = 60;
+const MAX_LANGUAGE_COUNT = 100;
+const MAX_TOKEN_LENGTH = 1000;
+
+function hasTopLevelDomain(email?: string): boolean {
+  return !email || email.lastIndexOf('.') > email.lastIndexOf('@');
+}
+
+export const emailSchema = string()
+  .trim()
+  .lowercase()
+  .required()
+  .max(MAX_EMAIL_LENGTH)
+  .email()
+  // yup accepts "name@gmail", to which no mail can be delivered.
+  .test('email', '${path} must be a valid email', hasTopLevelDomain);
+
+export const languageListSchema = array(
+  string()
+    .required()
+    .matches(/^[a-z]{2,3}$/, '${path} must be an ISO 639 code'),
+).max(MAX_LANGUAGE_COUNT);
+
+export const profileSchema = object({
+  displayName: createTextSchema({ max: MAX_DISPLAY_NAME_LENGTH }),
+  uiLanguage: string().oneOf(UI_LANGUAGES),
+  preferredLanguages: languageListSchema,
+  accidentalPref: string()
+    .oneOf(['sharp', 'flat'] as const)
+    .nullable(),
+});
+
+export const codeRequestSchema = object({
+  email: emailSchema,
+  language: string().oneOf(UI_LANGUAGES).default('en'),
+});
+
+export const sessionRequestSchema = object({
+  email: emailSchema,
+  code: string().trim().required().length(CODE_LENGTH),
+  initialProfile: profileSchema,
+});
+
+export const refreshRequestSchema = object({
+  refreshToken: string().required().max(MAX_TOKEN_LENGTH),
+});

@@ -1,0 +1,42 @@
+import type { AuthSession, User } from '@stuti/types';
+import type { Queryable } from '../database/pool';
+import { createUnauthorizedError } from './authentication';
+import { deleteSession, insertSession, recordRefresh } from './session-queries';
+import { createTokenSigner } from './tokens';
+import { findUser } from './user-queries';
+
+const FIRST_GENERATION = 1;
+
+export interface SessionService {
+  startSession(user: User): Promise<AuthSession>;
+  refreshSession(refreshToken: string): Promise<AuthSession>;
+  revokeSession(refreshToken: string): Promise<void>;
+}
+
+export function createSessionService(database: Queryable, tokenSecret: string): SessionService {
+  const signer = createTokenSigner(tokenSecret);
+  return {
+    async startSession(user) {
+      const sessionId = await insertSession(database, user.id);
+      return { ...(await signer.signTokens(sessionId, FIRST_GENERATION)), user };
+    },
+
+    async refreshSession(refreshToken) {
+      const claims = await signer.verifyRefreshToken(refreshToken);
+      if (!claims) throw createUnauthorizedError();
+      const userId = await recordRefresh(database, claims);
+      const user = userId && (await findUser(database, userId));
+      if (!user) {
+        // A retired token in use means that it was copied, so the session ends for both holders.
+        await deleteSession(database, claims.sessionId);
+        throw createUnauthorizedError();
+      }
+      return { ...(await signer.signTokens(claims.sessionId, claims.generation + 1)), user };
+    },
+
+    async revokeSession(refreshToken) {
+      const claims = await signer.verifyRefreshToken(refreshToken);
+      if (claims) await deleteSession(database, claims.sessionId);
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { randomUUID, subtle } from 'node:crypto';
+import { errors, jwtVerify, SignJWT } from 'jose';
+
+const ACCESS_TOKEN_LIFETIME = '15 minutes';
+const ALGORITHM = 'HS256';
+
+export interface AccessClaims {
+  sessionId: string;
+}
+
+export interface RefreshClaims extends AccessClaims {
+  /** 1 at sign-in, and one more after each rotation. */
+  generation: number;
+  tokenId: string;
+}
+
+export interface TokenPair {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenSigner {
+  signTokens(sessionId: string, generation: number): Promise<TokenPair>;
+  verifyAccessToken(token: string): Promise<AccessClaims | null>;
+  verifyRefreshToken(token: string): Promise<RefreshClaims | null>;
+}
+
+export function createTokenSigner(tokenSecret: string): TokenSigner {
+  // Imported once, because jose would import a raw secret again for every request.
+  const signingKey = subtle.importKey(
+    'raw',
+    Buffer.from(tokenSecret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
+
+  async function verifyToken<Claims>(token: string, audience: string): Promise<Claims | null> {
+    try {
+      const options = { audience, algorithms: [ALGORITHM] };
+      return (await jwtVerify<Claims>(token, await signingKey, options)).payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return null;
+      throw error;
+    }
+  }
+
+  return {
+    async signTokens(sessionId, generation) {
+      const accessToken = await new SignJWT({ sessionId })
+        .setProtectedHeader({ alg: ALGORITHM })
+        .setAudience('access')
+        .setIssuedAt()
+        .setExpirationTime(ACCESS_TOKEN_LIFETIME)
+        .sign(await signingKey);
+      // A refresh token expires with its session row.
+      const refreshToken = await new SignJWT({ sessionId, generation, tokenId: randomUUID() })
+        .setProtectedHeader({ alg: ALGORITHM })
+        .setAudience('refresh')
+        .sign(await signingKey);
+      return { accessToken, refreshToken };
+    },
+    verifyAccessToken: (token) => verifyToken(token, 'access'),
+    verifyRefreshToken: (token) => verifyToken(token, 'refresh'),
+  };
+}

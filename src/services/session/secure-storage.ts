@@ -1,0 +1,14 @@
+import * as SecureStore from 'expo-secure-store';
+
+// Readable while the phone is locked, and left out of backups that move to another phone.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureStorage = {
+  getItem: (key: string): Promise<string | null> => SecureStore.getItemAsync(key, OPTIONS),
+  setItem: (key: string, value: string): Promise<void> =>
+    SecureStore.setItemAsync(key, value, OPTIONS),
+  removeItem: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS),
+};
+
+/** A phone runs one instance of the app, so nothing else writes its storage. */
+export function subscribeToExternalWrites(_keys: string[], _listener: () => void): void {}
