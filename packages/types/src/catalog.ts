@@ -24,6 +24,8 @@ export interface SongQuery {
   page?: number;
 }
 
+export type SongFilters = Pick<SongQuery, 'lang' | 'year' | 'facet' | 'key' | 'time' | 'book'>;
+
 /** UTF-16 offsets; `end` is exclusive. */
 export interface TextRange {
   start: number;

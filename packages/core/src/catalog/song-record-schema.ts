@@ -1,0 +1,61 @@
+import { SONG_RIGHTS, type SongRecord, type SongRights } from '@stuti/types';
+import { array, object, string, type ObjectSchema, type Schema } from 'yup';
+import { getLyricLines } from '../chart/lyrics';
+import { idSchema } from '../text/id-schema';
+import { createTextSchema } from '../text/text-schema';
+import { integerSchema, languageCodeSchema, songYearSchema } from './catalog-field-schemas';
+
+export const MAX_BODY_LENGTH = 20_000;
+const MAX_NAME_LENGTH = 300;
+const MAX_CREDIT_LENGTH = 1000;
+const MAX_LIST_LENGTH = 100;
+
+/** A list of names. A single name is a list of one, and null is an absent list. */
+function createNameListSchema(): Schema<string[] | undefined> {
+  return array(createTextSchema({ max: MAX_NAME_LENGTH }).defined())
+    .transform((_value, input) => (input === null ? undefined : [input].flat().filter(Boolean)))
+    .max(MAX_LIST_LENGTH);
+}
+
+const bookEntrySchema = object({
+  name: createTextSchema({ max: MAX_NAME_LENGTH }).required(),
+  number: createTextSchema({ max: 20 }).ensure(),
+});
+
+/** One line of a song file. Validate with `stripUnknown`, so that exported fields are ignored. */
+export const songRecordSchema: ObjectSchema<SongRecord> = object({
+  id: idSchema.transform((id) => id || undefined),
+  title: createTextSchema({ max: MAX_NAME_LENGTH }).required(),
+  language: languageCodeSchema
+    .transform((tag) => (typeof tag === 'string' ? tag.split(/[-_]/)[0] : tag))
+    .required(),
+  body: createTextSchema({ max: MAX_BODY_LENGTH })
+    .required()
+    .test(
+      'lyrics',
+      '${path} must contain lyrics',
+      (body) => !body || getLyricLines(body).length > 0,
+    ),
+  altTitles: createNameListSchema(),
+  artists: createNameListSchema(),
+  songwriters: createNameListSchema(),
+  topics: createNameListSchema(),
+  order: createNameListSchema(),
+  year: songYearSchema.nullable(),
+  originalKey: createTextSchema({ max: 20 }).nullable(),
+  timeSignature: createTextSchema({ max: 20 }).nullable(),
+  tempoBpm: integerSchema
+    .transform((tempo) => (tempo === 0 ? null : tempo && Math.round(tempo)))
+    .min(20)
+    .max(400)
+    .nullable(),
+  books: array(bookEntrySchema)
+    .transform((books) => books ?? undefined)
+    .max(MAX_LIST_LENGTH),
+  source: createTextSchema({ max: MAX_CREDIT_LENGTH }).nullable(),
+  copyright: createTextSchema({ max: MAX_CREDIT_LENGTH }).nullable(),
+  // Any other statement of rights needs a person's judgement, so the song is imported hidden.
+  rights: string<SongRights>().transform((rights) =>
+    SONG_RIGHTS.includes(rights) ? rights : 'unknown',
+  ),
+});

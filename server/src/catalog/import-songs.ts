@@ -1,0 +1,119 @@
+import { createHash } from 'node:crypto';
+import { createSong, getSongId } from '@stuti/core/catalog/create-song';
+import type { SongRecord } from '@stuti/types';
+import { runTransaction, type Database, type Queryable } from '../database/pool';
+import { lockCatalog, saveSongs, type SongWrite } from './save-songs';
+
+const BATCH_SIZE = 500;
+
+export type ImportOutcome = 'added' | 'updated' | 'unchanged';
+
+/** Each record has one outcome. `hidden` counts those, of any outcome, that need a permission. */
+export type ImportCounts = Record<ImportOutcome | 'hidden', number>;
+
+export interface ImportedSong {
+  id: string;
+  outcome: ImportOutcome;
+  needsPermission: boolean;
+}
+
+export interface ImportOptions {
+  /** The recorded right to publish songs whose rights are unknown. */
+  permission?: string;
+  /** Called after each committed batch, with the totals so far and that batch's songs. */
+  onProgress?(counts: ImportCounts, songs: ImportedSong[]): void;
+}
+
+interface StoredSong {
+  id: string;
+  permission: string | null;
+  importHash: string | null;
+  /** An editor changed, hid or merged the song. */
+  isCurated: boolean;
+}
+
+async function findStoredSongs(client: Queryable, ids: string[]): Promise<Map<string, StoredSong>> {
+  const { rows } = await client.query<StoredSong>(
+    `SELECT id, permission, import_hash AS "importHash",
+       import_hash IS NULL OR merged_into_id IS NOT NULL
+         OR (status = 'hidden') <> (rights = 'unknown') AS "isCurated"
+     FROM songs WHERE id = ANY ($1)`,
+    [ids],
+  );
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+function createSongWrite(record: SongRecord, permission?: string): SongWrite {
+  const song = createSong(record, { permission });
+  const content = JSON.stringify({ ...song, updatedAt: undefined });
+  return {
+    ...song,
+    permission: song.rights === 'permission' ? permission : null,
+    importHash: createHash('sha1').update(content).digest('base64'),
+  };
+}
+
+/**
+ * Imports records inside the caller's transaction, and returns one result per record.
+ * Of several records with one id, the first is imported; `seenIds` carries that across batches.
+ */
+export async function importSongBatch(
+  client: Queryable,
+  records: SongRecord[],
+  permission?: string,
+  seenIds = new Set<string>(),
+): Promise<ImportedSong[]> {
+  const ids = records.map(getSongId);
+  await lockCatalog(client);
+  const storedSongs = await findStoredSongs(client, ids);
+  const writes: SongWrite[] = [];
+  const results = ids.map((id, index): ImportedSong => {
+    const stored = storedSongs.get(id);
+    if (stored?.isCurated || seenIds.has(id)) {
+      return { id, outcome: 'unchanged', needsPermission: false };
+    }
+    seenIds.add(id);
+    const write = createSongWrite({ ...records[index], id }, stored?.permission ?? permission);
+    const needsPermission = write.status === 'hidden';
+    if (stored?.importHash === write.importHash) {
+      return { id, outcome: 'unchanged', needsPermission };
+    }
+    writes.push(write);
+    return { id, outcome: stored ? 'updated' : 'added', needsPermission };
+  });
+  await saveSongs(client, writes);
+  return results;
+}
+
+async function* readBatches<Item>(
+  items: Iterable<Item> | AsyncIterable<Item>,
+): AsyncGenerator<Item[]> {
+  let batch: Item[] = [];
+  for await (const item of items) {
+    if (batch.push(item) < BATCH_SIZE) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
+/** Imports valid records, one transaction per batch. Repeating an import writes nothing. */
+export async function importSongs(
+  database: Database,
+  records: Iterable<SongRecord> | AsyncIterable<SongRecord>,
+  { permission, onProgress }: ImportOptions = {},
+): Promise<ImportCounts> {
+  const counts: ImportCounts = { added: 0, updated: 0, unchanged: 0, hidden: 0 };
+  const seenIds = new Set<string>();
+  for await (const batch of readBatches(records)) {
+    const songs = await runTransaction(database, (client) =>
+      importSongBatch(client, batch, permission, seenIds),
+    );
+    for (const { outcome, needsPermission } of songs) {
+      counts[outcome]++;
+      if (needsPermission) counts.hidden++;
+    }
+    onProgress?.({ ...counts }, songs);
+  }
+  return counts;
+}
