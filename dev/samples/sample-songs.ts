@@ -1,9 +1,19 @@
 import type { SongRecord } from '@stuti/types';
 import { ENGLISH_SONGS } from './english-songs';
+import { HINDI_SONGS } from './hindi-songs';
+import { MARATHI_SONGS } from './marathi-songs';
+import { NEPALI_SONGS } from './nepali-songs';
 import type { SampleSong } from './sample-song';
+import { TAMIL_SONGS } from './tamil-songs';
+import { TELUGU_SONGS } from './telugu-songs';
 
 const SONGS_BY_LANGUAGE: Record<string, SampleSong[]> = {
   en: ENGLISH_SONGS,
+  hi: HINDI_SONGS,
+  mr: MARATHI_SONGS,
+  te: TELUGU_SONGS,
+  ta: TAMIL_SONGS,
+  ne: NEPALI_SONGS,
 };
 
 // Fictional values, so that the artist and year searches have something to find.
