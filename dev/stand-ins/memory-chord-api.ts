@@ -1,6 +1,13 @@
+import { findChordShapes } from '@stuti/core/music/chord-diagrams';
 import type { ChordApi } from '@/services/api/chord-api';
-import type { MemoryContext } from './memory-context';
+import { createNotFoundError, type MemoryContext } from './memory-context';
 
 export function createMemoryChordApi(_context: MemoryContext): ChordApi {
-  return {};
+  return {
+    async listShapes(symbol) {
+      const items = findChordShapes(symbol);
+      if (items.length === 0) throw createNotFoundError('Chord');
+      return { items, total: items.length, page: 1 };
+    },
+  };
 }

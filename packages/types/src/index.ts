@@ -6,3 +6,6 @@ export * from './setlist';
 export * from './song';
 export * from './sync';
 export * from './user-data';
+export * from './projector';
+export * from './chords';
+export * from './community';

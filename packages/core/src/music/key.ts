@@ -82,5 +82,7 @@ function scoreKey(key: string, triads: Triad[]): number {
   const tonicShare = triads.filter(isTonic).length / triads.length;
   const openingBonus = isTonic(triads[0]) ? 0.1 : 0;
   const closingBonus = isTonic(triads[triads.length - 1]) ? 0.1 : 0;
-  return diatonicShare + 0.3 * tonicShare + openingBonus + closingBonus;
+  // Major keys are far more common, and a minor key accepts one more triad.
+  const majorBonus = isMinorKey(key) ? 0 : 0.1;
+  return diatonicShare + 0.3 * tonicShare + openingBonus + closingBonus + majorBonus;
 }

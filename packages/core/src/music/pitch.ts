@@ -21,3 +21,8 @@ export function getPitchClass(noteName: string): number {
 export function getNoteName(pitchClass: number, accidental: AccidentalPreference): string {
   return NOTE_NAMES[accidental][toPitchClass(pitchClass)];
 }
+
+/** The upward distance between two notes, from 0 to 11. */
+export function countSemitones(lowerNote: string, upperNote: string): number {
+  return toPitchClass(getPitchClass(upperNote) - getPitchClass(lowerNote));
+}

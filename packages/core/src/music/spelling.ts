@@ -2,7 +2,7 @@ import type { AccidentalPreference } from '@stuti/types';
 import { simplify, transpose } from '@tonaljs/note';
 import { getTriadType, type Chord, type TriadType } from './chord';
 import { getKeyName, getTonic, isMinorKey } from './key';
-import { getNoteName, getPitchClass, toPitchClass } from './pitch';
+import { countSemitones, getNoteName, getPitchClass } from './pitch';
 
 /** Keys that are written with flats whatever the user prefers. */
 const FLAT_KEYS = ['F', 'Bb', 'Eb', 'Ab', 'Db', 'Dm', 'Gm', 'Cm', 'Fm', 'Bbm'];
@@ -21,10 +21,6 @@ const ROOT_INTERVALS: Record<TriadType, string[]> = {
 
 /** The interval from a chord's root to its bass, by semitones. */
 const BASS_INTERVALS = ['1P', '2m', '2M', '3m', '3M', '4P', '5d', '5P', '6m', '6M', '7m', '7M'];
-
-export function getRootInterval(semitonesAboveTonic: number, quality: string): string {
-  return ROOT_INTERVALS[getTriadType(quality)][toPitchClass(semitonesAboveTonic)];
-}
 
 export function spellKey(
   pitchClass: number,
@@ -54,11 +50,10 @@ export function spellChord(
 function spellChordInKey(chord: Chord, key: string): Chord {
   // A minor key shares its signature with its relative major.
   const majorTonic = isMinorKey(key) ? transpose(getTonic(key), '3m') : key;
+  const rootIntervals = ROOT_INTERVALS[getTriadType(chord.quality)];
   const root =
     spellScaleNote(chord.root, majorTonic) ??
-    simplify(
-      transpose(majorTonic, getRootInterval(countSemitones(majorTonic, chord.root), chord.quality)),
-    );
+    simplify(transpose(majorTonic, rootIntervals[countSemitones(majorTonic, chord.root)]));
   if (chord.bass === null) return { ...chord, root };
   const bass =
     spellScaleNote(chord.bass, majorTonic) ??
@@ -71,8 +66,4 @@ function spellScaleNote(noteName: string, tonic: string): string | null {
   const semitones = countSemitones(tonic, noteName);
   if (!MAJOR_SCALE_SEMITONES.includes(semitones)) return null;
   return transpose(tonic, ROOT_INTERVALS.major[semitones]);
-}
-
-function countSemitones(lowerNote: string, upperNote: string): number {
-  return toPitchClass(getPitchClass(upperNote) - getPitchClass(lowerNote));
 }

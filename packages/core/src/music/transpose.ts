@@ -2,7 +2,13 @@ import type { AccidentalPreference, Chart } from '@stuti/types';
 import { mapChords } from '../chart/chart-chords';
 import { parseChord, toChordSymbol } from './chord';
 import { getTonic, isMinorKey } from './key';
-import { getNoteName, getPitchClass, SEMITONES_PER_OCTAVE, toPitchClass } from './pitch';
+import {
+  countSemitones,
+  getNoteName,
+  getPitchClass,
+  SEMITONES_PER_OCTAVE,
+  toPitchClass,
+} from './pitch';
 import { spellChord, spellKey } from './spelling';
 
 export const MAX_TRANSPOSE_SEMITONES = 11;
@@ -19,7 +25,7 @@ export function transposeKey(
 
 /** The shortest shift between two tonics, from -5 to 6. */
 export function getSemitoneOffset(fromKey: string, toKey: string): number {
-  const upward = toPitchClass(getPitchClass(getTonic(toKey)) - getPitchClass(getTonic(fromKey)));
+  const upward = countSemitones(getTonic(fromKey), getTonic(toKey));
   return upward > SEMITONES_PER_OCTAVE / 2 ? upward - SEMITONES_PER_OCTAVE : upward;
 }
 

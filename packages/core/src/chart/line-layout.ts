@@ -1,0 +1,68 @@
+import type { ChartLine, ChartSegment } from '@stuti/types';
+import { splitSyllables } from './syllables';
+
+/** Segments that wrap as one unit. Each draws its chord or annotation above its own text. */
+export type ChartWord = ChartSegment[];
+
+/** Groups a line into words, with every chord at the start of a syllable. */
+export function splitIntoWords(line: ChartLine): ChartWord[] {
+  return absorbShortWords(groupByWhitespace(line.segments).map(snapSegments));
+}
+
+function getLabel(segment: ChartSegment): string | undefined {
+  return segment.chord ?? segment.annotation;
+}
+
+function groupByWhitespace(segments: ChartSegment[]): ChartWord[] {
+  const words: ChartWord[] = [[]];
+  for (const segment of segments) {
+    const [firstText, ...laterTexts] = segment.text.trim().split(/\s+/);
+    // A chord typed before a space belongs to the word after the space.
+    if (/^\s/.test(segment.text)) words.push([]);
+    words[words.length - 1].push({ ...segment, text: firstText });
+    for (const text of laterTexts) words.push([{ text }]);
+    if (/\s$/.test(segment.text)) words.push([]);
+  }
+  return words.filter((word) => word.length > 0);
+}
+
+function snapSegments(word: ChartWord): ChartWord {
+  if (word.length === 1) return word;
+  const wordText = word.map((segment) => segment.text).join('');
+  const syllableStarts = getSyllableStarts(wordText);
+  let offset = 0;
+  const starts = word.map((segment) => {
+    const start = syllableStarts[offset] ?? wordText.length;
+    offset += segment.text.length;
+    return start;
+  });
+  return word.map((segment, index) => ({
+    ...segment,
+    text: wordText.slice(starts[index], starts[index + 1]),
+  }));
+}
+
+/** For each UTF-16 offset of `text`, the offset at which its syllable starts. */
+function getSyllableStarts(text: string): number[] {
+  const starts: number[] = [];
+  for (const syllable of splitSyllables(text)) {
+    const start = starts.length;
+    while (starts.length < start + syllable.length) starts.push(start);
+  }
+  return starts;
+}
+
+/** Lets a long chord extend over the chordless words after it instead of pushing them away. */
+function absorbShortWords(words: ChartWord[]): ChartWord[] {
+  const mergedWords: ChartWord[] = [];
+  for (const word of words) {
+    const previous = mergedWords.at(-1)?.at(-1);
+    const isOverhung = previous && (getLabel(previous)?.length ?? 0) >= previous.text.length;
+    if (isOverhung && word.length === 1 && getLabel(word[0]) === undefined) {
+      previous.text += ` ${word[0].text}`;
+    } else {
+      mergedWords.push(word);
+    }
+  }
+  return mergedWords;
+}
