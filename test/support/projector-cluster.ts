@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { createServer } from '@stuti/server/create-server';
+import { createPool } from '@stuti/server/database/pool';
+import { createLogger } from '@stuti/server/operations/logger';
+import { onTestFinished } from 'vitest';
+import { connectSocket, FIRST_STATE } from './projector-client';
+import { createTestMember } from './test-member';
+import type { TestServer } from './test-server';
+
+/** Connects a client that is closed when the test ends. */
+export async function connectTestSocket(url: string, options?: object) {
+  const socket = await connectSocket(url, options);
+  onTestFinished(() => void socket.close());
+  return socket;
+}
+
+export async function startHostedSession(server: TestServer, options?: object) {
+  const member = await createTestMember(server);
+  const auth = { token: member.accessToken };
+  const host = await connectTestSocket(server.url, { auth, ...options });
+  const { code } = await host.emitWithAck('session:create', FIRST_STATE);
+  return { member, auth, host, code };
+}
+
+export async function joinAsDisplay(url: string, code: string, options?: object) {
+  const display = await connectTestSocket(url, options);
+  const joinResult = await display.emitWithAck('session:join', { code });
+  return Object.assign(display, { joinResult });
+}
+
+/** Starts another server, with its own pool, on the database of `server`. */
+export async function startPeerServer(server: TestServer) {
+  const logger = createLogger('silent');
+  const database = createPool(server.databaseUrl);
+  const peer = createServer({ ...server.dependencies, database, logger });
+  await once(peer.httpServer.listen(0, '127.0.0.1'), 'listening');
+  let closing: Promise<void> | undefined;
+  const close = () => (closing ??= peer.close().then(() => database.end()));
+  onTestFinished(close);
+  const { port } = peer.httpServer.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, database, close };
+}
