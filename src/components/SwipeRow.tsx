@@ -1,0 +1,54 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { playHaptic } from '@/services/device/haptics';
+import type { Action } from './action';
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+
+const COMMIT_DISTANCE = 56;
+
+interface SwipeRowProps {
+  action: Action & { icon: IconName };
+  children: ReactNode;
+}
+
+/** A card whose action runs on a swipe to the left, or from its button for those who cannot swipe. */
+export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+
+  function commitSwipe(): void {
+    playHaptic('warning');
+    action.onPress();
+    // A list may recycle this row for another item.
+    swipeableRef.current?.reset();
+  }
+
+  return (
+    <View className="overflow-hidden rounded-card">
+      <Swipeable
+        ref={swipeableRef}
+        rightThreshold={COMMIT_DISTANCE}
+        overshootRight={false}
+        onSwipeableOpen={commitSwipe}
+        renderRightActions={() => (
+          <View className="w-24 items-center justify-center">
+            <View className="h-target w-target items-center justify-center rounded-full bg-error">
+              <Icon name={action.icon} color="on-error" />
+            </View>
+          </View>
+        )}
+      >
+        <View className="flex-row items-center rounded-card bg-card pr-1">
+          <View className="flex-1">{children}</View>
+          <IconButton
+            icon={action.icon}
+            label={action.label}
+            color="muted"
+            onPress={action.onPress}
+          />
+        </View>
+      </Swipeable>
+    </View>
+  );
+}

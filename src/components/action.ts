@@ -1,0 +1,9 @@
+import type { IconName } from './Icon';
+
+/** A button that a container, such as a banner or an empty state, draws for its caller. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  accessibilityLabel?: string;
+}
