@@ -7,7 +7,7 @@ export const ENGLISH_SONGS: SampleSong[] = [
     originalKey: 'G',
     timeSignature: '4/4',
     tempoBpm: 76,
-    topics: ['Trust', 'Guidance', 'Peaceful', 'Contemporary'],
+    topics: ['Psalm 23', 'Trust', 'Guidance', 'Peaceful', 'Contemporary'],
     body: `{verse 1}
 [G]Shepherd of the [C]quiet [D/F#]hills, You [G]know me by my name
 You [Am]walk me where the [C]water rests, and [D]every day the same
@@ -146,7 +146,7 @@ He [C#m]speaks our names this morning and He [F#m]calls us into [B]light`,
     originalKey: 'C',
     timeSignature: '6/8',
     tempoBpm: 66,
-    topics: ['Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
+    topics: ['Psalm 65', 'Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
     body: `{verse 1}
 You [C]visit the furrows and [F]soften the [C]clay
 You [Am]send the long rains at the [Dm]close of the [G]day
@@ -171,7 +171,7 @@ Till [F]none of our [C/G]neighbours go [G7]short any[C]more`,
     originalKey: 'Bb',
     timeSignature: '4/4',
     tempoBpm: 80,
-    topics: ['Benediction', 'Trust', 'Comfort', 'Peaceful', 'Contemporary'],
+    topics: ['Psalm 121', 'Trust', 'Comfort', 'Peaceful', 'Contemporary'],
     order: ['verse 1', 'chorus', 'verse 2', 'chorus', 'ending'],
     body: `{verse 1}
 I [Bb]search along the [Eb]mountain ridge for [Gm]help to come in [F]sight
@@ -213,7 +213,7 @@ And [Bb]where the path is [Eb]loose and steep You [Cm7]hold my [F]sliding [Bb]fe
     originalKey: 'Dm',
     timeSignature: '4/4',
     tempoBpm: 58,
-    topics: ['Good Friday', 'Cross', 'Love', 'Solemn', 'Hymn'],
+    topics: ['Passion', 'Cross', 'Love', 'Reverent', 'Hymn'],
     body: `{verse 1}
 [Dm]Under the darkened [Gm]noon He hung, [C]thirsting and a[F]lone
 [Bb]Soldiers were casting [Gm]lots below for [A7]all that He could [Dm]own

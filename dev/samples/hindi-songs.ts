@@ -45,7 +45,7 @@ export const HINDI_SONGS: SampleSong[] = [
     originalKey: 'Am',
     timeSignature: '4/4',
     tempoBpm: 78,
-    topics: ['Trust', 'Faith', 'Comfort', 'Reflective', 'Contemporary'],
+    topics: ['Psalm 46', 'Trust', 'Comfort', 'Reflective', 'Contemporary'],
     order: ['intro', 'chorus', 'verse 1', 'chorus', 'verse 2', 'bridge', 'chorus'],
     body: `{intro}
 [Am] [F] [G] [Am]
@@ -72,7 +72,7 @@ export const HINDI_SONGS: SampleSong[] = [
     originalKey: 'Em',
     timeSignature: '3/4',
     tempoBpm: 66,
-    topics: ['Lent', 'Repentance', 'Prayer', 'Solemn', 'Bhajan'],
+    topics: ['Lent', 'Repentance', 'Prayer', 'Reverent', 'Bhajan'],
     body: `{chorus}
 [Em]मैला मन मैं [D]लाया हूँ, [C]धो दे, दया नि[B7]धान
 [Am]टूटे दिल के [Em]सिवा नहीं [B7]कोई और बलि[Em]दान
@@ -110,7 +110,7 @@ export const HINDI_SONGS: SampleSong[] = [
     originalKey: 'C',
     timeSignature: '2/4',
     tempoBpm: 104,
-    topics: ['Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
+    topics: ['Psalm 65', 'Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
     body: `{chorus}
 [C]खेतों में सोना [F]लहराया, [G]दाता, तेरा [C]धन्यवाद
 [Am]घर घर में दाना [Dm]पहुँचाया, [G7]दाता, तेरा [C]धन्यवाद
@@ -186,7 +186,7 @@ export const HINDI_SONGS: SampleSong[] = [
     originalKey: 'A',
     timeSignature: '4/4',
     tempoBpm: 82,
-    topics: ['Word of God', 'Guidance', 'Hope', 'Peaceful', 'Hymn'],
+    topics: ['Psalm 119', 'Guidance', 'Hope', 'Peaceful', 'Hymn'],
     body: `{chorus}
 [A]तेरा वचन है [D]दीया मेरा, [E]जब हो राह अँ[A]धेरी
 [F#m]एक कदम भर [Bm]जोत मिले, [E7]इतनी विनती [A]मेरी

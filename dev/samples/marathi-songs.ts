@@ -45,7 +45,7 @@ export const MARATHI_SONGS: SampleSong[] = [
     originalKey: 'Am',
     timeSignature: '4/4',
     tempoBpm: 76,
-    topics: ['Trust', 'Faith', 'Comfort', 'Reflective', 'Contemporary'],
+    topics: ['Psalm 46', 'Trust', 'Comfort', 'Reflective', 'Contemporary'],
     order: ['intro', 'chorus', 'verse 1', 'chorus', 'verse 2', 'bridge', 'chorus'],
     body: `{intro}
 [Am] [G] [F] [E7]
@@ -72,7 +72,7 @@ export const MARATHI_SONGS: SampleSong[] = [
     originalKey: 'Dm',
     timeSignature: '3/4',
     tempoBpm: 60,
-    topics: ['Good Friday', 'Cross', 'Love', 'Solemn', 'Hymn'],
+    topics: ['Passion', 'Cross', 'Love', 'Reverent', 'Hymn'],
     body: `{chorus}
 [Dm]वधस्तंभाच्या [Gm]पायथ्याशी [C]उभा मी निः[F]शब्द
 [Bb]प्रीती तुझी [Gm]पाहुनिया [A7]आभाळही [Dm]स्तब्ध
@@ -110,7 +110,7 @@ export const MARATHI_SONGS: SampleSong[] = [
     originalKey: 'E',
     timeSignature: '2/4',
     tempoBpm: 106,
-    topics: ['Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
+    topics: ['Psalm 65', 'Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
     body: `{chorus}
 [E]शिवार डोले [A]आनंदाने, [B7]कणसात भरला [E]दाणा
 [C#m]देणाऱ्याचे [A]उपकार सारे [B7]मिळून आज [E]माना
@@ -167,7 +167,7 @@ export const MARATHI_SONGS: SampleSong[] = [
     originalKey: 'Bb',
     timeSignature: '4/4',
     tempoBpm: 80,
-    topics: ['New Year', 'Hope', 'Guidance', 'Peaceful', 'Hymn'],
+    topics: ['Psalm 90', 'New Year', 'Hope', 'Guidance', 'Peaceful', 'Hymn'],
     body: `{chorus}
 [Bb]सरले वर्ष [Eb]तुझ्या कृपेत, [F]नवे उभे [Bb]दारी
 [Gm]तूच आमचा [Cm]निवारा रे, [F7]तूच कैवा[Bb]री

@@ -45,7 +45,7 @@ export const NEPALI_SONGS: SampleSong[] = [
     originalKey: 'Em',
     timeSignature: '4/4',
     tempoBpm: 76,
-    topics: ['Trust', 'Faith', 'Comfort', 'Reflective', 'Contemporary'],
+    topics: ['Psalm 46', 'Trust', 'Comfort', 'Reflective', 'Contemporary'],
     order: ['intro', 'chorus', 'verse 1', 'chorus', 'verse 2', 'bridge', 'chorus'],
     body: `{intro}
 [Em] [Cmaj7] [D] [Em]
@@ -72,7 +72,7 @@ export const NEPALI_SONGS: SampleSong[] = [
     originalKey: 'Am',
     timeSignature: '3/4',
     tempoBpm: 64,
-    topics: ['Lent', 'Cross', 'Repentance', 'Solemn', 'Bhajan'],
+    topics: ['Lent', 'Cross', 'Repentance', 'Reverent', 'Bhajan'],
     body: `{chorus}
 [Am]भारी बिसाउने [G]चौतारी [F]प्रभुको क्रूस[E]मुनि
 [Dm]थाकेको यात्री [Am]आएँ म [E7]मायाको बोली [Am]सुनी
@@ -110,7 +110,7 @@ export const NEPALI_SONGS: SampleSong[] = [
     originalKey: 'C',
     timeSignature: '2/4',
     tempoBpm: 108,
-    topics: ['Harvest', 'Thanksgiving', 'Joyful', 'Folk'],
+    topics: ['Psalm 65', 'Harvest', 'Thanksgiving', 'Joyful', 'Folk'],
     body: `{chorus}
 [C]गह्रा गह्रामा [F]धान झुल्यो, [G]धन्यवाद [C]प्रभु
 [Am]बारीभरि [Dm]तोरी फुल्यो, [G7]धन्यवाद [C]प्रभु
@@ -186,7 +186,7 @@ export const NEPALI_SONGS: SampleSong[] = [
     originalKey: 'Bb',
     timeSignature: '4/4',
     tempoBpm: 84,
-    topics: ['New Year', 'Hope', 'Guidance', 'Peaceful', 'Hymn'],
+    topics: ['Psalm 90', 'New Year', 'Hope', 'Guidance', 'Peaceful', 'Hymn'],
     body: `{chorus}
 [Bb]नयाँ वर्षको [Eb]सँघारमा [F]उभिएका छौँ [Bb]हामी
 [Gm]अघि अघि [Cm]हिँड्नुहोस्, [F7]हे युगयुगका [Bb]स्वामी

@@ -45,7 +45,7 @@ export const TAMIL_SONGS: SampleSong[] = [
     originalKey: 'Dm',
     timeSignature: '4/4',
     tempoBpm: 76,
-    topics: ['Trust', 'Faith', 'Comfort', 'Reflective', 'Contemporary'],
+    topics: ['Psalm 46', 'Trust', 'Comfort', 'Reflective', 'Contemporary'],
     order: ['intro', 'chorus', 'verse 1', 'chorus', 'verse 2', 'bridge', 'chorus'],
     body: `{intro}
 [Dm] [Bb] [C] [Dm]
@@ -72,7 +72,7 @@ export const TAMIL_SONGS: SampleSong[] = [
     originalKey: 'Cm',
     timeSignature: '3/4',
     tempoBpm: 58,
-    topics: ['Good Friday', 'Cross', 'Love', 'Solemn', 'Hymn'],
+    topics: ['Passion', 'Cross', 'Love', 'Reverent', 'Hymn'],
     body: `{chorus}
 [Cm]சிலுவை அடியில் [Fm]மௌனமாய் [Bb]நின்று பார்க்கி[Eb]றேன்
 [Ab]எனக்காய் வடிந்த [Fm]அன்பினை [G7]நெஞ்சில் சேர்க்கி[Cm]றேன்
@@ -110,7 +110,7 @@ export const TAMIL_SONGS: SampleSong[] = [
     originalKey: 'C',
     timeSignature: '2/4',
     tempoBpm: 110,
-    topics: ['Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
+    topics: ['Psalm 65', 'Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
     body: `{chorus}
 [C]வயலெல்லாம் கதிர் [F]ஆடுதே, [G]நன்றி ஐயா [C]நன்றி
 [Am]வாய்க்கால் நீரும் [Dm]பாடுதே, [G7]யாருண்டு உம்மை[C]யன்றி
@@ -186,7 +186,7 @@ export const TAMIL_SONGS: SampleSong[] = [
     originalKey: 'Eb',
     timeSignature: '4/4',
     tempoBpm: 78,
-    topics: ['Benediction', 'Guidance', 'Peace', 'Peaceful', 'Keerthanai'],
+    topics: ['Psalm 121', 'Guidance', 'Peace', 'Peaceful', 'Keerthanai'],
     body: `{chorus}
 [Eb]போகும் வழியெல்லாம் [Ab]காப்பவரே, [Bb]எம்மை அனுப்பி[Eb]டும்
 [Cm]மீண்டும் கூடிடும் [Fm]நாள் வரையில் [Bb7]அருளால் நிரப்பி[Eb]டும்

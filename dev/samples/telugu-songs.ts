@@ -45,7 +45,7 @@ export const TELUGU_SONGS: SampleSong[] = [
     originalKey: 'Em',
     timeSignature: '4/4',
     tempoBpm: 74,
-    topics: ['Trust', 'Faith', 'Comfort', 'Reflective', 'Contemporary'],
+    topics: ['Psalm 46', 'Trust', 'Comfort', 'Reflective', 'Contemporary'],
     order: ['intro', 'chorus', 'verse 1', 'chorus', 'verse 2', 'bridge', 'chorus'],
     body: `{intro}
 [Em] [C] [D] [Em]
@@ -72,7 +72,7 @@ export const TELUGU_SONGS: SampleSong[] = [
     originalKey: 'Am',
     timeSignature: '3/4',
     tempoBpm: 62,
-    topics: ['Lent', 'Repentance', 'Prayer', 'Solemn', 'Keerthana'],
+    topics: ['Lent', 'Repentance', 'Prayer', 'Reverent', 'Keerthana'],
     body: `{chorus}
 [Am]విరిగిన మనసే [G]నా కానుక, [F]చేకొనుమా [E]దేవా
 [Dm]మరకలు నిండిన [Am]నా బ్రతుకును [E7]కడుగగ రా[Am]వా
@@ -110,7 +110,7 @@ export const TELUGU_SONGS: SampleSong[] = [
     originalKey: 'C',
     timeSignature: '2/4',
     tempoBpm: 108,
-    topics: ['Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
+    topics: ['Psalm 65', 'Harvest', 'Thanksgiving', 'Creation', 'Joyful', 'Folk'],
     body: `{chorus}
 [C]పచ్చని చేలు [F]పాడుచున్నవి [G]నీ మేలులే [C]దేవా
 [Am]నిండిన గాదెలు [Dm]చాటుచున్నవి [G7]నీ ప్రేమనే [C]దేవా
@@ -186,7 +186,7 @@ export const TELUGU_SONGS: SampleSong[] = [
     originalKey: 'A',
     timeSignature: '6/8',
     tempoBpm: 78,
-    topics: ['Word of God', 'Guidance', 'Hope', 'Peaceful', 'Hymn'],
+    topics: ['Psalm 119', 'Guidance', 'Hope', 'Peaceful', 'Hymn'],
     body: `{chorus}
 [A]నీ మాటే నా [D]చేతి దివ్వె [E]చీకటి దారి[A]లో
 [F#m]నీ మాటే నా [Bm]తీపి పాట [E7]పరదేశ యాత్ర[A]లో

@@ -12,21 +12,23 @@ const HINDI_SCHWAS: SchwaRules = {
 const NEPALI_KEPT_ENDINGS = [
   // Any cluster but that of ख्रीष्ट. The h of an aspirate is not a second consonant.
   '[^aāiīuūēōṣ\u0310\u0325][^h]h?a',
-  // Verb forms: गाउँछ, गरेर, छैन, गाउन.
-  'cha|ēra|(ai|ē|āu|ōi)na',
+  // प्रिय, स्वर्गीय
+  '[iī]ya',
+  // Verb forms: गाउँछ, गरेर, छैन, गाउन, and common imperatives.
+  'cha|ēra|(ai|ē|āu|iu|ōi)na|^(gar|sun|bhan|rākh|uṭh|hēr|hun|jān)a',
   // Postpositions and adverbs.
   'bāṭa|sa(m̐|ṁ)ga|tira|^(aba|taba|jaba|tara|āja|kina|ajha)',
 ];
 
 const NEPALI_SCHWAS: SchwaRules = {
   keptFinal: new RegExp(`(${NEPALI_KEPT_ENDINGS.join('|')})$`),
-  // विजयी, and the plural suffix हरू
-  keptMedial: /^(.h?ay|ha)/,
+  // Nepali keeps a medial schwa unless a suffix follows it, or it is in परम.
+  keptMedial: /^(?!.h?a(k[ōāī]|kai|mā|lē|lāī|harū|bāṭ|sam̐g|dēkh|bhand|bhar|prabh|dān)|ram[ēp])/,
 };
 
 const FINAL_VOWELS: Record<string, string> = { ā: 'a', ī: 'i', ū: 'u' };
 const FINAL_NASAL_VOWELS: Record<string, string> = { ī: 'i' };
-const LABIAL = /^[pbm]/;
+const LABIAL_STOP = /^[pb]/;
 
 function spellGlide(aksharas: Akshara[], index: number): string | undefined {
   const { consonant, vowel } = aksharas[index];
@@ -49,7 +51,7 @@ function spellCoda(aksharas: Akshara[], index: number): string | undefined {
   if (!coda || coda === VISARGA) return undefined;
   const nextConsonant = aksharas[index + 1]?.consonant ?? '';
   if (nextConsonant === 'n') return '';
-  return LABIAL.test(nextConsonant) ? 'm' : 'n';
+  return LABIAL_STOP.test(nextConsonant) ? 'm' : 'n';
 }
 
 export const HINDI_RULES: LanguageRules = {
@@ -85,7 +87,8 @@ export const MARATHI_RULES: LanguageRules = {
 export const NEPALI_RULES: LanguageRules = {
   applyPronunciation: (aksharas) => deleteSchwas(aksharas, NEPALI_SCHWAS),
   clusters: { 'j+ñ': ['g', 'y'] },
-  spellConsonant: spellGlide,
+  spellConsonant: (aksharas, index) =>
+    aksharas[index].consonant === 'ph' ? 'f' : spellGlide(aksharas, index),
   spellVowel,
   spellCoda,
 };

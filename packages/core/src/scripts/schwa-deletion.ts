@@ -10,6 +10,8 @@ export interface SchwaRules {
 
 /** Clusters that begin a suffix or the second word of a compound: आम|च्या, परम|प्रभु. */
 const MORPHEME_ONSET = /^(pr|[cṇl]yā)/;
+/** ख्रीष्ट ends without a vowel before a suffix too, unlike other stems that end in a cluster. */
+const CLOSED_STEM = /^khr[iī]ṣṭa$/;
 const SHORT_VOWELS = new Set(['a', 'i', 'u']);
 
 function hasSchwa({ consonant, vowel, coda }: Akshara): boolean {
@@ -22,7 +24,9 @@ function isOpenSyllable({ vowel, coda }: Akshara): boolean {
 }
 
 function isMedialSchwaSilent(aksharas: Akshara[], index: number, rules: SchwaRules): boolean {
-  if (!hasSchwa(aksharas[index]) || !isOpenSyllable(aksharas[index - 1])) return false;
+  if (!hasSchwa(aksharas[index])) return false;
+  if (CLOSED_STEM.test(formatSounds(aksharas.slice(0, index + 1)))) return true;
+  if (!isOpenSyllable(aksharas[index - 1])) return false;
   if (rules.keptMedial.test(formatSounds(aksharas.slice(index)))) return false;
   const next = aksharas[index + 1];
   if (next.consonant && next.vowel) return true;

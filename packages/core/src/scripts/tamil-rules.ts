@@ -5,7 +5,6 @@ import { formatSounds, getClusterNeighbors, VISARGA, type Akshara } from './pars
 const STOPS: Record<string, { voiceless: string; voiced: string }> = {
   k: { voiceless: 'k', voiced: 'g' },
   ṭ: { voiceless: 't', voiced: 'd' },
-  t: { voiceless: 'th', voiced: 'dh' },
   p: { voiceless: 'p', voiced: 'b' },
 };
 
@@ -23,10 +22,10 @@ const VOICELESS_CONSONANTS = new Set(['k', 'c', 'ṭ', 't', 'p', 'ṟ', 's', '�
 
 /** Sanskrit loans that keep a voiced first consonant: தேவன், பூமி. */
 const VOICED_STEM =
-  /^(tē[vc]|teyv|tay(av|ai|āḷ)|tiṉ(am|an)|tūt|tāvīt|tivy|taric|pūmi|pūlōk|pakt|pākkiy|pel|paya[mnṅp]|pāla[kṉ])/;
+  /^(tēv(?!ai)|tēc|teyv|tay(av|ai|āḷ)|tiṉ(am|an)|tūt|tāvīt|tivy|taric|pūmi|pūlōk|pakt|pākkiy|pel|paya[mnṅp]|pāla[kṉ])/;
 
 /** Words whose first letter இ is written but not sung: இயேசு, இரட்சகர். */
-const SILENT_PREFIX = /^i(yēc|raṭc|rāj|ratt)/;
+const SILENT_PREFIX = /^i(yēc|raṭc|rāj)/;
 
 function isVoiced(aksharas: Akshara[], index: number): boolean {
   if (index === 0) return VOICED_STEM.test(formatSounds(aksharas));
@@ -37,6 +36,9 @@ function isVoiced(aksharas: Akshara[], index: number): boolean {
 function spellSingleConsonant(aksharas: Akshara[], index: number): string | undefined {
   const { consonant, vowel } = aksharas[index];
   if (consonant === 'c') return vowel ? 's' : 'ch';
+  // Singers write th between vowels too, where it sounds voiced.
+  if (consonant === 't') return index === 0 && isVoiced(aksharas, index) ? 'd' : 'th';
+  if (consonant === 'y' && !vowel) return 'i';
   if (consonant === 'ñ') return vowel ? 'gn' : 'n';
   if (consonant === 'p' && aksharas[index - 1]?.coda === VISARGA) return 'f';
   return STOPS[consonant]?.[isVoiced(aksharas, index) ? 'voiced' : 'voiceless'];
