@@ -4,19 +4,24 @@ import { getNoteName, getPitchClass } from './pitch';
 export const MAX_CAPO_FRET = 9;
 /** Above this fret the guitar sounds thin, so it is never suggested. */
 const MAX_SUGGESTED_FRET = 7;
+const CAPO_COST = 0.08;
 const COST_PER_FRET = 0.025;
 
 const OPEN_TRIADS = ['C', 'D', 'E', 'G', 'A', 'Am', 'Dm', 'Em'];
 /** The effort of common shapes, between an open chord (0) and any other barre chord (1). */
-const SHAPE_COSTS: Record<string, number> = { B7: 0.2, Fmaj7: 0.2, F: 0.7, Bm: 0.7 };
+const SHAPE_COSTS: Record<string, number> = { B7: 0.2, Fmaj7: 0.2, F: 0.5, Bm: 0.7 };
 
 /** The capo fret, or 0 for none, that makes the sounding chords easiest to play. */
 export function findEasiestCapo(soundingSymbols: string[]): number {
   const chords = soundingSymbols.flatMap((symbol) => parseChord(symbol) ?? []);
   const costs = Array.from({ length: MAX_SUGGESTED_FRET + 1 }, (_, fret) =>
-    chords.reduce((total, chord) => total + getShapeCost(chord, fret) + fret * COST_PER_FRET, 0),
+    chords.reduce((total, chord) => total + getShapeCost(chord, fret) + getCapoCost(fret), 0),
   );
   return costs.indexOf(Math.min(...costs));
+}
+
+function getCapoCost(fret: number): number {
+  return fret === 0 ? 0 : CAPO_COST + fret * COST_PER_FRET;
 }
 
 function getShapeCost({ root, quality }: Chord, capoFret: number): number {
