@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Instrument } from '@stuti/types';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { registerAccountCleanup } from '@/services/session/account-cleanup';
+import { GUEST_ACCOUNT_ID } from '@/services/storage/account-storage';
+
+/** How every song is drawn on this device. */
+export interface ReaderSettings {
+  showsChords: boolean;
+  textScale: number;
+  /** Multiplies the gap between lines. Line height stays fixed, so Indic marks are never clipped. */
+  spacingScale: number;
+  isNashville: boolean;
+  isLeftHanded: boolean;
+  instrument: Instrument;
+  autoscrollSpeed: number;
+}
+
+const DEFAULT_SETTINGS: ReaderSettings = {
+  showsChords: true,
+  textScale: 1,
+  spacingScale: 1,
+  isNashville: false,
+  isLeftHanded: false,
+  instrument: 'guitar',
+  autoscrollSpeed: 3,
+};
+
+export const useReaderSettings = create<ReaderSettings>()(
+  persist(() => DEFAULT_SETTINGS, {
+    name: 'stuti:device:reader',
+    version: 1,
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
+
+export function updateReaderSettings(changes: Partial<ReaderSettings>): void {
+  useReaderSettings.setState(changes);
+}
+
+// Only a guest's erase clears the device's settings too.
+registerAccountCleanup((accountId) => {
+  if (accountId === GUEST_ACCOUNT_ID) updateReaderSettings(DEFAULT_SETTINGS);
+});
