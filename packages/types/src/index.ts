@@ -9,3 +9,5 @@ export * from './user-data';
 export * from './projector';
 export * from './chords';
 export * from './community';
+export * from './song-file';
+export * from './download';

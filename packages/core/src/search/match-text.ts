@@ -1,0 +1,103 @@
+import type { TextRange } from '@stuti/types';
+import { alignPattern, type Alignment } from './align-pattern';
+import { VARIANT_COST } from './edit-costs';
+import { findWindows } from './find-windows';
+import type { Pattern, Phrase, SearchQuery } from './search-query';
+import { FIRST_INDIC_CODE } from './sound-codes';
+
+const MAX_KEY_EDIT_SHARE = 0.35;
+const REORDERED_WORDS_COST = 4;
+const MAX_GAP_COST = 20;
+const SOUNDS_PER_GAP_COST = 3;
+
+export interface TextMatch {
+  /** 0 for an exact match. See edit-costs.ts for the scale. */
+  cost: number;
+  /** Offsets into the sound codes, in text order. */
+  spans: TextRange[];
+}
+
+/** Samples the text, since a song can open with a few words of another script. */
+function hasIndicSounds(text: Uint8Array): boolean {
+  const step = 1 + (text.length >> 5);
+  for (let index = 0; index < text.length; index += step) {
+    if (text[index] >= FIRST_INDIC_CODE) return true;
+  }
+  return false;
+}
+
+/** Finds every occurrence that has the lowest cost. */
+function findOccurrences(pattern: Pattern, text: Uint8Array, costLimit: number): Alignment[] {
+  let maxCost = Math.min(pattern.maxCost, costLimit);
+  const maxKeyDistance = Math.min(
+    Math.round(MAX_KEY_EDIT_SHARE * pattern.keyLength),
+    Math.ceil(maxCost / VARIANT_COST),
+  );
+  let occurrences: Alignment[] = [];
+  for (const window of findWindows(pattern, text, maxKeyDistance)) {
+    for (const alignment of alignPattern(pattern, text, window, maxCost)) {
+      if (alignment.cost > maxCost) continue;
+      if (alignment.cost < maxCost) occurrences = [];
+      maxCost = alignment.cost;
+      occurrences.push(alignment);
+    }
+  }
+  return occurrences;
+}
+
+function isOverlapping(left: TextRange, right: TextRange): boolean {
+  return left.start < right.end && right.start < left.end;
+}
+
+/** Takes, for each other word, its free occurrence that is nearest to `anchor`. */
+function groupOccurrences(anchor: Alignment, otherWords: Alignment[][]): TextMatch | null {
+  const getDistance = ({ start }: Alignment): number => Math.abs(start - anchor.start);
+  const spans = [anchor];
+  for (const occurrences of otherWords) {
+    const [nearest] = occurrences
+      .filter((occurrence) => !spans.some((span) => isOverlapping(span, occurrence)))
+      .sort((left, right) => getDistance(left) - getDistance(right));
+    if (!nearest) return null;
+    spans.push(nearest);
+  }
+  spans.sort((left, right) => left.start - right.start);
+  const gapLength = spans
+    .slice(1)
+    .reduce((sum, span, index) => sum + span.start - spans[index].end - 1, 0);
+  const gapCost = Math.min(MAX_GAP_COST, Math.max(0, Math.floor(gapLength / SOUNDS_PER_GAP_COST)));
+  const cost = spans.reduce((sum, span) => sum + span.cost, REORDERED_WORDS_COST + gapCost);
+  return { cost, spans };
+}
+
+function matchWords(words: Pattern[], text: Uint8Array, costLimit: number): TextMatch | null {
+  const occurrencesByWord: Alignment[][] = [];
+  let remainingCost = costLimit - REORDERED_WORDS_COST;
+  for (const word of words) {
+    const occurrences = remainingCost < 0 ? [] : findOccurrences(word, text, remainingCost);
+    if (occurrences.length === 0) return null;
+    remainingCost -= occurrences[0].cost;
+    occurrencesByWord.push(occurrences);
+  }
+  const [anchors, ...otherWords] = occurrencesByWord.sort(
+    (left, right) => left.length - right.length,
+  );
+  const matches = anchors.flatMap((anchor) => groupOccurrences(anchor, otherWords) ?? []);
+  return matches.sort((left, right) => left.cost - right.cost)[0] ?? null;
+}
+
+/** Matches the query as a phrase, or as separate words in any order, whichever costs less. */
+export function matchText(
+  query: SearchQuery,
+  text: Uint8Array,
+  costLimit = Infinity,
+): TextMatch | null {
+  const reading: keyof Phrase = hasIndicSounds(text) ? 'forIndicText' : 'forLatinText';
+  const pattern = query.phrase[reading];
+  const [occurrence] = findOccurrences(pattern, text, costLimit);
+  const phraseMatch = occurrence ? { cost: occurrence.cost, spans: [occurrence] } : null;
+  if (query.words.length === 1) return phraseMatch;
+  const wordCostLimit = phraseMatch ? phraseMatch.cost - 1 : costLimit;
+  const words = query.words.map((word) => word[reading]);
+  const wordMatch = matchWords(words, text, Math.min(wordCostLimit, pattern.maxCost));
+  return wordMatch && wordMatch.cost <= wordCostLimit ? wordMatch : phraseMatch;
+}

@@ -1,0 +1,31 @@
+import { getSoundCode, PROTHETIC_I } from './sound-codes';
+
+function spellSound(letter: string): string {
+  return String.fromCharCode(getSoundCode(letter));
+}
+
+// Letter groups that stand for other sounds when an Indian language is typed in Latin letters.
+const DIGRAPH_RULES: [RegExp, string][] = [
+  [/(^| )i(?=y|ra)/g, `$1${String.fromCharCode(PROTHETIC_I)}`],
+  [/aa/g, spellSound('आ')],
+  [/ee|ii/g, spellSound('ई')],
+  [/oo|uu/g, spellSound('ऊ')],
+  [/ae/g, spellSound('ए')],
+  [/oa/g, spellSound('ओ')],
+  [/chr/g, 'kr'],
+  [/dny/g, 'gy'],
+  [/nr/g, 'ndr'],
+  [/sh/g, spellSound('श')],
+  [/zh/g, spellSound('ऴ')],
+  [/f/g, 'ph'],
+  [/x/g, 'ks'],
+];
+
+/** Reads the Latin letters among `sounds` as the romanization of an Indian language. */
+export function readAsRomanized(sounds: Uint8Array): Uint8Array {
+  const spelling = DIGRAPH_RULES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    Array.from(sounds, (code) => String.fromCharCode(code)).join(''),
+  );
+  return Uint8Array.from(spelling, (character) => character.charCodeAt(0));
+}

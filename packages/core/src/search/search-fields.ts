@@ -1,0 +1,39 @@
+import type { Song } from '@stuti/types';
+import { getLyricLines } from '../chart/lyrics';
+import type { TermOptions } from './extract-terms';
+
+export const SEARCH_FIELD_NAMES = ['title', 'lyrics', 'songwriter', 'artist'] as const;
+export type SearchFieldName = (typeof SEARCH_FIELD_NAMES)[number];
+
+export type SearchableText = Pick<Song, 'title' | 'altTitles' | 'body' | 'songwriters' | 'artists'>;
+
+interface SearchField {
+  getLines(song: SearchableText): string[];
+  termOptions: TermOptions;
+  candidateLimit: number;
+  /** Added to the cost of a match. It stays below VARIANT_COST, so exact words beat a near title. */
+  rankPenalty: number;
+}
+
+const NAME_FIELD = {
+  termOptions: { hashBits: 13, gramLength: 3, maxPrefixLength: 6 },
+  candidateLimit: 1000,
+  rankPenalty: 5,
+};
+
+export const SEARCH_FIELDS: Record<SearchFieldName, SearchField> = {
+  title: {
+    getLines: (song) => [song.title, ...song.altTitles],
+    termOptions: { hashBits: 15, gramLength: 4, maxPrefixLength: 8 },
+    candidateLimit: 300,
+    rankPenalty: 0,
+  },
+  lyrics: {
+    getLines: (song) => getLyricLines(song.body),
+    termOptions: { hashBits: 16, gramLength: 5, maxPrefixLength: 0 },
+    candidateLimit: 150,
+    rankPenalty: 7,
+  },
+  songwriter: { ...NAME_FIELD, getLines: (song) => song.songwriters },
+  artist: { ...NAME_FIELD, getLines: (song) => song.artists },
+};

@@ -1,0 +1,77 @@
+import { CatalogIndex, type IndexableSong, type SongHit } from '@stuti/core/catalog/catalog-index';
+import { createResultPage, type ResultSource } from '@stuti/core/catalog/song-results';
+import type { FacetListing, Page, SongFilters, SongQuery, SongResult } from '@stuti/types';
+import type { Database } from '../database/pool';
+import { LATEST_REVISION_EXPRESSION, listSongChanges } from './song-changes';
+import { SONG_SUMMARY_COLUMNS } from './song-queries';
+
+const CHANGE_BATCH_SIZE = 256;
+const INDEXED_COLUMNS = `
+  songs.id, title, alt_titles AS "altTitles", language, artists, songwriters, year, body, facets,
+  books, original_key AS "originalKey", time_signature AS "timeSignature"`;
+
+/** Answers from an index in this process, which catches up with the database before each answer. */
+export class ServerCatalog {
+  private readonly index = new CatalogIndex();
+  private cursor = 0;
+  private pendingUpdate: Promise<boolean> | null = null;
+
+  constructor(private readonly database: Database) {}
+
+  async listSongs(query: SongQuery): Promise<Page<SongResult>> {
+    await this.updateIndex();
+    const hits = this.index.findSongs(query);
+    return createResultPage(hits, await this.loadSongs(hits.items));
+  }
+
+  async getFacets(filters: SongFilters): Promise<FacetListing> {
+    await this.updateIndex();
+    return this.index.getFacets(filters);
+  }
+
+  /** Resolves once the index holds every write that was committed before the call. */
+  async updateIndex(): Promise<void> {
+    const { rows } = await this.database.query<{ revision: number }>({
+      name: 'get-latest-revision',
+      text: `SELECT ${LATEST_REVISION_EXPRESSION} AS revision`,
+    });
+    while (this.cursor < rows[0].revision) {
+      this.pendingUpdate ??= this.applyChangeBatch().finally(() => (this.pendingUpdate = null));
+      if (!(await this.pendingUpdate)) return;
+    }
+  }
+
+  /** Returns false when there was no change to apply. */
+  private async applyChangeBatch(): Promise<boolean> {
+    const { songs, removedIds, cursor } = await listSongChanges<IndexableSong>(this.database, {
+      columns: INDEXED_COLUMNS,
+      cursor: this.cursor,
+      limit: CHANGE_BATCH_SIZE,
+    });
+    for (const id of removedIds) this.index.removeSong(id);
+    for (const song of songs) this.index.setSong(song);
+    this.cursor = cursor;
+    return songs.length + removedIds.length > 0;
+  }
+
+  private async loadSongs(hits: SongHit[]): Promise<ResultSource[]> {
+    if (hits.length === 0) return [];
+    const lyricHits = hits.filter((hit) => hit.match?.field === 'lyrics');
+    const { rows } = await this.database.query<ResultSource>({
+      name: 'load-song-results',
+      text: `SELECT ${SONG_SUMMARY_COLUMNS}, alt_titles AS "altTitles",
+               CASE WHEN id = ANY ($2) THEN body ELSE '' END AS body
+             FROM songs WHERE id = ANY ($1) AND status <> 'hidden'`,
+      values: [hits.map((hit) => hit.id), lyricHits.map((hit) => hit.id)],
+    });
+    return rows;
+  }
+}
+
+const catalogs = new WeakMap<Database, ServerCatalog>();
+
+/** Returns the one catalog of a connection pool, so that all routers share its index. */
+export function getServerCatalog(database: Database): ServerCatalog {
+  if (!catalogs.has(database)) catalogs.set(database, new ServerCatalog(database));
+  return catalogs.get(database)!;
+}
