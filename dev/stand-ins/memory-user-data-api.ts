@@ -1,6 +1,113 @@
+import { planSetlistPatch } from '@stuti/core/setlists/setlist-changes';
+import { SETLIST_PAGE_SIZE } from '@stuti/core/setlists/setlist-limits';
+import { getVisibleSetlist } from '@stuti/core/setlists/setlist-privacy';
+import { setlistInputSchema, setlistPatchSchema } from '@stuti/core/setlists/setlist-schema';
+import { getFavorites } from '@stuti/core/sync/favorites';
+import { createHistoryEdits, getHistoryEntries } from '@stuti/core/sync/history';
+import {
+  historyInputSchema,
+  setlistQuerySchema,
+  syncRequestSchema,
+} from '@stuti/core/sync/request-schemas';
+import { removeMergeMetadata, type UserData } from '@stuti/core/sync/user-data';
+import type { HistoryEntry, HistoryKind, Page } from '@stuti/types';
+import { ApiError } from '@/services/api/api-error';
 import type { UserDataApi } from '@/services/api/user-data-api';
-import type { MemoryContext } from './memory-context';
+import { createNotFoundError, type MemoryContext } from './memory-context';
+import { createMemoryId } from './memory-id';
+import { syncMemoryAccount } from './memory-sync';
+import {
+  createMemorySetlist,
+  findMemorySetlist,
+  getMemoryAccount,
+  getOwnedSetlist,
+  writeMemoryChanges,
+  writeMemoryEdits,
+} from './memory-user-data';
+import { parseInput } from './memory-validation';
 
-export function createMemoryUserDataApi(_context: MemoryContext): UserDataApi {
-  return {};
+export function createMemoryUserDataApi({
+  database,
+  findUser,
+  requireMember,
+}: MemoryContext): UserDataApi {
+  async function getUserData(): Promise<UserData> {
+    const user = await requireMember();
+    return getMemoryAccount(database, user.id).data;
+  }
+
+  async function setFavorite(songId: string, isFavorite: boolean): Promise<void> {
+    const user = await requireMember();
+    writeMemoryChanges(database, user.id, [{ type: 'setFavorite', songId, isFavorite }]);
+  }
+
+  async function listHistory(kind?: HistoryKind): Promise<Page<HistoryEntry>> {
+    const { histories } = await getUserData();
+    const items = getHistoryEntries(
+      [...histories.values()].filter((history) => !kind || history.kind === kind),
+    );
+    return { items, total: items.length, page: 1 };
+  }
+
+  return {
+    async sync(request) {
+      const user = await requireMember();
+      const input = parseInput(syncRequestSchema, request);
+      if (input.userId !== user.id)
+        throw new ApiError(409, 'account_mismatch', "userId must be the caller's id.");
+      return syncMemoryAccount(database, input);
+    },
+
+    async listSetlists(requestedPage) {
+      const { setlists } = await getUserData();
+      const { page } = parseInput(setlistQuerySchema, { page: requestedPage });
+      const items = [...setlists.values()]
+        .sort((left, right) => right.updatedAt.localeCompare(left.updatedAt))
+        .slice((page - 1) * SETLIST_PAGE_SIZE, page * SETLIST_PAGE_SIZE);
+      return { items: items.map(removeMergeMetadata), total: setlists.size, page };
+    },
+
+    async getSetlist(id) {
+      const viewer = await findUser();
+      const storedSetlist = findMemorySetlist(database, id);
+      const setlist = storedSetlist && getVisibleSetlist(storedSetlist, viewer?.id ?? null);
+      if (!setlist) throw createNotFoundError('Setlist');
+      return setlist;
+    },
+
+    async createSetlist(input) {
+      const user = await requireMember();
+      return createMemorySetlist(database, user.id, parseInput(setlistInputSchema, input));
+    },
+
+    async updateSetlist(id, input) {
+      const user = await requireMember();
+      const patch = parseInput(setlistPatchSchema, input);
+      const setlist = getOwnedSetlist(database, user.id, id);
+      writeMemoryChanges(database, user.id, planSetlistPatch(setlist, patch, createMemoryId));
+      return removeMergeMetadata(getOwnedSetlist(database, user.id, id));
+    },
+
+    async deleteSetlist(id) {
+      const user = await requireMember();
+      const setlist = getOwnedSetlist(database, user.id, id);
+      writeMemoryChanges(database, user.id, [{ type: 'deleteSetlist', setlistId: setlist.id }]);
+    },
+
+    async listFavorites() {
+      const { favorites } = await getUserData();
+      const items = getFavorites(favorites.values());
+      return { items, total: items.length, page: 1 };
+    },
+    addFavorite: (songId) => setFavorite(songId, true),
+    removeFavorite: (songId) => setFavorite(songId, false),
+
+    listHistory,
+    async putHistory(input) {
+      const user = await requireMember();
+      const { entries } = parseInput(historyInputSchema, { entries: input });
+      writeMemoryEdits(database, user.id, createHistoryEdits(entries, Date.now(), createMemoryId));
+      return listHistory();
+    },
+  };
 }

@@ -20,8 +20,6 @@ CREATE TABLE setlists (
   copied_from_id uuid,
   copy_count integer NOT NULL DEFAULT 0,
   report_count integer NOT NULL DEFAULT 0,
-  -- Hidden from everyone but its owner, because of reports.
-  is_hidden boolean NOT NULL DEFAULT false,
   -- The edit time of each changed field, and the tombstones of removed items.
   field_times jsonb NOT NULL DEFAULT '{}',
   removed_item_ids uuid[] NOT NULL DEFAULT '{}',

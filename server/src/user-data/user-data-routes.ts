@@ -1,6 +1,73 @@
-import { Router } from 'express';
+import { randomUUID } from 'node:crypto';
+import { createHistoryEdits } from '@stuti/core/sync/history';
+import {
+  historyInputSchema,
+  historyQuerySchema,
+  syncRequestSchema,
+} from '@stuti/core/sync/request-schemas';
+import type { Page } from '@stuti/types';
+import { Router, type RequestHandler } from 'express';
+import { createAuthentication, getCaller } from '../accounts/authentication';
+import { runTransaction, type Database } from '../database/pool';
 import type { ServerDependencies } from '../dependencies';
+import { HttpError } from '../http/http-error';
+import { getIdParameter, parseInput } from '../http/validation';
+import { listFavorites } from './favorite-queries';
+import { listHistory } from './history-queries';
+import { lockUserData } from './revisions';
+import { createSetlistRouter } from './setlist-routes';
+import { syncUserData } from './sync-user-data';
+import { writeChanges, writeEdits } from './write-path';
 
-export function createUserDataRouter(_dependencies: ServerDependencies): Router {
-  return Router();
+function createSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, total: items.length, page: 1 };
+}
+
+function createFavoriteHandler(database: Database, isFavorite: boolean): RequestHandler {
+  return async (request, response) => {
+    const songId = getIdParameter(request, 'songId');
+    await runTransaction(database, async (client) => {
+      const transaction = await lockUserData(client, getCaller(response).userId);
+      await writeChanges(transaction, [{ type: 'setFavorite', songId, isFavorite }]);
+    });
+    response.status(204).end();
+  };
+}
+
+export function createUserDataRouter(dependencies: ServerDependencies): Router {
+  const { database } = dependencies;
+  const { requireMember } = createAuthentication(dependencies);
+  const router = Router().use(createSetlistRouter(dependencies));
+
+  router.post('/sync', requireMember, async (request, response) => {
+    const input = parseInput(syncRequestSchema, request.body);
+    // Another browser tab can switch accounts while this one still holds queued edits.
+    if (input.userId !== getCaller(response).userId) {
+      throw new HttpError(409, 'account_mismatch', "userId must be the caller's id.");
+    }
+    response.json(await syncUserData(database, input));
+  });
+
+  router.get('/favorites', requireMember, async (_request, response) => {
+    response.json(createSinglePage(await listFavorites(database, getCaller(response).userId)));
+  });
+  router.put('/favorites/:songId', requireMember, createFavoriteHandler(database, true));
+  router.delete('/favorites/:songId', requireMember, createFavoriteHandler(database, false));
+
+  router.get('/history', requireMember, async (request, response) => {
+    const { kind } = parseInput(historyQuerySchema, request.query);
+    response.json(createSinglePage(await listHistory(database, getCaller(response).userId, kind)));
+  });
+
+  router.put('/history', requireMember, async (request, response) => {
+    const { userId } = getCaller(response);
+    const { entries } = parseInput(historyInputSchema, request.body);
+    await runTransaction(database, async (client) => {
+      const transaction = await lockUserData(client, userId);
+      await writeEdits(transaction, createHistoryEdits(entries, transaction.now, randomUUID));
+    });
+    response.json(createSinglePage(await listHistory(database, userId)));
+  });
+
+  return router;
 }

@@ -1,0 +1,63 @@
+import { SETLIST_PAGE_SIZE } from '@stuti/core/setlists/setlist-limits';
+import { getVisibleSetlist } from '@stuti/core/setlists/setlist-privacy';
+import type { Page, Setlist, SyncedSetlist } from '@stuti/types';
+import type { Queryable } from '../database/pool';
+
+/** A select list over `setlists` that yields a whole setlist, so any number takes one statement. */
+export const SETLIST_COLUMNS = `
+  setlists.id, setlists.owner_id AS "ownerId", setlists.name, setlists.service_date AS "serviceDate",
+  setlists.notes, setlists.shares_notes AS "sharesNotes", setlists.visibility, setlists.language,
+  setlists.copied_from_id AS "copiedFromId", setlists.copy_count AS "copyCount",
+  setlists.report_count AS "reportCount",
+  to_char(setlists.updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt",
+  array_to_json(ARRAY(
+    SELECT item FROM (
+      SELECT id, song_id AS "songId", position, sort_key AS "sortKey",
+        key_override AS "keyOverride", note, section_order AS "order"
+      FROM setlist_items WHERE setlist_id = setlists.id
+    ) item ORDER BY position
+  )) AS items`;
+
+const OWNED_SETLISTS_SQL = `
+  SELECT ${SETLIST_COLUMNS} FROM setlists WHERE owner_id = $1 ORDER BY updated_at DESC, id`;
+
+export async function findSetlist(queryable: Queryable, id: string): Promise<SyncedSetlist | null> {
+  const { rows } = await queryable.query<SyncedSetlist>(
+    `SELECT ${SETLIST_COLUMNS} FROM setlists WHERE id = $1`,
+    [id],
+  );
+  return rows[0] ?? null;
+}
+
+export async function findVisibleSetlist(
+  queryable: Queryable,
+  id: string,
+  viewerId: string | null,
+): Promise<Setlist | null> {
+  const setlist = await findSetlist(queryable, id);
+  return setlist && getVisibleSetlist(setlist, viewerId);
+}
+
+export async function listSetlists(queryable: Queryable, ownerId: string): Promise<Setlist[]> {
+  const { rows } = await queryable.query<Setlist>(OWNED_SETLISTS_SQL, [ownerId]);
+  return rows;
+}
+
+export async function listSetlistPage(
+  queryable: Queryable,
+  ownerId: string,
+  page: number,
+): Promise<Page<Setlist>> {
+  const [setlists, count] = await Promise.all([
+    queryable.query<Setlist>(`${OWNED_SETLISTS_SQL} LIMIT $2 OFFSET $3`, [
+      ownerId,
+      SETLIST_PAGE_SIZE,
+      (page - 1) * SETLIST_PAGE_SIZE,
+    ]),
+    queryable.query<{ total: number }>(
+      'SELECT count(*) AS total FROM setlists WHERE owner_id = $1',
+      [ownerId],
+    ),
+  ]);
+  return { items: setlists.rows, total: count.rows[0].total, page };
+}
