@@ -1,0 +1,92 @@
+import type { BookEntry, SongRecord, SongRights } from '@stuti/types';
+import { assertFormatVersion } from '../format-version';
+import { buildChart } from './build-chart';
+import { splitList, splitNames } from './credits';
+import { groupFields, type FieldValues } from './draft-fields';
+import type { SongDraft } from './song-draft';
+
+/** A song as its file states it. `title` and `language` may be missing, and nothing is validated. */
+export type ParsedSong = Partial<SongRecord> & Pick<SongRecord, 'body'>;
+
+const PUBLIC_DOMAIN_PATTERN = /^(?:© ?)?public domain\.?$/i;
+const MIN_TEMPO_BPM = 20;
+const MAX_TEMPO_BPM = 300;
+
+/** Applies the rules that all formats share. Values that the file lacks are left out. */
+export function buildSong(draft: SongDraft): ParsedSong {
+  const values = groupFields(draft.fields);
+  assertFormatVersion(values.formatVersion?.[0]);
+  const [title, ...otherTitles] = values.title ?? [];
+  const copyright = values.copyright?.join('; ');
+  const isPublicDomain = PUBLIC_DOMAIN_PATTERN.test(copyright ?? '');
+  const statedRights = values.rights?.[0] as SongRights | undefined;
+  const { body, ...chartFields } = buildChart(draft.sections, values);
+  const metadata = omitEmptyValues({
+    id: values.id?.[0],
+    title,
+    altTitles: removeDuplicates([...otherTitles, ...(values.altTitle ?? [])]).filter(
+      (altTitle) => altTitle !== title,
+    ),
+    language: values.language?.[0],
+    ...readLists(values),
+    year: readYear(values.year?.[0] ?? ''),
+    timeSignature: /\b[1-9]\d?\/(?:[1248]|16)\b/.exec(values.time?.[0] ?? '')?.[0],
+    tempoBpm: readTempo(values.tempo?.[0] ?? ''),
+    books: [...(draft.books ?? []), ...readBooks(values)],
+    source: values.source?.[0],
+    rights: statedRights ?? (isPublicDomain ? 'public-domain' : undefined),
+    copyright,
+    ...chartFields,
+  });
+  return { ...metadata, body };
+}
+
+function readLists(values: FieldValues): Pick<SongRecord, 'artists' | 'songwriters' | 'topics'> {
+  const { artist = [], songwriter = [], topic = [] } = values;
+  // An export has one item per field; other programs pack several into one.
+  if (values.formatVersion) return { artists: artist, songwriters: songwriter, topics: topic };
+  return {
+    artists: removeDuplicates(artist.flatMap((text) => splitList(text, /[;|]/))),
+    songwriters: removeDuplicates(songwriter.flatMap(splitNames)),
+    topics: removeDuplicates(topic.flatMap(splitTopics)),
+  };
+}
+
+/** OpenSong puts a group before its topics: "God: Assurance/Grace". */
+function splitTopics(text: string): string[] {
+  return text.split(';').flatMap((group) => splitList(group.replace(/^[^:]*:/, ''), /[,/|]/));
+}
+
+function readYear(text: string): number | undefined {
+  const year = Number(/\b(?:1[5-9]|20)\d\d\b/.exec(text)?.[0]);
+  return year <= new Date().getFullYear() ? year : undefined;
+}
+
+function readTempo(text: string): number | undefined {
+  const tempoBpm = Number(/\d+/.exec(text)?.[0]);
+  return tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM ? tempoBpm : undefined;
+}
+
+function readBooks({ book = [], number = [], bookEntry }: FieldValues): BookEntry[] {
+  if (bookEntry) {
+    return bookEntry.map((entry) => {
+      const separatorIndex = entry.lastIndexOf('#');
+      return {
+        name: entry.slice(0, separatorIndex).trim(),
+        number: entry.slice(separatorIndex + 1),
+      };
+    });
+  }
+  const names = book.flatMap((text) => splitList(text, /[,;]/));
+  return names.map((name, index) => ({ name, number: number[index] ?? '' }));
+}
+
+function removeDuplicates(items: string[]): string[] {
+  return [...new Set(items)];
+}
+
+function omitEmptyValues(song: Partial<SongRecord>): Partial<SongRecord> {
+  return Object.fromEntries(
+    Object.entries(song).filter(([, value]) => (Array.isArray(value) ? value.length > 0 : value)),
+  );
+}

@@ -1,0 +1,27 @@
+import { readChord, replaceBrackets } from './chord-text';
+
+const INVISIBLE_PATTERN = /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const UNCLOSED_CHORD_PATTERN = /\[([A-G][#b]?m?7?)(?=[A-Z ][^[\]]*(?:\[|$))/g;
+const CLOSED_BRACKET_PATTERN = /\[([^[\]]*)\]/;
+
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(INVISIBLE_PATTERN, '');
+}
+
+/** Tidies spaces and chords, and leaves no stray bracket or brace that a chart would misread. */
+export function cleanLine(line: string): string {
+  return removeInvisibleCharacters(line)
+    .replace(UNCLOSED_CHORD_PATTERN, '[$1]')
+    .split(CLOSED_BRACKET_PATTERN)
+    .map((part, index) => (index % 2 === 0 ? replaceBrackets(part) : formatBracket(part)))
+    .join('')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+function formatBracket(content: string): string {
+  // ChordPro marks an annotation with an asterisk.
+  const text = content.replace(/^\*/, '').trim();
+  return text && `[${readChord(text) ?? replaceBrackets(text)}]`;
+}

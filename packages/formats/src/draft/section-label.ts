@@ -1,0 +1,37 @@
+import { parseSectionName } from '@stuti/core/chart/section-name';
+
+export const MAX_LABEL_LENGTH = 40;
+
+const OTHER_LABEL_PATTERN =
+  /^(tag|solo|vamp|turnaround|break|breakdown|post-? ?chorus|descant|misc|other|response) ?(\d{0,2})$/;
+/** The Tamil and Telugu plurals, which head a list of numbered verses. */
+const VERSES_HEADING_PATTERN = /^(?:சரணங்கள்|చరణములు|చరణాలు)$/;
+/** The one-letter names of OpenLyrics, OpenLP and OpenSong that the chart format lacks. */
+const NAMES_BY_CODE: Record<string, string> = { o: 'other', t: 'tag', s: 'solo', m: 'interlude' };
+
+/**
+ * The section name that a label stands for, or null for any other text.
+ * @example readSectionLabel('பல்லவி') // 'chorus'
+ */
+export function readSectionLabel(label: string): string | null {
+  if (VERSES_HEADING_PATTERN.test(label)) return 'verse';
+  const { kind, number } = parseSectionName(label);
+  if (kind !== 'other') return number === null ? kind : `${kind} ${number}`;
+  const match = OTHER_LABEL_PATTERN.exec(label.trim().toLowerCase());
+  return match && `${match[1]} ${match[2]}`.trim();
+}
+
+/**
+ * Names a section that a file has marked as one, whatever its label.
+ * @example readSectionCode('v1a') // 'verse 1'
+ */
+export function readSectionCode(code: string): string {
+  const [, letter, digits] = /^([a-z])(?:(\d+)[a-z]?)?$/.exec(code.toLowerCase()) ?? [];
+  const label = letter ? `${NAMES_BY_CODE[letter] ?? letter} ${digits ?? ''}` : code;
+  return readSectionLabel(label) ?? toCustomName(code);
+}
+
+function toCustomName(label: string): string {
+  const words = label.toLowerCase().match(/[^\s{}[\]:]+/g) ?? ['other'];
+  return words.join(' ').slice(0, MAX_LABEL_LENGTH).trim();
+}

@@ -1,0 +1,79 @@
+import type { SongFormat } from '@stuti/types';
+import type { SongDraft } from '../draft/song-draft';
+import { assembleDraft } from '../text/assemble-draft';
+import { removeDoubleSpacing } from '../text/double-spacing';
+import { markPreamble, readHeader } from '../text/header';
+import { isExportedChordPro, readExportedChordPro } from '../text/read-exported-chordpro';
+import { splitLines } from '../text/split-lines';
+import { readToken, type Token } from '../text/tokenize';
+
+export interface FileContent {
+  format: SongFormat;
+  drafts: SongDraft[];
+}
+
+interface TextSong {
+  format: SongFormat;
+  draft: SongDraft;
+}
+
+const NEW_SONG_PATTERN = /^\s*\{(?:new_song|ns)\b[^{}]*\}\s*$/i;
+const ONSONG_STYLE_PATTERN = /^(?:[*/!]|[&>][#\w]+:)+/;
+/** ChordPro's plain text output writes its directives as "-- Title: …" and "-- Start of chorus". */
+const PRINTED_TITLE_PATTERN = /^-- title:/i;
+
+/** Reads ChordPro, OnSong, chords above lyrics and plain text, which files freely mix. */
+export function readText(text: string, fileName = ''): FileContent {
+  const lines = text.split(/\r{0,2}\n|\r/);
+  const separatorIndexes = lines.flatMap((line, index) =>
+    NEW_SONG_PATTERN.test(line) ? index : [],
+  );
+  const songs = [-1, ...separatorIndexes].flatMap((separatorIndex, songIndex) => {
+    const songLines = lines.slice(separatorIndex + 1, separatorIndexes[songIndex]);
+    const { format, draft } = readSong(songLines, /\.onsong$/i.test(fileName));
+    const isEmpty = draft.fields.length === 0 && draft.sections.length === 0;
+    return isEmpty ? [] : { format, draft: { ...draft, line: separatorIndex + 2 } };
+  });
+  return { format: songs[0]?.format ?? 'plain-text', drafts: songs.map(({ draft }) => draft) };
+}
+
+function readSong(rawLines: string[], hasOnSongExtension: boolean): TextSong {
+  if (isExportedChordPro(rawLines)) {
+    return { format: 'chordpro', draft: readExportedChordPro(rawLines) };
+  }
+  const lines = restorePrintedDirectives(splitLines(rawLines.join('\n')));
+  const tokens = removeDoubleSpacing(lines.flatMap((line) => readToken(line) ?? []));
+  const format = hasOnSongExtension ? 'onsong' : identifyFormat(tokens);
+  const titledTokens = readHeader(tokens, hasOnSongExtension);
+  if (format === 'chordpro') return { format, draft: assembleDraft(titledTokens) };
+  const songTokens = format === 'onsong' ? titledTokens.map(removeLineStyle) : titledTokens;
+  return { format, draft: assembleDraft(markPreamble(songTokens)) };
+}
+
+function identifyFormat(tokens: Token[]): SongFormat {
+  const types = new Set(tokens.map(({ type }) => type));
+  if (types.has('directive')) return 'chordpro';
+  if (types.has('field') && types.has('label') && !types.has('tablature')) return 'onsong';
+  if (types.has('chords')) return 'chords-over-lyrics';
+  const hasBrackets = tokens.some((token) => token.type === 'lyrics' && token.text.includes('['));
+  return hasBrackets ? 'chordpro' : 'plain-text';
+}
+
+function restorePrintedDirectives(lines: string[]): string[] {
+  if (!lines.some((line) => PRINTED_TITLE_PATTERN.test(line))) return lines;
+  return lines.map((line) => {
+    if (!line.startsWith('-- ')) return line.replace(/ --$/, '');
+    const text = line.slice('-- '.length);
+    if (/^(?:sub)?title:/i.test(text)) return `{${text}}`;
+    const isDirective = /^(?:(?:start|end) of \w+|new page|column break)$/i.test(text);
+    return isDirective ? `{${text.replace(/ /g, '_')}}` : `{comment: ${text}}`;
+  });
+}
+
+function removeLineStyle(token: Token): Token {
+  if (token.type !== 'lyrics') return token;
+  return {
+    ...token,
+    text: token.text.replace(ONSONG_STYLE_PATTERN, (style) => ' '.repeat(style.length)),
+  };
+}

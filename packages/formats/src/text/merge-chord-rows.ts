@@ -1,0 +1,41 @@
+import { formatChordRow, mergeChordRow } from './chord-row';
+import { readLyrics, type Token } from './tokenize';
+
+/** Replaces each row of chords, and the lyrics under it, with one line in the bracket format. */
+export function mergeChordRows(allTokens: Token[]): Token[] {
+  const tokens = splitLabels(allTokens.filter(({ type }) => type !== 'tablature'));
+  return tokens.flatMap((token, index): Token | Token[] => {
+    const tokenAbove = tokens[index - 1];
+    if (token.type === 'lyrics' && tokenAbove?.type === 'chords' && canCarryChords(token)) {
+      return { type: 'lyrics', text: mergeChordRow(tokenAbove.chords, token.text) };
+    }
+    if (token.type !== 'chords') return token;
+    if (canCarryChords(tokens[index + 1])) return [];
+    return { type: 'lyrics', text: formatChordRow(token.chords) };
+  });
+}
+
+function canCarryChords(token: Token | undefined): boolean {
+  return token?.type === 'lyrics' && !token.text.includes('[');
+}
+
+/** Gives the text after a label, as in "1. First line", a token of its own. */
+function splitLabels(tokens: Token[]): Token[] {
+  const splitTokens: Token[] = [];
+  for (const token of tokens) {
+    if (token.type !== 'label' || token.remainder.trim() === '') {
+      splitTokens.push(token);
+      continue;
+    }
+    const content = readLyrics(token.remainder);
+    const hasChordsAbove =
+      canCarryChords(content) && splitTokens[splitTokens.length - 1]?.type === 'chords';
+    const chordsAbove = hasChordsAbove ? splitTokens.splice(-1) : [];
+    splitTokens.push({ ...token, remainder: '' }, ...chordsAbove, content);
+    // "Intro: G C D" is a whole section.
+    if (content.type === 'chords' && /^(?:intro|interlude)/.test(token.name)) {
+      splitTokens.push({ type: 'blank' });
+    }
+  }
+  return splitTokens;
+}
