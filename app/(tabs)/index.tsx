@@ -1,4 +1,1 @@
-import { Text } from 'react-native';
-export default function HomeRoute() {
-  return <Text className="text-xl">Stuti</Text>;
-}
+export { HomeScreen as default } from '@/features/home/HomeScreen';

@@ -1,0 +1,1 @@
+export { CategorySongsScreen as default } from '@/features/browse/CategorySongsScreen';

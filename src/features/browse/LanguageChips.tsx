@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { useCatalogLanguages } from '@/features/search/useCatalogLanguages';
+import { useLanguageName } from '@/i18n/useLanguageName';
+import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
+
+/** Edits the preferred song languages. */
+export function LanguageChips(): ReactElement {
+  const { t } = useTranslation('search');
+  const getLanguageName = useLanguageName();
+  const selectedCodes = usePreferences((preferences) => preferences.songLanguages);
+  // The saved selection comes first so that it is visible, but a chip does not move when tapped.
+  const [initialCodes] = useState(selectedCodes);
+  const codes = [...new Set([...initialCodes, ...useCatalogLanguages(selectedCodes)])];
+
+  function toggleLanguage(code: string): void {
+    const otherCodes = selectedCodes.filter((selectedCode) => selectedCode !== code);
+    updatePreferences({
+      songLanguages: selectedCodes.includes(code) ? otherCodes : [...otherCodes, code],
+    });
+  }
+
+  return (
+    <ChipRow label={t('language')}>
+      <Chip
+        label={t('allLanguages')}
+        isSelected={selectedCodes.length === 0}
+        onPress={() => updatePreferences({ songLanguages: [] })}
+      />
+      {codes.map((code) => (
+        <Chip
+          key={code}
+          label={getLanguageName(code)}
+          isSelected={selectedCodes.includes(code)}
+          onPress={() => toggleLanguage(code)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,57 @@
+import type { FacetListing, SongSummary } from '@stuti/types';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { Screen } from '@/components/Screen';
+import { AllSongsLink } from '@/features/browse/AllSongsLink';
+import { CategoryTiles } from '@/features/browse/CategoryTiles';
+import { HymnBookList } from '@/features/browse/HymnBookList';
+import { LanguageChips } from '@/features/browse/LanguageChips';
+import { ListingBoundary } from '@/features/browse/ListingBoundary';
+import { SavedSongs } from '@/features/search/SavedSongs';
+import { Section } from '@/features/search/Section';
+import { SongRow } from '@/features/search/SongRow';
+import { DailySong } from './DailySong';
+import { HomeHero } from './HomeHero';
+import { NextService } from './NextService';
+import { useToday } from './useToday';
+
+function renderSong(song: SongSummary): ReactElement {
+  return <SongRow song={song} onPress={() => router.push(`/song/${song.id}`)} />;
+}
+
+function CatalogSections({ listing }: { listing: FacetListing }): ReactElement {
+  const { t } = useTranslation('browse');
+  return (
+    <>
+      <Section title={t('title')} seeAllHref="/browse">
+        <View className="gap-3">
+          <CategoryTiles facets={listing.items} />
+          <AllSongsLink languages={listing.languages} />
+        </View>
+      </Section>
+      <HymnBookList books={listing.books} />
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const today = useToday();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
+  return (
+    <Screen title={t('title')} hasAppBar={false} scrollRef={scrollRef}>
+      <View className="-mb-1 gap-3">
+        <HomeHero />
+        <LanguageChips />
+      </View>
+      <NextService today={today} />
+      <DailySong today={today} />
+      <SavedSongs renderSong={renderSong} hasLinks />
+      <ListingBoundary>{(listing) => <CatalogSections listing={listing} />}</ListingBoundary>
+    </Screen>
+  );
+}

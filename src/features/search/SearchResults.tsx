@@ -1,0 +1,48 @@
+import type { SongResult } from '@stuti/types';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '@/components/action';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { EMPTY_CRITERIA } from './search-rules';
+import { SongList } from './SongList';
+import { useSongPages } from './useCatalogQueries';
+import type { SearchForm } from './useSearchForm';
+
+interface SearchResultsProps {
+  form: SearchForm;
+  renderSong: (song: SongResult) => ReactNode;
+  emptyAction?: Action;
+}
+
+export function SearchResults({ form, renderSong, emptyAction }: SearchResultsProps): ReactElement {
+  const { t } = useTranslation('search');
+  const { query, scope, language } = form.criteria;
+  const songPages = useSongPages({ q: query, scope, lang: language ? [language] : undefined });
+  const isFiltered = language !== null || scope !== 'all';
+
+  return (
+    <SongList
+      query={songPages}
+      renderSong={renderSong}
+      headerAction={
+        isFiltered && (
+          <Button
+            variant="text"
+            label={t('searchEverything')}
+            onPress={() => form.submit({ ...EMPTY_CRITERIA, query })}
+            className="-mr-3"
+          />
+        )
+      }
+      empty={
+        <EmptyState
+          icon="search-off"
+          title={t('empty.title')}
+          message={t(isFiltered ? 'empty.filtered' : 'empty.message')}
+          action={emptyAction}
+        />
+      }
+    />
+  );
+}

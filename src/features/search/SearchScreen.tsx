@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/Screen';
+import { QuickPicks } from './QuickPicks';
+import { SearchPanel } from './SearchPanel';
+import { useAddressSearchForm } from './useAddressSearchForm';
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation('search');
+  const form = useAddressSearchForm();
+  return (
+    <Screen title={t('title')} hasLargeTitle hasBackButton={false} isScrollable={false}>
+      <SearchPanel
+        form={form}
+        onPick={(song) => router.push(`/song/${song.id}`)}
+        suggestions={<QuickPicks />}
+        emptyAction={{
+          label: t('empty.suggest'),
+          icon: 'add',
+          onPress: () =>
+            router.push({ pathname: '/suggest', params: { title: form.criteria.query } }),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { MAX_QUERY_LENGTH } from '@stuti/core/catalog/song-query-schema';
+import { SEARCH_SCOPES } from '@stuti/types';
+import { useLocalSearchParams, useNavigation, type UnknownOutputParams } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import type { SearchCriteria } from './search-rules';
+import { useSearchForm, type SearchForm } from './useSearchForm';
+
+interface SearchParams {
+  q?: string;
+  scope?: string;
+  lang?: string;
+}
+
+function parseCriteria({ q, scope, lang }: UnknownOutputParams): SearchCriteria {
+  return {
+    query: String(q ?? '')
+      .slice(0, MAX_QUERY_LENGTH)
+      .trim(),
+    scope: SEARCH_SCOPES.find((candidate) => candidate === scope) ?? 'all',
+    language: lang ? String(lang) : null,
+  };
+}
+
+function formatParams({ query, scope, language }: SearchCriteria): SearchParams {
+  return {
+    q: query || undefined,
+    scope: scope === 'all' ? undefined : scope,
+    lang: language ?? undefined,
+  };
+}
+
+/** A search form that writes its criteria to the address, and follows links that change it. */
+export function useAddressSearchForm(): SearchForm {
+  // The router's setParams acts on the focused screen, which may change during the debounce.
+  const navigation = useNavigation<{ setParams(params: SearchParams): void }>();
+  const addressCriteria = parseCriteria(useLocalSearchParams());
+  const form = useSearchForm(addressCriteria, (criteria) =>
+    navigation.setParams(formatParams(criteria)),
+  );
+
+  const { query, scope, language } = addressCriteria;
+  const applyAddress = useEffectEvent(() => {
+    const { criteria } = form;
+    const isApplied =
+      criteria.query === query && criteria.scope === scope && criteria.language === language;
+    if (!isApplied) form.submit(addressCriteria);
+  });
+  useEffect(() => applyAddress(), [query, scope, language]);
+
+  return form;
+}

@@ -1,0 +1,44 @@
+import type { SongFilters, SongQuery } from '@stuti/types';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getNextPageNumber } from '@/components/paging';
+import { useCatalog, type Catalog } from '@/services/catalog/useCatalog';
+import { useIsOnline } from '@/services/network/useIsOnline';
+import { useSession } from '@/services/session/useSession';
+
+type SongPage = Awaited<ReturnType<Catalog['listSongs']>>;
+type SourcedFacets = Awaited<ReturnType<Catalog['getFacets']>>;
+
+export type SongPagesQuery = UseInfiniteQueryResult<InfiniteData<SongPage>>;
+
+/** An offline answer is partial and comes from one account's cache, so both are in the query key. */
+function useCatalogKey(): unknown[] {
+  return ['catalog', useSession().accountId, useIsOnline()];
+}
+
+/** A change of `query` aborts the request in flight, and keeps the last results until new ones load. */
+export function useSongPages(query: SongQuery): SongPagesQuery {
+  const catalog = useCatalog();
+  return useInfiniteQuery({
+    queryKey: [...useCatalogKey(), 'songs', query],
+    queryFn: ({ pageParam, signal }) => catalog.listSongs({ ...query, page: pageParam }, signal),
+    initialPageParam: query.page ?? 1,
+    getNextPageParam: getNextPageNumber,
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useFacetListing(filters: SongFilters = {}): UseQueryResult<SourcedFacets> {
+  const catalog = useCatalog();
+  return useQuery({
+    queryKey: [...useCatalogKey(), 'facets', filters],
+    queryFn: ({ signal }) => catalog.getFacets(filters, signal),
+    placeholderData: keepPreviousData,
+  });
+}
