@@ -22,8 +22,12 @@ export interface SongReading {
   /** Null when neither the song nor its setlist gives a key. */
   display: ChordDisplay | null;
   semitones: number;
+  /** The sounding key, when it is not the original one. */
+  changedKey: string | null;
   script: LyricScript;
   setSemitones(semitones: number): void;
+  /** Null returns to the original key. */
+  setKey(key: string | null): void;
   setCapoFret(capoFret: number): void;
   setScript(script: LyricScript): void;
 }
@@ -65,15 +69,21 @@ export function useSongReading(song: Song, { key: givenKey }: ReadingOptions = {
     [baseKey, targetKey, preference, capoFret, isNashville],
   );
 
+  function setSemitones(value: number): void {
+    if (remembersKey) updateSettings({ semitones: value });
+    else setUnsavedSemitones(value);
+  }
+
   return {
     ...parsedSong,
     song,
     display,
     semitones,
+    changedKey:
+      display && (semitones !== 0 || !parsedSong.originalKey) ? display.soundingKey : null,
     script,
-    setSemitones: remembersKey
-      ? (value) => updateSettings({ semitones: value })
-      : setUnsavedSemitones,
+    setSemitones,
+    setKey: (key) => setSemitones(baseKey && key ? getSemitoneOffset(baseKey, key) : 0),
     setCapoFret: (value) => updateSettings({ capoFret: value }),
     setScript: (value) => updateSettings({ script: value }),
   };

@@ -54,6 +54,11 @@ export function resolveSectionOrder(chart: Chart, order: string[]): number[] {
   return sectionIndexes.length > 0 ? sectionIndexes : getDefaultOrder(chart);
 }
 
+/** The order for a page: as sung when `order` is given, else as written, with no added repeats. */
+export function getReadingOrder(chart: Chart, order: string[]): number[] {
+  return order.length > 0 ? resolveSectionOrder(chart, order) : getWrittenOrder(chart);
+}
+
 /** The sections as written. A marker without lines stands for the section of that name. */
 export function getWrittenOrder(chart: Chart): number[] {
   return chart.sections.flatMap((section, index) =>
