@@ -76,6 +76,7 @@ function openMemoryConnection(
       const { code } = parseInput(endSessionSchema, payload);
       const session = enterSession(code, (await requireMember()).id);
       sessions.delete(session.code);
+      session.listeners.delete(listener);
       session.listeners.forEach((other) => other.onSessionNotFound());
       return { code: session.code };
     },

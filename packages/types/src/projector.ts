@@ -19,6 +19,8 @@ export interface ProjectorState {
   nextSectionIndex: number | null;
   nextSongId: string | null;
   nextSongKey: string | null;
+  /** The section that the band opens the next song with. It can be an intro. */
+  nextSongSectionIndex: number | null;
   /** Rises with each change. A state with a lower sequence than the current one is stale. */
   sequence: number;
 }

@@ -6,7 +6,7 @@ export const SESSION_NOT_FOUND = 'session_not_found';
 
 // No 0, 1, I or O. 32 divides 256, so each symbol is equally likely for a random byte.
 const CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
-const CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${SESSION_CODE_LENGTH}}$`);
+export const SESSION_CODE_PATTERN = new RegExp(`^[${CODE_ALPHABET}]{${SESSION_CODE_LENGTH}}$`);
 
 export function createSessionCode(): string {
   const randomBytes = crypto.getRandomValues(new Uint8Array(SESSION_CODE_LENGTH));
@@ -19,5 +19,5 @@ export function normalizeSessionCode(text: string): string {
 }
 
 export function isSessionCode(text: string): boolean {
-  return CODE_PATTERN.test(text);
+  return SESSION_CODE_PATTERN.test(text);
 }

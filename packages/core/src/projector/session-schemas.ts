@@ -1,13 +1,14 @@
 import type { LyricScript } from '@stuti/types';
 import { boolean, number, object, string, type InferType } from 'yup';
 import { idSchema } from '../text/id-schema';
-import { normalizeSessionCode } from './session-code';
+import { normalizeSessionCode, SESSION_CODE_PATTERN } from './session-code';
 
 const MAX_INDEX = 10_000;
 const MAX_ACCEPTED_FONT_SCALE = 10;
 
 const optionalIdSchema = idSchema.nullable().default(null);
 const indexSchema = number().integer().min(0).max(MAX_INDEX);
+const optionalIndexSchema = indexSchema.nullable().default(null);
 const optionalKeySchema = string()
   .matches(/^[A-G][#b]?m?$/, { message: '${path} must be a key, such as Bb or F#m' })
   .nullable()
@@ -25,9 +26,10 @@ const stateSchema = object({
   script: string<LyricScript>().oneOf(['native', 'latin', 'both']).default('native'),
   itemId: optionalIdSchema,
   key: optionalKeySchema,
-  nextSectionIndex: indexSchema.nullable().default(null),
+  nextSectionIndex: optionalIndexSchema,
   nextSongId: optionalIdSchema,
   nextSongKey: optionalKeySchema,
+  nextSongSectionIndex: optionalIndexSchema,
   sequence: number().integer().min(0).max(Number.MAX_SAFE_INTEGER),
 });
 
@@ -37,3 +39,8 @@ export const createSessionSchema = stateSchema.shape({ setlistId: optionalIdSche
 export const joinSessionSchema = object({ code: codeSchema.required().max(64) });
 export const updateSessionSchema = stateSchema.shape({ code: codeSchema });
 export const endSessionSchema = object({ code: codeSchema });
+
+/** The join form catches a mistyped code. The server treats a malformed one as unknown. */
+export const typedCodeSchema = object({
+  code: codeSchema.required().matches(SESSION_CODE_PATTERN),
+});
