@@ -1,0 +1,1 @@
+export { SecondWindowScreen as default } from '@/features/projector/display/SecondWindowScreen';

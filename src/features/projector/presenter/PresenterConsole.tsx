@@ -1,0 +1,67 @@
+import { clsx } from 'clsx';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '@/components/Screen';
+import { useLayout } from '@/theme/useLayout';
+import { FullScreenButton } from '../stage/FullScreenButton';
+import type { FullScreenControl } from '../stage/useFullScreen';
+import { CurrentSlide } from './CurrentSlide';
+import { EndPresentationButton } from './EndPresentationButton';
+import { NextSlide } from './NextSlide';
+import { RunningOrder } from './RunningOrder';
+import { SessionBanner } from './SessionBanner';
+import { SessionCard } from './SessionCard';
+import { SlideControls } from './SlideControls';
+import { SlideSettings } from './SlideSettings';
+import { UnplannedSongButton } from './UnplannedSongButton';
+import type { Hosting } from './useHostedSession';
+import type { PresentationControl } from './usePresentation';
+
+interface PresenterConsoleProps {
+  control: PresentationControl;
+  hosting: Hosting;
+  fullScreen: FullScreenControl;
+  onEnd: () => Promise<void>;
+}
+
+export function PresenterConsole({
+  control,
+  hosting,
+  fullScreen,
+  onEnd,
+}: PresenterConsoleProps): ReactElement {
+  const { t } = useTranslation('projector');
+  const { isLandscape } = useLayout();
+  const sessionCard = <SessionCard hosting={hosting} />;
+
+  return (
+    <Screen
+      title={control.frame?.song.title ?? t('presenter.title')}
+      width={isLandscape ? 'full' : 'content'}
+      actions={
+        <>
+          <UnplannedSongButton onAdd={control.addSong} />
+          <FullScreenButton {...fullScreen} />
+        </>
+      }
+      footer={<SlideControls control={control} />}
+    >
+      <SessionBanner hosting={hosting} />
+      <View className={isLandscape ? 'w-full max-w-6xl flex-row gap-6 self-center' : 'gap-4'}>
+        <View className={clsx('gap-3', isLandscape && 'flex-[3]')}>
+          {!isLandscape && sessionCard}
+          <CurrentSlide control={control} />
+          {!isLandscape && <NextSlide control={control} />}
+        </View>
+        <View className={clsx('gap-4', isLandscape && 'flex-[2]')}>
+          {isLandscape && sessionCard}
+          {isLandscape && <NextSlide control={control} />}
+          <SlideSettings control={control} />
+          <RunningOrder control={control} />
+          <EndPresentationButton onEnd={onEnd} />
+        </View>
+      </View>
+    </Screen>
+  );
+}

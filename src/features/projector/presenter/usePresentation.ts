@@ -1,0 +1,81 @@
+import {
+  addUnplannedSong,
+  applyPlan,
+  startPresentation,
+  type Presentation,
+  type PresentationPlan,
+} from '@stuti/core/projector/presentation';
+import { createSlideState } from '@stuti/core/projector/projector-state';
+import {
+  getNextPosition,
+  getPreviousPosition,
+  type SongsById,
+} from '@stuti/core/projector/running-order';
+import { useMemo, useState } from 'react';
+import { usePreferences } from '@/services/preferences/preferences-store';
+import { useSongCache } from '@/services/songs/useSongCache';
+import { createDisplayFrame, type DisplayFrame } from '../display-frame';
+import type { SlideCommand } from '../useSlideKeys';
+import { useSongsWithRetry } from '../useSongsWithRetry';
+
+export interface PresentationControl {
+  presentation: Presentation;
+  songs: SongsById;
+  /** Null while the current song is unavailable. */
+  frame: DisplayFrame | null;
+  runCommand(command: SlideCommand): void;
+  updatePresentation(changes: Partial<Presentation>): void;
+  addSong(songId: string, timing: 'now' | 'next'): void;
+}
+
+function applyCommand(
+  presentation: Presentation,
+  songs: SongsById,
+  command: SlideCommand,
+): Presentation {
+  if (command === 'blank') return { ...presentation, blank: !presentation.blank };
+  const getPosition = command === 'next' ? getNextPosition : getPreviousPosition;
+  const position = getPosition(presentation, songs);
+  return position ? { ...presentation, position } : presentation;
+}
+
+function resumeOrStart(plan: PresentationPlan, stored?: Presentation): Presentation {
+  if (stored?.id === plan.id) return applyPlan(stored, plan);
+  return startPresentation(
+    plan,
+    stored ?? { fontScale: 1, script: usePreferences.getState().lyricScript },
+  );
+}
+
+/** `plan` must be memoized. */
+export function usePresentation(
+  plan: PresentationPlan,
+  stored?: Presentation,
+): PresentationControl {
+  const { markOpened } = useSongCache();
+  const [presentation, setPresentation] = useState(() => resumeOrStart(plan, stored));
+  const [appliedPlan, setAppliedPlan] = useState(plan);
+  if (plan !== appliedPlan) {
+    setAppliedPlan(plan);
+    setPresentation(applyPlan(presentation, plan));
+  }
+
+  const songs = useSongsWithRetry(presentation.entries.map(({ songId }) => songId));
+  const frame = useMemo(
+    () => createDisplayFrame(createSlideState(presentation, songs), songs),
+    [presentation, songs],
+  );
+
+  return {
+    presentation,
+    songs,
+    frame,
+    runCommand: (command) => setPresentation((current) => applyCommand(current, songs, command)),
+    updatePresentation: (changes) => setPresentation((current) => ({ ...current, ...changes })),
+    addSong(songId, timing) {
+      // Stores the song on the device, so that it survives a reload with no connection.
+      void markOpened(songId);
+      setPresentation((current) => addUnplannedSong(current, songId, timing));
+    },
+  };
+}
