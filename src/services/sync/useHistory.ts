@@ -1,5 +1,4 @@
-import { getHistoryEntries, getHistoryValue } from '@stuti/core/sync/history';
-import { planSearchRecord, type RecordedSearch } from '@stuti/core/sync/search-history';
+import { getHistoryEntries, getHistoryValue, normalizeQuery } from '@stuti/core/sync/history';
 import type { HistoryChange, HistoryEntry, HistoryKind } from '@stuti/types';
 import { useMemo } from 'react';
 import type { SyncEngine } from './sync-engine';
@@ -7,7 +6,6 @@ import { useSyncEngine, useSyncState } from './useSyncEngine';
 
 export interface HistoryActions {
   recordSong(songId: string): void;
-  /** Replaces the fragment that this component recorded on the way to `query`. */
   recordSearch(query: string): void;
   recordSetlist(setlistId: string): void;
   removeEntry(entry: HistoryEntry): void;
@@ -22,15 +20,12 @@ export function useHistory(kind: HistoryKind): HistoryEntry[] {
 
 function createHistoryActions({ store, submitChanges }: SyncEngine): HistoryActions {
   const submitChange = (change: HistoryChange): void => void submitChanges([change]);
-  let lastSearch: RecordedSearch | null = null;
   return {
     recordSong: (value) => submitChange({ type: 'recordHistory', kind: 'song', value }),
     recordSetlist: (value) => submitChange({ type: 'recordHistory', kind: 'setlist', value }),
     recordSearch(query) {
-      const entries = store.getState().data.histories.get('search')?.entries ?? [];
-      const { changes, search } = planSearchRecord(query, lastSearch, entries, Date.now());
-      lastSearch = search;
-      void submitChanges(changes);
+      const value = normalizeQuery(query);
+      if (value) submitChange({ type: 'recordHistory', kind: 'search', value });
     },
     removeEntry: (entry) =>
       submitChange({ type: 'removeHistory', kind: entry.kind, value: getHistoryValue(entry) }),

@@ -17,6 +17,11 @@ interface TimedValue {
   updatedAt: number;
 }
 
+export function normalizeQuery(text: string): string {
+  const singleLine = text.normalize('NFC').replace(/[\s\0]+/g, ' ');
+  return Array.from(singleLine).slice(0, MAX_QUERY_LENGTH).join('').trim();
+}
+
 /** Two searches that differ only in letter case are one entry. */
 export function getHistoryKey(value: string): string {
   return value.toLowerCase();

@@ -1,0 +1,53 @@
+import { FlashList } from '@shopify/flash-list';
+import { LAYOUT } from '@stuti/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Skeleton } from '@/components/Skeleton';
+import { useSession } from '@/services/session/useSession';
+import { useIsUserDataLoaded } from '@/services/sync/useSyncEngine';
+import { useSyncStatus } from '@/services/sync/useSyncStatus';
+
+/** Lets the last row scroll clear of a floating button or a snackbar. */
+const BOTTOM_PADDING = 96;
+
+interface UserDataListProps<Row> {
+  rows: Row[];
+  renderRow: (row: Row) => ReactNode;
+  getRowKey: (row: Row) => string;
+  header: ReactNode;
+  empty: ReactNode;
+}
+
+/** A member's list is known to be empty only after the server has answered once. */
+function EmptyContent({ children }: { children: ReactNode }): ReactNode {
+  const { user } = useSession();
+  const isLoaded = useIsUserDataLoaded();
+  const { hasSynced, syncError } = useSyncStatus();
+  if (isLoaded && (hasSynced || !user)) return children;
+  return syncError ? null : <Skeleton />;
+}
+
+/** A list of cards that is drawn from the device's copy of the user's data. */
+export function UserDataList<Row>({
+  rows,
+  renderRow,
+  getRowKey,
+  header,
+  empty,
+}: UserDataListProps<Row>): ReactElement {
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={({ item }) => <View className="pt-3">{renderRow(item)}</View>}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: BOTTOM_PADDING }}
+      ListHeaderComponent={<View className="gap-3">{header}</View>}
+      ListEmptyComponent={
+        <View className="pt-3">
+          <EmptyContent>{empty}</EmptyContent>
+        </View>
+      }
+    />
+  );
+}

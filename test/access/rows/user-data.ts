@@ -1,0 +1,58 @@
+import {
+  allowEveryone,
+  allowMembers,
+  allowOwner,
+  type AccessContext,
+  type AccessRow,
+} from '../access-row';
+
+async function prepareSetlist({ owner, createSong }: AccessContext, visibility = 'public') {
+  const items = [{ songId: await createSong() }];
+  const { id } = await owner.api.userData.createSetlist({ name: 'Sunday', visibility, items });
+  return { params: { id } };
+}
+
+async function prepareSong({ createSong }: AccessContext) {
+  return { params: { songId: await createSong() } };
+}
+
+export const rows: AccessRow[] = [
+  { route: 'GET /setlists', statuses: allowMembers(200) },
+  {
+    route: 'POST /setlists',
+    statuses: allowMembers(201),
+    prepare: () => ({ body: { name: 'Sunday' } }),
+  },
+  {
+    route: 'GET /setlists/:id',
+    description: '(public)',
+    statuses: allowEveryone(200),
+    prepare: prepareSetlist,
+  },
+  {
+    route: 'GET /setlists/:id',
+    description: '(private)',
+    statuses: { ...allowEveryone(404), owner: 200 },
+    prepare: (context) => prepareSetlist(context, 'private'),
+  },
+  {
+    route: 'PATCH /setlists/:id',
+    statuses: allowOwner(200),
+    prepare: async (context) => ({ ...(await prepareSetlist(context)), body: { name: 'Easter' } }),
+  },
+  { route: 'DELETE /setlists/:id', statuses: allowOwner(204), prepare: prepareSetlist },
+  { route: 'GET /favorites', statuses: allowMembers(200) },
+  { route: 'PUT /favorites/:songId', statuses: allowMembers(204), prepare: prepareSong },
+  { route: 'DELETE /favorites/:songId', statuses: allowMembers(204), prepare: prepareSong },
+  { route: 'GET /history', statuses: allowMembers(200) },
+  {
+    route: 'PUT /history',
+    statuses: allowMembers(200),
+    prepare: () => ({ body: { entries: [] } }),
+  },
+  {
+    route: 'POST /sync',
+    statuses: { ...allowMembers(409), owner: 200 },
+    prepare: ({ owner }) => ({ body: { userId: owner.user.id, cursor: 0, edits: [] } }),
+  },
+];
