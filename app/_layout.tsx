@@ -1,3 +1,29 @@
 import '../global.css';
-import '@/i18n/i18n';
-export { Slot as default } from 'expo-router';
+import { SplashScreen } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { AppProviders } from '@/features/shell/AppProviders';
+import { RootNavigator } from '@/features/shell/RootNavigator';
+import { useAppReadiness } from '@/features/shell/useAppReadiness';
+import { SyncManager } from '@/features/sync/SyncManager';
+import { useProfileSync } from '@/services/session/useProfileSync';
+
+export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const isReady = useAppReadiness();
+  useProfileSync();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders>
+      <SyncManager />
+      <RootNavigator />
+    </AppProviders>
+  );
+}

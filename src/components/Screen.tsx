@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import type { Href } from 'expo-router';
 import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, View, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppBar } from './AppBar';
 import { ScreenEdgesContext } from './screen-edges';
@@ -32,6 +32,7 @@ interface ScreenProps {
   /** False gives an unpadded column, for content that scrolls by itself. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  scrollProps?: ScrollViewProps;
   width?: keyof typeof COLUMN_CLASS_NAMES;
   /** Stays visible under the content and above the keyboard. */
   footer?: ReactNode;
@@ -81,9 +82,11 @@ export function Screen(props: ScreenProps): ReactElement {
             <ScrollArea
               ref={props.scrollRef}
               scrollEventThrottle={50}
-              onScroll={(event) =>
-                setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET)
-              }
+              {...props.scrollProps}
+              onScroll={(event) => {
+                setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET);
+                props.scrollProps?.onScroll?.(event);
+              }}
               contentContainerClassName="grow"
             >
               <View

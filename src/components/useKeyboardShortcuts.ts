@@ -24,7 +24,7 @@ function isKeyReserved(event: KeyboardEvent): boolean {
 function blurClickedControl(event: MouseEvent): void {
   const isPointerClick = event.detail > 0;
   if (!isPointerClick || !(event.target instanceof Element)) return;
-  event.target.closest<HTMLElement>(CONTROL_SELECTOR)?.blur();
+  event.target.closest<HTMLElement>(`${CONTROL_SELECTOR}, [type=range]`)?.blur();
 }
 
 /** Handles keys in browsers, except while typing, under an overlay, or behind another screen. */

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { SONG_LANGUAGES } from '@/i18n/languages';
+import { useLanguageName } from '@/i18n/useLanguageName';
+import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
+import { LanguageTile } from './LanguageTile';
+
+export function SongLanguagesStep(): ReactElement {
+  const { t } = useTranslation('welcome');
+  const getLanguageName = useLanguageName();
+  const songLanguages = usePreferences((preferences) => preferences.songLanguages);
+
+  function toggleLanguage(language: string): void {
+    updatePreferences({
+      songLanguages: songLanguages.includes(language)
+        ? songLanguages.filter((code) => code !== language)
+        : [...songLanguages, language],
+    });
+  }
+
+  return (
+    <>
+      <View className="mb-4 gap-2">
+        <Text role="heading" variant="headline">
+          {t('songLanguages')}
+        </Text>
+        <Text color="muted">{t('songLanguagesHint')}</Text>
+      </View>
+      <View role="group" aria-label={t('songLanguages')} className="flex-row flex-wrap gap-2">
+        {SONG_LANGUAGES.map((language) => (
+          <LanguageTile
+            key={language}
+            role="checkbox"
+            name={getLanguageName(language)}
+            isSelected={songLanguages.includes(language)}
+            onPress={() => toggleLanguage(language)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
