@@ -8,8 +8,8 @@ import { ACCOUNT_EXPORT_VERSION, type AuthSession, type User } from '@stuti/type
 import type { AccountApi } from '@/services/api/account-api';
 import { ApiError } from '@/services/api/api-error';
 import type { MemoryContext } from './memory-context';
-import type { MemoryDatabase } from './memory-database';
 import { createMemoryId } from './memory-id';
+import { createMemoryUserDataApi } from './memory-user-data-api';
 import { findOrCreateMemoryUser } from './memory-users';
 import { parseInput } from './memory-validation';
 
@@ -23,14 +23,24 @@ interface AccountTables {
   accessTokensByRefreshToken: Map<string, string>;
 }
 
+async function exportUserData(context: MemoryContext): Promise<object> {
+  const userData = createMemoryUserDataApi(context);
+  return {
+    setlists: (await userData.listSetlists()).items,
+    favorites: (await userData.listFavorites()).items,
+    history: (await userData.listHistory()).items,
+  };
+}
+
 /** Every subject that stores records of a user has an entry here. */
-const SUBJECT_EXPORTERS: ((database: MemoryDatabase, userId: string) => object)[] = [];
+const SUBJECT_EXPORTERS: ((context: MemoryContext) => Promise<object>)[] = [exportUserData];
 
 function createAccountTables(): AccountTables {
   return { codesByEmail: new Map(), accessTokensByRefreshToken: new Map() };
 }
 
-export function createMemoryAccountApi({ database, requireMember }: MemoryContext): AccountApi {
+export function createMemoryAccountApi(context: MemoryContext): AccountApi {
+  const { database, requireMember } = context;
   const { codesByEmail, accessTokensByRefreshToken } = database.getTables(createAccountTables);
 
   function consumeCode(email: string, code: string): boolean {
@@ -89,7 +99,9 @@ export function createMemoryAccountApi({ database, requireMember }: MemoryContex
         exportedAt: new Date().toISOString(),
         user,
       };
-      const subjects = SUBJECT_EXPORTERS.map((exportSubject) => exportSubject(database, user.id));
+      const subjects = await Promise.all(
+        SUBJECT_EXPORTERS.map((exportSubject) => exportSubject(context)),
+      );
       return Object.assign(header, ...subjects);
     },
 

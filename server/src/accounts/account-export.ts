@@ -1,12 +1,28 @@
 import { ACCOUNT_EXPORT_VERSION, type AccountExport, type User } from '@stuti/types';
+import { exportCommunityRecords } from '../community/community-export';
 import type { Queryable } from '../database/pool';
+import { listFavorites } from '../user-data/favorite-queries';
+import { listHistory } from '../user-data/history-queries';
+import { listSetlists } from '../user-data/setlist-queries';
 import { exportSessions } from './session-queries';
 
 /** Returns one subject's records of a user as named lists, such as `{favorites: [...]}`. */
 type SubjectExporter = (database: Queryable, userId: string) => Promise<object>;
 
+async function exportUserData(database: Queryable, userId: string): Promise<object> {
+  return {
+    setlists: await listSetlists(database, userId),
+    favorites: await listFavorites(database, userId),
+    history: await listHistory(database, userId),
+  };
+}
+
 /** Every subject that stores rows of a user has an entry here. */
-const SUBJECT_EXPORTERS: SubjectExporter[] = [exportSessions];
+const SUBJECT_EXPORTERS: SubjectExporter[] = [
+  exportSessions,
+  exportUserData,
+  exportCommunityRecords,
+];
 
 export async function exportAccount(database: Queryable, user: User): Promise<AccountExport> {
   const subjects = await Promise.all(

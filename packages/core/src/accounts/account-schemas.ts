@@ -1,5 +1,7 @@
 import { UI_LANGUAGES } from '@stuti/types';
 import { array, object, string } from 'yup';
+import { languageCodeSchema } from '../catalog/catalog-field-schemas';
+import { foldDigits } from '../search/fold-text';
 import { createTextSchema } from '../text/text-schema';
 import { CODE_LENGTH } from './sign-in-rules';
 
@@ -21,11 +23,12 @@ export const emailSchema = string()
   // yup accepts "name@gmail", to which no mail can be delivered.
   .test('email', '${path} must be a valid email', hasTopLevelDomain);
 
-export const languageListSchema = array(
-  string()
-    .required()
-    .matches(/^[a-z]{2,3}$/, '${path} must be an ISO 639 code'),
-).max(MAX_LANGUAGE_COUNT);
+export const languageListSchema = array(languageCodeSchema.required()).max(MAX_LANGUAGE_COUNT);
+
+/** Keeps the digits of a typed or pasted code, in whichever script they were written. */
+export function normalizeCode(text: string): string {
+  return foldDigits(text).replace(/\D/g, '');
+}
 
 export const profileSchema = object({
   displayName: createTextSchema({ max: MAX_DISPLAY_NAME_LENGTH }),
@@ -43,7 +46,11 @@ export const codeRequestSchema = object({
 
 export const sessionRequestSchema = object({
   email: emailSchema,
-  code: string().trim().required().length(CODE_LENGTH),
+  code: string()
+    .ensure()
+    .transform((value) => normalizeCode(String(value)))
+    .required()
+    .length(CODE_LENGTH),
   initialProfile: profileSchema,
 });
 

@@ -1,0 +1,1 @@
+export { CommunitySetlistScreen as default } from '@/features/community/CommunitySetlistScreen';

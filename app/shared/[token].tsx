@@ -1,0 +1,1 @@
+export { LinkedSetlistScreen as default } from '@/features/community/LinkedSetlistScreen';

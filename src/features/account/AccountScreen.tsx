@@ -1,0 +1,54 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/Screen';
+import { useSession } from '@/services/session/useSession';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { DisplaySettings } from './DisplaySettings';
+import { DownloadDataRow } from './DownloadDataRow';
+import { EraseDeviceRow } from './EraseDeviceRow';
+import { GuestCard } from './GuestCard';
+import { LanguageSettings } from './LanguageSettings';
+import { MemberCard } from './MemberCard';
+import { SessionExpiredBanner } from './SessionExpiredBanner';
+import { SignOutRow } from './SignOutRow';
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  const router = useRouter();
+  const { user } = useSession();
+
+  return (
+    <Screen title={t('title')} hasLargeTitle backHref="/library">
+      {user ? <MemberCard user={user} /> : <GuestCard />}
+      <SessionExpiredBanner />
+      <LanguageSettings />
+      <DisplaySettings />
+      <ListGroup title={t('about.title')}>
+        <ListRow
+          icon="info-outline"
+          title={t('about.credits')}
+          onPress={() => router.push('/credits')}
+        />
+        <ListRow
+          icon="lock-outline"
+          title={t('about.privacy')}
+          onPress={() => router.push('/privacy')}
+        />
+      </ListGroup>
+      <ListGroup title={t('data.title')}>
+        {user ? (
+          <>
+            <DownloadDataRow />
+            <SignOutRow />
+            <DeleteAccountRow />
+          </>
+        ) : (
+          <EraseDeviceRow />
+        )}
+      </ListGroup>
+    </Screen>
+  );
+}

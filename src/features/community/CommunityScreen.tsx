@@ -1,0 +1,75 @@
+import { COMMUNITY_SORTS, type CommunitySort } from '@stuti/types';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { getNextPageNumber } from '@/components/paging';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { LanguageChips } from '@/features/browse/LanguageChips';
+import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
+import { useServices } from '@/services/services';
+import { COMMUNITY_QUERY_KEY } from './community-query-keys';
+import { CommunityCard } from './CommunityCard';
+
+const CARD_GAP = 12;
+
+function EmptyCommunity({ isFiltered }: { isFiltered: boolean }): ReactElement {
+  const { t } = useTranslation('community');
+  const router = useRouter();
+  const action = isFiltered
+    ? { label: t('empty.filteredAction'), onPress: () => updatePreferences({ songLanguages: [] }) }
+    : { label: t('empty.action'), onPress: () => router.dismissTo('/setlists') };
+  return (
+    <EmptyState
+      icon="groups"
+      title={t('empty.title')}
+      message={t(isFiltered ? 'empty.filteredMessage' : 'empty.message')}
+      action={action}
+    />
+  );
+}
+
+export function CommunityScreen(): ReactElement {
+  const { t } = useTranslation('community');
+  const { api } = useServices();
+  const languages = usePreferences((preferences) => preferences.songLanguages);
+  const [sort, setSort] = useState<CommunitySort>('newest');
+  const query = useInfiniteQuery({
+    queryKey: [COMMUNITY_QUERY_KEY, 'list', sort, languages],
+    queryFn: ({ pageParam }) =>
+      api.community.listSetlists({ sort, lang: languages, page: pageParam }),
+    initialPageParam: 1,
+    getNextPageParam: getNextPageNumber,
+    // A member who has just published expects to find their setlist here.
+    refetchOnMount: 'always',
+  });
+
+  const header = (
+    <View className="gap-2 pb-3">
+      <SegmentedControl
+        label={t('sort.label')}
+        options={COMMUNITY_SORTS.map((value) => ({ value, label: t(`sort.${value}`) }))}
+        value={sort}
+        onChange={setSort}
+      />
+      <LanguageChips />
+    </View>
+  );
+
+  return (
+    <Screen title={t('title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        header={header}
+        gap={CARD_GAP}
+        keyExtractor={(setlist) => setlist.id}
+        renderItem={({ item }) => <CommunityCard setlist={item} />}
+        empty={<EmptyCommunity isFiltered={languages.length > 0} />}
+      />
+    </Screen>
+  );
+}

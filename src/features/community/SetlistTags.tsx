@@ -1,0 +1,25 @@
+import type { SetlistHeading } from '@stuti/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Tag } from '@/components/Tag';
+import { useLanguageName } from '@/i18n/useLanguageName';
+
+interface SetlistTagsProps {
+  setlist: SetlistHeading;
+  itemCount: number;
+}
+
+export function SetlistTags({ setlist, itemCount }: SetlistTagsProps): ReactElement {
+  const { t } = useTranslation('community');
+  const getLanguageName = useLanguageName();
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <Tag label={t('songCount', { count: itemCount })} />
+      {setlist.language ? <Tag label={getLanguageName(setlist.language)} /> : null}
+      {setlist.copyCount > 0 && (
+        <Tag icon="content-copy" label={t('copyCount', { count: setlist.copyCount })} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import type { SharedSetlistItem, SongSummary } from '@stuti/types';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { SongTitle } from '@/features/search/SongTitle';
+import { formatOrder } from '@/features/song/song-labels';
+import { useKeyLabel } from '@/features/song/useKeyLabel';
+import { getItemKey } from './item-key';
+
+function ItemKey({ songKey }: { songKey: string }): ReactElement {
+  const { t } = useTranslation('song');
+  const getKeyLabel = useKeyLabel();
+  const keyLabel = getKeyLabel(songKey);
+  return (
+    <View
+      role="img"
+      aria-label={t('key.named', { key: keyLabel })}
+      className="min-h-10 min-w-10 items-center justify-center rounded-full bg-tonal px-2"
+    >
+      <Text variant="label" color="on-tonal">
+        {keyLabel}
+      </Text>
+    </View>
+  );
+}
+
+function SongItemRow({ item, song }: { item: SharedSetlistItem; song: SongSummary }): ReactElement {
+  const { t } = useTranslation('song');
+  const router = useRouter();
+  const key = getItemKey(item);
+  const details = [formatOrder(item.order, t), item.note].filter(Boolean).join('\n');
+
+  function openSong(): void {
+    router.push({ pathname: `/song/${song.id}`, params: key ? { key } : {} });
+  }
+
+  return (
+    <Touchable
+      onPress={openSong}
+      className="min-h-16 flex-row items-center gap-3 rounded-card px-4 py-3"
+    >
+      <Text face="serif" color="muted" className="min-w-6 text-center">
+        {item.position + 1}
+      </Text>
+      <View className="flex-1 gap-0.5">
+        <SongTitle song={song} />
+        {details ? (
+          <Text variant="small" color="muted">
+            {details}
+          </Text>
+        ) : null}
+      </View>
+      {key ? <ItemKey songKey={key} /> : null}
+    </Touchable>
+  );
+}
+
+export function SharedItemRow({ item }: { item: SharedSetlistItem }): ReactElement {
+  const { t } = useTranslation('community');
+  if (!item.song) return <ListRow icon="music-off" title={t('setlist.unavailableSong')} />;
+  return <SongItemRow item={item} song={item.song} />;
+}
