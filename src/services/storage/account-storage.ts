@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cacheStorage } from './cache-storage';
+import { listKeys } from './key-value-storage';
 
 export const GUEST_ACCOUNT_ID = 'guest';
 
@@ -7,8 +9,16 @@ export function getAccountStorageKey(accountId: string, name: string): string {
   return `stuti:account:${accountId}:${name}`;
 }
 
-export async function clearAccountStorage(accountId: string): Promise<void> {
-  const prefix = getAccountStorageKey(accountId, '');
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefix)));
+async function removeKeys(prefix: string): Promise<void> {
+  for (const storage of [AsyncStorage, cacheStorage]) {
+    await storage.multiRemove(await listKeys(storage, prefix));
+  }
+}
+
+export function clearAccountStorage(accountId: string): Promise<void> {
+  return removeKeys(getAccountStorageKey(accountId, ''));
+}
+
+export function clearDeviceStorage(): Promise<void> {
+  return removeKeys('stuti:');
 }

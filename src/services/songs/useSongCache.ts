@@ -1,0 +1,28 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useServices, type Services } from '../services';
+import { useSession } from '../session/useSession';
+import { getAccountStorageKey } from '../storage/account-storage';
+import { cacheStorage } from '../storage/cache-storage';
+import { SongCache } from './song-cache';
+import { createSongLoader, type SongLoader } from './song-loader';
+
+// One loader per account, because its cache serializes that account's writes.
+const loadersByServices = new WeakMap<Services, Map<string, SongLoader>>();
+
+export function useSongCache(): SongLoader {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const { accountId } = useSession();
+  const loaders = loadersByServices.get(services) ?? new Map<string, SongLoader>();
+  const loader =
+    loaders.get(accountId) ??
+    createSongLoader({
+      accountId,
+      queryClient,
+      cache: new SongCache(cacheStorage, getAccountStorageKey(accountId, 'songs:v1')),
+      fetchSong: (id) => services.api.catalog.getSong(id),
+      findDownloadedSong: async () => null,
+    });
+  loadersByServices.set(services, loaders.set(accountId, loader));
+  return loader;
+}
