@@ -7,6 +7,7 @@ import { createCurationRouter } from './curation/curation-routes';
 import type { ServerDependencies } from './dependencies';
 import { createDownloadRouter } from './downloads/download-routes';
 import { createNotFoundError } from './http/http-error';
+import { createHealthRouter } from './operations/health-routes';
 import { createSubmissionRouter } from './submissions/submission-routes';
 import { createUserDataRouter } from './user-data/user-data-routes';
 
@@ -20,6 +21,7 @@ export function createApiRouter(dependencies: ServerDependencies): Router {
     createCommunityRouter(dependencies),
     createSubmissionRouter(dependencies),
     createCurationRouter(dependencies),
+    createHealthRouter(dependencies),
     () => {
       throw createNotFoundError('Route');
     },

@@ -1,28 +1,75 @@
 import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
+import compression from 'compression';
 import cors from 'cors';
-import express from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import { createApiRouter } from './api-router';
 import type { ServerDependencies } from './dependencies';
 import { createErrorHandler } from './http/error-handler';
+import { createRequestLog } from './http/request-log';
+import { createRequestRateLimit } from './http/request-rate-limit';
+import { createSecurityHeaders } from './http/security-headers';
+import { createWebAppRouter } from './http/web-app';
+import { scheduleCleanup } from './operations/expired-rows';
 import { attachProjectorServer } from './projector/projector-server';
+
+const MAX_JSON_BODY_SIZE = '1mb';
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+// Longer than the 60 s idle timeout of common reverse proxies, so that the proxy closes first.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const IDLE_CONNECTION_POLL_MS = 50;
 
 export interface StutiServer {
   httpServer: HttpServer;
+  /** Stops accepting connections, and resolves when the requests in progress have finished. */
   close(): Promise<void>;
 }
 
-export function createServer(dependencies: ServerDependencies): StutiServer {
+// Routes whose responses may be cached set their own header.
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+};
+
+function createApp(dependencies: ServerDependencies): Express {
   const { logger, settings } = dependencies;
   const app = express();
-  app.use('/api', cors(), express.json({ limit: '1mb' }), createApiRouter(dependencies));
-  if (settings.webDirectory) {
-    app.use(express.static(settings.webDirectory));
-    app.use((_request, response) =>
-      response.sendFile('index.html', { root: settings.webDirectory }),
-    );
-  }
+  app.set('trust proxy', settings.trustedProxyCount);
+  app.use(createSecurityHeaders(settings.publicUrl));
+  app.use(
+    '/api',
+    createRequestLog(logger),
+    // Any origin may call the API, because credentials are bearer tokens and never cookies.
+    cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS }),
+    createRequestRateLimit(settings.requestsPerMinute),
+    disableCaching,
+    compression(),
+    express.json({ limit: MAX_JSON_BODY_SIZE }),
+    createApiRouter(dependencies),
+  );
+  if (settings.webDirectory) app.use(createWebAppRouter(settings.webDirectory));
   app.use(createErrorHandler(logger));
-  const httpServer = createHttpServer(app);
+  return app;
+}
+
+export function createServer(dependencies: ServerDependencies): StutiServer {
+  const httpServer = createHttpServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(dependencies),
+  );
   const projectorServer = attachProjectorServer(httpServer, dependencies);
-  return { httpServer, close: () => projectorServer.close() };
+  const stopCleanup = scheduleCleanup(dependencies.database, dependencies.logger);
+  return {
+    httpServer,
+    async close() {
+      stopCleanup();
+      // Node closes only the keep-alive connections that are idle at the moment of the call.
+      const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
+      httpServer.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      );
+      // Closing Socket.IO also closes the HTTP server.
+      await projectorServer.close();
+      clearInterval(timer);
+    },
+  };
 }

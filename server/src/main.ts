@@ -1,12 +1,14 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import closeWithGrace from 'close-with-grace';
 import { createSmtpCodeDelivery } from './accounts/smtp-code-delivery';
 import { createServer } from './create-server';
 import { openDatabase } from './database/open-database';
+import { listenOnPort } from './http/listen';
 import { readServerEnvironment } from './operations/environment';
 import { createLogger } from './operations/logger';
 import { runCommand } from './operations/operator-error';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 await runCommand(async () => {
   const environment = readServerEnvironment(process.env);
@@ -24,6 +26,13 @@ await runCommand(async () => {
       webDirectory: path.resolve(environment.WEB_DIR),
     },
   });
-  await once(server.httpServer.listen(environment.PORT), 'listening');
-  logger.info({ port: (server.httpServer.address() as AddressInfo).port }, 'listening');
+  const port = await listenOnPort(server.httpServer, environment.PORT);
+
+  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
+    if (err) logger.fatal({ err }, 'uncaught error');
+    logger.info({ signal }, 'shutting down');
+    await server.close();
+    await database.end();
+  });
+  logger.info({ port }, 'listening');
 });
