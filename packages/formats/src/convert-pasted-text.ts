@@ -1,8 +1,7 @@
 import { buildSong, type ParsedSong } from './draft/build-song';
 import { assembleDraft } from './text/assemble-draft';
-import { removeDoubleSpacing } from './text/double-spacing';
 import { splitLines } from './text/split-lines';
-import { readToken } from './text/tokenize';
+import { readTokens } from './text/tokenize';
 import { SongFileError } from './song-file-error';
 
 /**
@@ -11,9 +10,8 @@ import { SongFileError } from './song-file-error';
  * This module and its imports run on phones, so they use no Node API and no file parser.
  */
 export function convertPastedText(text: string): ParsedSong {
-  const tokens = splitLines(text).flatMap((line) => readToken(line) ?? []);
   try {
-    return buildSong(assembleDraft(removeDoubleSpacing(tokens)));
+    return buildSong(assembleDraft(readTokens(splitLines(text))));
   } catch (error) {
     if (error instanceof SongFileError) return { body: text };
     throw error;

@@ -1,3 +1,5 @@
+import { parseSongYear } from '@stuti/core/catalog/catalog-field-schemas';
+import { normalizeTimeSignature } from '@stuti/core/catalog/time-signature';
 import type { BookEntry, SongRecord, SongRights } from '@stuti/types';
 import { assertFormatVersion } from '../format-version';
 import { buildChart } from './build-chart';
@@ -9,8 +11,9 @@ import type { SongDraft } from './song-draft';
 export type ParsedSong = Partial<SongRecord> & Pick<SongRecord, 'body'>;
 
 const PUBLIC_DOMAIN_PATTERN = /^(?:© ?)?public domain\.?$/i;
+const UNNAMED_BOOK = 'Hymnal';
 const MIN_TEMPO_BPM = 20;
-const MAX_TEMPO_BPM = 300;
+const MAX_TEMPO_BPM = 400;
 
 /** Applies the rules that all formats share. Values that the file lacks are left out. */
 export function buildSong(draft: SongDraft): ParsedSong {
@@ -29,8 +32,8 @@ export function buildSong(draft: SongDraft): ParsedSong {
     ),
     language: values.language?.[0],
     ...readLists(values),
-    year: readYear(values.year?.[0] ?? ''),
-    timeSignature: /\b[1-9]\d?\/(?:[1248]|16)\b/.exec(values.time?.[0] ?? '')?.[0],
+    year: parseSongYear(/\d{4}/.exec(values.year?.[0] ?? '')?.[0] ?? ''),
+    timeSignature: normalizeTimeSignature(values.time?.[0] ?? ''),
     tempoBpm: readTempo(values.tempo?.[0] ?? ''),
     books: [...(draft.books ?? []), ...readBooks(values)],
     source: values.source?.[0],
@@ -57,11 +60,6 @@ function splitTopics(text: string): string[] {
   return text.split(';').flatMap((group) => splitList(group.replace(/^[^:]*:/, ''), /[,/|]/));
 }
 
-function readYear(text: string): number | undefined {
-  const year = Number(/\b(?:1[5-9]|20)\d\d\b/.exec(text)?.[0]);
-  return year <= new Date().getFullYear() ? year : undefined;
-}
-
 function readTempo(text: string): number | undefined {
   const tempoBpm = Number(/\d+/.exec(text)?.[0]);
   return tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM ? tempoBpm : undefined;
@@ -77,8 +75,20 @@ function readBooks({ book = [], number = [], bookEntry }: FieldValues): BookEntr
       };
     });
   }
+  if (book.length === 0) return number.flatMap(readHymnNumber);
   const names = book.flatMap((text) => splitList(text, /[,;]/));
   return names.map((name, index) => ({ name, number: number[index] ?? '' }));
+}
+
+/** OpenSong has one field for a number, which people often type after the name of its book. */
+function readHymnNumber(text: string): BookEntry[] {
+  const match = /\b\d{1,6}[a-z]?$/i.exec(text);
+  if (!match) return [];
+  const name = text
+    .slice(0, match.index)
+    .replace(/[#:,] ?$/, '')
+    .trim();
+  return [{ name: name || UNNAMED_BOOK, number: match[0] }];
 }
 
 function removeDuplicates(items: string[]): string[] {

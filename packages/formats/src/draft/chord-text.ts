@@ -1,11 +1,16 @@
 import { isChord, toAsciiAccidentals } from '@stuti/core/music/chord';
 
+/** Points to a fingering that the file defines. */
+const VOICING_MARK_PATTERN = /['†*]$/;
+
 /**
  * Reads a chord whatever its letter case or parentheses. Returns null for other text.
  * @example readChord('(d/f#)') // 'D/F#'
  */
 export function readChord(text: string): string | null {
-  const symbol = toAsciiAccidentals(text.replace(/^\((.*)\)$/, '$1'));
+  const symbol = toAsciiAccidentals(
+    text.replace(/^\((.*)\)$/, '$1').replace(VOICING_MARK_PATTERN, ''),
+  );
   if (isChord(symbol)) return symbol;
   const recasedSymbol = symbol
     .toLowerCase()

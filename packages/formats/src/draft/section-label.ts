@@ -6,6 +6,7 @@ const OTHER_LABEL_PATTERN =
   /^(tag|solo|vamp|turnaround|break|breakdown|post-? ?chorus|descant|misc|other|response) ?(\d{0,2})$/;
 /** The Tamil and Telugu plurals, which head a list of numbered verses. */
 const VERSES_HEADING_PATTERN = /^(?:சரணங்கள்|చరణములు|చరణాలు)$/;
+const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight'];
 /** The one-letter names of OpenLyrics, OpenLP and OpenSong that the chart format lacks. */
 const NAMES_BY_CODE: Record<string, string> = { o: 'other', t: 'tag', s: 'solo', m: 'interlude' };
 
@@ -15,9 +16,11 @@ const NAMES_BY_CODE: Record<string, string> = { o: 'other', t: 'tag', s: 'solo',
  */
 export function readSectionLabel(label: string): string | null {
   if (VERSES_HEADING_PATTERN.test(label)) return 'verse';
-  const { kind, number } = parseSectionName(label);
+  if (label.length > MAX_LABEL_LENGTH) return null;
+  const plainLabel = simplifyLabel(label);
+  const { kind, number } = parseSectionName(plainLabel);
   if (kind !== 'other') return number === null ? kind : `${kind} ${number}`;
-  const match = OTHER_LABEL_PATTERN.exec(label.trim().toLowerCase());
+  const match = OTHER_LABEL_PATTERN.exec(plainLabel);
   return match && `${match[1]} ${match[2]}`.trim();
 }
 
@@ -29,6 +32,18 @@ export function readSectionCode(code: string): string {
   const [, letter, digits] = /^([a-z])(?:(\d+)[a-z]?)?$/.exec(code.toLowerCase()) ?? [];
   const label = letter ? `${NAMES_BY_CODE[letter] ?? letter} ${digits ?? ''}` : code;
   return readSectionLabel(label) ?? toCustomName(code);
+}
+
+/** "Final Chorus (softly)" gives "chorus", and "Verse Two" and "2nd verse" give "verse 2". */
+function simplifyLabel(label: string): string {
+  return label
+    .trim()
+    .toLowerCase()
+    .replace(/ ?:$/, '')
+    .replace(/^(?:final|last|guitar|piano) (?=.{4})/, '')
+    .replace(/^([a-z-]{3,}(?: \d+)?) ?\([a-z ]+\)$/, '$1')
+    .replace(/^(\d)(?:st|nd|rd|th) (.+)$/, '$2 $1')
+    .replace(/ [a-z]+$/, (word) => String(NUMBER_WORDS.indexOf(word.trim()) + 1 || word));
 }
 
 function toCustomName(label: string): string {

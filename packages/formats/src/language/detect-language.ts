@@ -36,6 +36,8 @@ const SCRIPTS = Object.entries(LANGUAGES_BY_SCRIPT).map(([name, languages]) => (
   languages,
 }));
 
+const DISTINCTIVE_LETTERS = { cs: /[řěů]/, sk: /[ľĺŕ]/, pl: /[łź]/, hu: /[őű]/, vi: /[ơư]/ };
+
 /** Low, because many files print a romanization under each line. */
 const MIN_SCRIPT_SHARE = 0.25;
 const MIN_MARKER_COUNT = 4;
@@ -65,6 +67,10 @@ function detectLatinLanguage(words: string[]): LanguageEvidence {
   const markerCount = words.filter((word) => LATIN_MARKER_WORDS[language].has(word)).length;
   const hasMarkers = markerCount >= words.length * MIN_LATIN_MARKER_SHARE;
   if (certainty === 'certain' && hasMarkers) return { candidates: [language], certainty };
+
+  const text = words.join(' ');
+  const letterMatch = Object.entries(DISTINCTIVE_LETTERS).find(([, letters]) => letters.test(text));
+  if (letterMatch) return { candidates: [letterMatch[0]], certainty: 'certain' };
 
   const isPlausible =
     (language === 'en' && hasMarkers) || new Set(words).size <= MAX_ASSUMED_WORD_COUNT;

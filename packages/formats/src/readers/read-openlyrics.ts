@@ -2,7 +2,8 @@ import { XmlElement, XmlText, type XmlNode } from '@rgrove/parse-xml';
 import { formatAnnotation } from '../draft/chord-text';
 import { mergeVerseParts, type CodedVerse } from '../draft/merge-verse-parts';
 import { readSectionCode } from '../draft/section-label';
-import type { DraftField, SongDraft } from '../draft/song-draft';
+import type { DraftField, DraftSection, SongDraft } from '../draft/song-draft';
+import { SongFileError } from '../song-file-error';
 import { getChordSymbol } from '../xml/openlyrics-chord';
 import { findElements, getLocalName } from '../xml/xml-tree';
 
@@ -11,6 +12,7 @@ interface Verse extends CodedVerse {
   isTransliteration: boolean;
 }
 
+const MAX_LANGUAGE_COUNT = 20;
 const SIMPLE_PROPERTIES = ['copyright', 'released', 'key', 'tempo', 'timesignature', 'verseorder'];
 /** An export keeps in comments the values that OpenLyrics has no element for. */
 const EXPORT_COMMENT_PATTERN = /^(stuti_\w+): (.*)$/;
@@ -24,16 +26,19 @@ export function readOpenLyrics(song: XmlElement): SongDraft[] {
   const exportedFields = readExportedFields(song);
   const sectionNames = new Map(exportedFields);
 
+  const readSections = (language: string | undefined, isTranslation: boolean): DraftSection[] => {
+    if (exportedFields.length === 0)
+      return mergeVerseParts(selectVerses(verses, language, isTranslation));
+    return verses.map(({ code, lines }) => ({
+      name: sectionNames.get(`stuti_section_${code}`) ?? readSectionCode(code),
+      lines,
+    }));
+  };
+
   return listLanguages(song, verses).map((language, index) => ({
     fields: [...readFields(song, language, index > 0), ...exportedFields],
     books,
-    sections:
-      exportedFields.length > 0
-        ? verses.map(({ code, lines }) => ({
-            name: sectionNames.get(`stuti_section_${code}`) ?? readSectionCode(code),
-            lines,
-          }))
-        : mergeVerseParts(selectVerses(verses, language)),
+    sections: readSections(language, index > 0),
   }));
 }
 
@@ -47,14 +52,24 @@ function listLanguages(song: XmlElement, verses: Verse[]): (string | undefined)[
   const isMain = ({ language = mainLanguage }: Verse): boolean => language === mainLanguage;
   const mainCodes = new Set(verses.filter(isMain).map(({ code }) => code));
   const translations = verses.filter((verse) => !isMain(verse) && mainCodes.has(verse.code));
-  return [mainLanguage, ...new Set(translations.map(({ language }) => language))];
+  const languages = [mainLanguage, ...new Set(translations.map(({ language }) => language))];
+  if (languages.length <= MAX_LANGUAGE_COUNT) return languages;
+  throw new SongFileError('invalid_song', `A song has at most ${MAX_LANGUAGE_COUNT} languages.`);
 }
 
-/** Of the verses that share a name, takes those in `language`, or else in the first one's. */
-function selectVerses(verses: Verse[], language: string | undefined): Verse[] {
+/**
+ * Of the verses that share a name, takes those in `language`. A verse without a language belongs
+ * to every song, and the main song also takes the verses that exist only in another language.
+ */
+function selectVerses(
+  verses: Verse[],
+  language: string | undefined,
+  isTranslation: boolean,
+): Verse[] {
   const languagesByCode = new Map<string, string | undefined>();
   for (const verse of verses) {
-    if (!languagesByCode.has(verse.code) || verse.language === language) {
+    const isSubstitute = !languagesByCode.has(verse.code) && !(isTranslation && verse.language);
+    if (isSubstitute || verse.language === language) {
       languagesByCode.set(verse.code, verse.language);
     }
   }

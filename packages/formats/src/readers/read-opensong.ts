@@ -1,5 +1,5 @@
 import type { XmlElement } from '@rgrove/parse-xml';
-import type { BookEntry } from '@stuti/types';
+
 import { readSectionCode } from '../draft/section-label';
 import type { DraftField, DraftSection, SongDraft } from '../draft/song-draft';
 import { findChords, formatChordRow, mergeChordRow, type PositionedChord } from '../text/chord-row';
@@ -8,30 +8,13 @@ import { findElements, getLocalName } from '../xml/xml-tree';
 
 /** Comments, and the column and page breaks. */
 const IGNORED_LINE_PATTERN = /^(?:;| ?-[-!_]{2})/;
-const UNNAMED_BOOK = 'Hymnal';
 
 export function readOpenSong(song: XmlElement): SongDraft {
   const fields = findElements(song, '*').map((element): DraftField => [
     getLocalName(element),
     element.text,
   ]);
-  const valuesByName = new Map(fields);
-  return {
-    fields,
-    books: readBooks(valuesByName.get('hymn_number')?.trim() ?? ''),
-    sections: readLyrics(valuesByName.get('lyrics') ?? ''),
-  };
-}
-
-/** The field holds a number, often after the name of its book. */
-function readBooks(hymnNumber: string): BookEntry[] {
-  const match = /\b\d{1,6}[a-z]?$/i.exec(hymnNumber);
-  if (!match) return [];
-  const name = hymnNumber
-    .slice(0, match.index)
-    .replace(/[#:,] ?$/, '')
-    .trim();
-  return [{ name: name || UNNAMED_BOOK, number: match[0] }];
+  return { fields, sections: readLyrics(new Map(fields).get('lyrics') ?? '') };
 }
 
 function readLyrics(lyrics: string): DraftSection[] {

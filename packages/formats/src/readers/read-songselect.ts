@@ -54,9 +54,9 @@ function readUsrFile(lines: string[]): SongDraft {
   const labels = valuesByName.get('fields')?.split('/t') ?? [];
   const stanzas = valuesByName.get('words')?.split('/t') ?? [];
   return {
-    fields: fields.flatMap(([name, value]) =>
-      value.split('/t').map((item): DraftField => [name, item]),
-    ),
+    fields: fields
+      .filter(([name]) => name !== 'words')
+      .flatMap(([name, value]) => value.split('/t').map((item): DraftField => [name, item])),
     sections: stanzas.map((stanza, index) => ({
       name: labels[index] ? readSectionCode(labels[index]) : null,
       lines: stanza.split('/n'),

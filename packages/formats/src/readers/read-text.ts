@@ -1,11 +1,11 @@
 import type { SongFormat } from '@stuti/types';
 import type { SongDraft } from '../draft/song-draft';
 import { assembleDraft } from '../text/assemble-draft';
-import { removeDoubleSpacing } from '../text/double-spacing';
-import { markPreamble, readHeader } from '../text/header';
+import { readHeader } from '../text/header';
 import { isExportedChordPro, readExportedChordPro } from '../text/read-exported-chordpro';
 import { splitLines } from '../text/split-lines';
-import { readToken, type Token } from '../text/tokenize';
+import { readTokens, type Token } from '../text/tokenize';
+import { markTranscriberNotes } from '../text/transcriber-notes';
 
 export interface FileContent {
   format: SongFormat;
@@ -42,12 +42,12 @@ function readSong(rawLines: string[], hasOnSongExtension: boolean): TextSong {
     return { format: 'chordpro', draft: readExportedChordPro(rawLines) };
   }
   const lines = restorePrintedDirectives(splitLines(rawLines.join('\n')));
-  const tokens = removeDoubleSpacing(lines.flatMap((line) => readToken(line) ?? []));
+  const tokens = readTokens(lines);
   const format = hasOnSongExtension ? 'onsong' : identifyFormat(tokens);
   const titledTokens = readHeader(tokens, hasOnSongExtension);
-  if (format === 'chordpro') return { format, draft: assembleDraft(titledTokens) };
+
   const songTokens = format === 'onsong' ? titledTokens.map(removeLineStyle) : titledTokens;
-  return { format, draft: assembleDraft(markPreamble(songTokens)) };
+  return { format, draft: assembleDraft(markTranscriberNotes(songTokens)) };
 }
 
 function identifyFormat(tokens: Token[]): SongFormat {

@@ -1,15 +1,10 @@
-import { normalizeKey } from '@stuti/core/music/key';
-import { transposeChord, transposeKey } from '@stuti/core/music/transpose';
-import { readChord } from '../draft/chord-text';
 import { getFieldKind } from '../draft/draft-fields';
-import type { DraftField, DraftSection, SongDraft } from '../draft/song-draft';
+import type { DraftField, SongDraft } from '../draft/song-draft';
+import { applyChordInstructions } from './chord-instructions';
 import { interpretDirective, removeMarkup, type Instruction } from './directives';
 import { mergeChordRows } from './merge-chord-rows';
 import { SectionCollector } from './section-collector';
 import type { Token } from './tokenize';
-
-const BRACKETS_PATTERN = /\[([^[\]]*)\]/g;
-const RECALLED_CHORD = '[^]';
 
 export function assembleDraft(tokens: Token[]): SongDraft {
   const instructions = mergeChordRows(tokens).flatMap((token) =>
@@ -19,7 +14,7 @@ export function assembleDraft(tokens: Token[]): SongDraft {
   const collector = new SectionCollector();
   let previousType: Instruction['type'] = 'blank';
 
-  for (const instruction of applyTranspositions(removeNotation(instructions))) {
+  for (const instruction of applyChordInstructions(removeNotation(instructions))) {
     switch (instruction.type) {
       case 'metadata':
         fields.push([instruction.name, instruction.value]);
@@ -54,7 +49,7 @@ export function assembleDraft(tokens: Token[]): SongDraft {
     }
     previousType = instruction.type;
   }
-  return { fields, sections: recallChords(collector.finish()) };
+  return { fields, sections: collector.finish() };
 }
 
 function removeNotation(instructions: Instruction[]): Instruction[] {
@@ -62,58 +57,5 @@ function removeNotation(instructions: Instruction[]): Instruction[] {
   return instructions.filter(({ type }) => {
     if (type === 'start-notation' || type === 'end') isInNotation = type === 'start-notation';
     return !isInNotation;
-  });
-}
-
-/** "{transpose: 2}" adds to the current shift, and "{transpose}" restores the one before it. */
-function applyTranspositions(instructions: Instruction[]): Instruction[] {
-  if (!instructions.some(({ type }) => type === 'transpose')) return instructions;
-  const [statedKey] = instructions.flatMap((instruction) =>
-    instruction.type === 'metadata' && instruction.name === 'key'
-      ? (normalizeKey(instruction.value) ?? [])
-      : [],
-  );
-  const writtenKey = statedKey ?? 'C';
-  const keys = [writtenKey];
-  let openingKey: string | undefined;
-
-  const transposedInstructions = instructions.map((instruction): Instruction => {
-    const currentKey = keys[keys.length - 1];
-    if (instruction.type === 'transpose') {
-      if (instruction.semitones !== null)
-        keys.push(transposeKey(currentKey, instruction.semitones));
-      else if (keys.length > 1) keys.pop();
-    }
-    if (instruction.type !== 'lyrics') return instruction;
-    openingKey ??= currentKey;
-    return { type: 'lyrics', text: transposeLine(instruction.text, writtenKey, currentKey) };
-  });
-  if (!statedKey || !openingKey) return transposedInstructions;
-  return [{ type: 'metadata', name: 'key', value: openingKey }, ...transposedInstructions];
-}
-
-function transposeLine(line: string, fromKey: string, toKey: string): string {
-  if (fromKey === toKey) return line;
-  return line.replace(BRACKETS_PATTERN, (bracket, content: string) => {
-    const chord = readChord(content);
-    return chord ? `[${transposeChord(chord, fromKey, toKey)}]` : bracket;
-  });
-}
-
-/** "[^]" stands for the chord at the same position in the first section of the same kind. */
-function recallChords(sections: DraftSection[]): DraftSection[] {
-  const chordsByKind = new Map<string, string[]>();
-  return sections.map((section) => {
-    const [kind] = (section.name ?? 'verse').split(' ');
-    const text = section.lines.join('\n');
-    const chords = chordsByKind.get(kind) ?? text.match(BRACKETS_PATTERN) ?? [];
-    chordsByKind.set(kind, chords);
-    if (!text.includes(RECALLED_CHORD)) return section;
-    let chordIndex = -1;
-    const recalledText = text.replace(BRACKETS_PATTERN, (bracket) => {
-      chordIndex += 1;
-      return bracket === RECALLED_CHORD ? (chords[chordIndex] ?? '') : bracket;
-    });
-    return { ...section, lines: recalledText.split('\n') };
   });
 }

@@ -4,6 +4,7 @@ import type { Token } from './tokenize';
 const MAX_TITLE_LENGTH = 100;
 const BYLINE_PATTERN = /^by [^,]{2,40}$/i;
 const NAMES_PATTERN = /^(?:(?:[A-ZÀ-Ý][^\s,]*,?|&|and) ){0,7}[A-ZÀ-Ý][^\s,!?;]*$/;
+const NUMBERED_TITLE_PATTERN = /^(\d{1,4}) ?[.)–-] +(.+)$/;
 const MAIL_HEADER_PATTERN = /^(?:from|subject):/i;
 
 /** Turns the title and byline at the top of a file into fields, unless a field names the title. */
@@ -11,10 +12,11 @@ export function readHeader(allTokens: Token[], isOnSong: boolean): Token[] {
   if (allTokens.some(isTitleField)) return allTokens;
   const titleIndex = allTokens.findIndex(isContent);
   const title = getPlainText(allTokens[titleIndex]);
-  if (!title || title.length > MAX_TITLE_LENGTH) return allTokens;
+  if (!title) return readNumberedTitle(allTokens, titleIndex) ?? allTokens;
+  if (title.length > MAX_TITLE_LENGTH) return allTokens;
 
   const fieldsAbove = allTokens.slice(0, titleIndex).filter(({ type }) => type !== 'lyrics');
-  const header = [...fieldsAbove, createField('title', title)];
+  const header = [...fieldsAbove, ...readTitle(title)];
   const rest = allTokens.slice(titleIndex + 1);
   if (endsTitle(rest)) return [...header, ...rest];
 
@@ -28,17 +30,23 @@ export function readHeader(allTokens: Token[], isOnSong: boolean): Token[] {
   ];
 }
 
-/** Tablature files open with the transcriber's prose, which must not be projected as a verse. */
-export function markPreamble(tokens: Token[]): Token[] {
-  if (!tokens.some(({ type }) => type === 'tablature')) return tokens;
-  const musicIndex = tokens.findIndex(
-    (token) =>
-      ['label', 'chords', 'tablature'].includes(token.type) ||
-      (token.type === 'lyrics' && !getPlainText(token)),
-  );
-  return tokens.map((token, index) =>
-    token.type === 'lyrics' && index < musicIndex ? { type: 'remark', text: token.text } : token,
-  );
+/** Reads "12. Title" at the top of a hymn, which otherwise looks like the start of a verse. */
+function readNumberedTitle(tokens: Token[], titleIndex: number): Token[] | null {
+  const token = tokens[titleIndex];
+  if (token?.type !== 'label' || tokens[titleIndex + 1]?.type !== 'blank') return null;
+  const rest = tokens.slice(titleIndex + 1);
+  const number = /^verse (\d+)$/.exec(token.name)?.[1];
+  const hasFirstVerse = rest.some((other) => other.type === 'label' && other.name === 'verse 1');
+  if (!number || !token.remainder.trim() || (number === '1' && !hasFirstVerse)) return null;
+  const fields = [createField('title', token.remainder), createField('number', number)];
+  return [...tokens.slice(0, titleIndex), ...fields, ...rest];
+}
+
+function readTitle(text: string): Token[] {
+  const [, number, title] = NUMBERED_TITLE_PATTERN.exec(text) ?? [];
+  return title
+    ? [createField('title', title), createField('number', number)]
+    : [createField('title', text)];
 }
 
 function isTitleField(token: Token): boolean {

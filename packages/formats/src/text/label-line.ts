@@ -1,4 +1,5 @@
 import { MAX_LABEL_LENGTH, readSectionLabel } from '../draft/section-label';
+import { readChordRow } from './chord-row';
 
 export interface LabelLine {
   name: string;
@@ -12,7 +13,8 @@ export interface LabelLine {
 const ENCLOSED_PATTERN = /^(?:\[([^[\]]+)\]|\((.+)\)|\*+([^*]+)\*+|[-=~]+([^=~]*[^-=~])[-=~]*):?$/;
 const PLAY_COUNT_PATTERN = / ?\(?(?:[x×] ?(\d)|\b(\d) ?[x×])\)?:?$/i;
 const REPEAT_PATTERN = /^repeat (?:the )?/i;
-const PREFIX_PATTERN = /^ *(?:([^:[\]]{1,20}):-?|([\d०-९௦-௯౦-౯೦-೯]{1,2}) ?[.)](?!\d))/;
+const PREFIX_PATTERN = /^ *(?:([^:[\]]{1,40}):-?|([\d०-९௦-௯౦-౯೦-೯]{1,2}) ?[.)](?!\d))/;
+const SCRIPTURE_REFERENCE_PATTERN = /^ *\d+:\d/;
 /** Short labels that are also chords or words, and count only with a colon. */
 const WEAK_LABEL_PATTERN = /^(?:[bcei] ?\d*|[pv]|end|int|ch)[.-]*$/i;
 const CHORD_LIKE_PATTERN = /^[bce][ -]?\d*$/i;
@@ -38,9 +40,12 @@ function readWholeLine(text: string): LabelLine | null {
 
 function readPrefix(line: string): LabelLine | null {
   const [prefix, label, verseNumber] = PREFIX_PATTERN.exec(line) ?? [];
-  const isScriptureReference = /^ *\d+:\d/.test(line);
-  const name = prefix && !isScriptureReference && readSectionLabel(label ?? verseNumber);
-  if (!name) return null;
+  if (!prefix || SCRIPTURE_REFERENCE_PATTERN.test(line)) return null;
   const remainder = ' '.repeat(prefix.length) + line.slice(prefix.length);
-  return { name, remainder, isRepeat: false, playCount: 1 };
+  // Before chords, a label may be a phrase: "Intro, with flute: G C".
+  const [firstWord] = (label ?? '').split(/[ ,]/);
+  const name =
+    readSectionLabel(label ?? verseNumber) ??
+    (readChordRow(remainder) && readSectionLabel(firstWord));
+  return name ? { name, remainder, isRepeat: false, playCount: 1 } : null;
 }

@@ -1,6 +1,7 @@
 import { getFieldKind } from '../draft/draft-fields';
 import { readSectionLabel } from '../draft/section-label';
 import { readChordRow, type PositionedChord } from './chord-row';
+import { removeDoubleSpacing } from './double-spacing';
 import { readLabelLine, type LabelLine } from './label-line';
 
 export type Token =
@@ -41,6 +42,10 @@ export function readDirective(line: string): Directive | null {
   const [fieldName] = argument.split(/[ :]/, 1);
   const fieldValue = argument.slice(fieldName.length + 1).trim();
   return { type: 'directive', name: fieldName.toLowerCase(), value: fieldValue };
+}
+
+export function readTokens(lines: string[]): Token[] {
+  return removeDoubleSpacing(lines.flatMap((line) => readToken(line) ?? []));
 }
 
 /** Classifies a line of ChordPro, OnSong or plain text. Returns null for one that means nothing. */

@@ -1,0 +1,38 @@
+import { mapTopicsToFacets } from '@stuti/core/catalog/facets';
+import type { Song, SongRecord } from '@stuti/types';
+import { SONG_COLUMNS } from '../catalog/song-queries';
+import type { Queryable } from '../database/pool';
+
+const PAGE_SIZE = 1000;
+
+/** Yields every song but merged duplicates, a page in memory at a time. */
+export async function* streamCatalog(database: Queryable): AsyncGenerator<SongRecord[]> {
+  let lastId: string | null = null;
+  for (;;) {
+    const songs = await listSongsAfter(database, lastId);
+    if (songs.length === 0) return;
+    yield songs.map(toExportRecord);
+    lastId = songs[songs.length - 1].id;
+  }
+}
+
+async function listSongsAfter(database: Queryable, id: string | null): Promise<Song[]> {
+  const { rows } = await database.query<Song>(
+    `SELECT ${SONG_COLUMNS} FROM songs
+     WHERE merged_into_id IS NULL AND ($1::uuid IS NULL OR id > $1)
+     ORDER BY id LIMIT ${PAGE_SIZE}`,
+    [id],
+  );
+  return rows;
+}
+
+/** A song file has no status and no facets, so they are expressed as rights and topics. */
+export function toExportRecord(song: Song): SongRecord {
+  const derivedSlugs = mapTopicsToFacets(song.topics).map(({ slug }) => slug);
+  const addedFacets = song.facets.filter(({ slug }) => !derivedSlugs.includes(slug));
+  return {
+    ...song,
+    topics: [...song.topics, ...addedFacets.map(({ name }) => name)],
+    rights: song.status === 'hidden' ? 'unknown' : song.rights,
+  };
+}
