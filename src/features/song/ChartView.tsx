@@ -1,3 +1,4 @@
+import { getLineText } from '@stuti/core/chart/lyrics';
 import { getWrittenOrder } from '@stuti/core/chart/section-order';
 import type { Chart, ChartSection, LyricScript } from '@stuti/types';
 import { memo, useDeferredValue, type ReactElement } from 'react';
@@ -16,7 +17,7 @@ export interface ChartViewProps {
   showsChords?: boolean;
   /** Indexes into `chart.sections`. The default is every section as written. */
   sectionIndexes?: number[];
-  /** Columns fill row by row, so that reading and scrolling only ever move forward. */
+  /** Columns fill row by row, so reading only moves forward. A section without words spans both. */
   columnCount?: 1 | 2;
   getChordLabel?: (symbol: string) => string;
   /** Receives the chord as written in `chart`. */
@@ -54,7 +55,7 @@ export const ChartView = memo(function ChartView(props: ChartViewProps): ReactEl
             script={script}
             language={language}
             onChordPress={props.onChordPress}
-            className={columnCount === 2 ? 'w-[48%]' : 'w-full'}
+            className={columnCount === 2 && section.lines.some(getLineText) ? 'w-[48%]' : 'w-full'}
           />
         ))}
       </View>

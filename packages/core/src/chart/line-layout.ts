@@ -52,13 +52,23 @@ function getSyllableStarts(text: string): number[] {
   return starts;
 }
 
+/** An estimate. It allows two extra characters, because chords are bold and grow when transposed. */
+function hasWideLabel(segment: ChartSegment): boolean {
+  const label = getLabel(segment);
+  return label !== undefined && label.length + 2 >= segment.text.length;
+}
+
 /** Lets a long chord extend over the chordless words after it instead of pushing them away. */
 function absorbShortWords(words: ChartWord[]): ChartWord[] {
   const mergedWords: ChartWord[] = [];
   for (const word of words) {
     const previous = mergedWords.at(-1)?.at(-1);
-    const isOverhung = previous && (getLabel(previous)?.length ?? 0) >= previous.text.length;
-    if (isOverhung && word.length === 1 && getLabel(word[0]) === undefined) {
+    if (
+      previous &&
+      hasWideLabel(previous) &&
+      word.length === 1 &&
+      getLabel(word[0]) === undefined
+    ) {
       previous.text += ` ${word[0].text}`;
     } else {
       mergedWords.push(word);

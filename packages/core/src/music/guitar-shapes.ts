@@ -1,5 +1,5 @@
 import type { GuitarShape } from '@stuti/types';
-import guitarDatabase from '@tombatossals/chords-db/lib/guitar.json';
+import guitarDatabase from '@tombatossals/chords-db/lib/guitar.json' with { type: 'json' };
 import { toChordSymbol, type Chord } from './chord';
 import {
   getPartialFingerings,

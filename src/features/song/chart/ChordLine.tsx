@@ -6,6 +6,7 @@ import type { ChartTypography } from './useChartTypography';
 
 /** Keeps the lyric row's height under a chord that has no syllable. */
 const ZERO_WIDTH_SPACE = '\u200b';
+const WRAP_INDENT = 16;
 const CHORD_HIT_SLOP = { left: 12, right: 12 };
 
 /** Maps a written chord to its label. Through a context, transposing updates only the labels. */
@@ -66,8 +67,14 @@ export function ChordLine({
   words,
   ...shared
 }: SharedProps & { words: ChartWord[] }): ReactElement {
+  const { wordGap } = shared.typography;
   return (
-    <View className="flex-row flex-wrap items-end" style={{ columnGap: shared.typography.wordGap }}>
+    <View
+      className="flex-row flex-wrap items-end"
+      style={{ columnGap: wordGap, paddingLeft: WRAP_INDENT }}
+    >
+      {/* Pulls the first row back, so that only wrapped rows are indented. */}
+      <View style={{ marginLeft: -WRAP_INDENT - wordGap }} />
       {words.map((word, wordIndex) =>
         word.length === 1 ? (
           <Segment key={wordIndex} segment={word[0]} {...shared} />

@@ -45,13 +45,7 @@ export const SectionView = memo(function SectionView(props: SectionViewProps): R
             </NativeText>
           )}
           {latinText !== null && (
-            <NativeText
-              className="text-muted"
-              style={[
-                typography.latin,
-                { marginTop: -typography.lineGap, marginBottom: typography.lineGap },
-              ]}
-            >
+            <NativeText className="text-muted" style={typography.latin}>
               {latinText}
             </NativeText>
           )}

@@ -60,13 +60,26 @@ export function useChartTypography(
 
   return useMemo(() => {
     const chordSize = fontSize * RATIOS.chord;
-    const paddingRight = fontSize * RATIOS.chordGap;
     const lineGap = fontSize * RATIOS.lineGap * spacingScale;
+    const chordGap = fontSize * RATIOS.chordGap;
+    // A chord sits closer to its own syllable than to the row above.
+    const labelSpacing = {
+      paddingTop: chordGap,
+      paddingRight: chordGap,
+      marginBottom: -chordGap / 2,
+    };
     return {
       lyric: createTextStyle(lyricFamily, fontSize, lineHeightRatio),
-      latin: createTextStyle(latinFamily, fontSize * RATIOS.latin, LINE_HEIGHT_RATIOS.latin),
-      chord: { ...createTextStyle(chordFamily, chordSize, CHORD_LINE_HEIGHT_RATIO), paddingRight },
-      annotation: { ...createTextStyle(lyricFamily, chordSize, lineHeightRatio), paddingRight },
+      latin: {
+        ...createTextStyle(latinFamily, fontSize * RATIOS.latin, LINE_HEIGHT_RATIOS.latin),
+        marginTop: -lineGap,
+        marginBottom: lineGap,
+      },
+      chord: {
+        ...createTextStyle(chordFamily, chordSize, CHORD_LINE_HEIGHT_RATIO),
+        ...labelSpacing,
+      },
+      annotation: { ...createTextStyle(lyricFamily, chordSize, lineHeightRatio), ...labelSpacing },
       wordGap: fontSize * RATIOS.wordGap,
       lineGap,
       sectionGap: fontSize * RATIOS.sectionGap + lineGap,

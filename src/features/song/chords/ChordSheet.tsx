@@ -40,7 +40,7 @@ export function ChordSheet({ symbol, display, onClose }: ChordSheetProps): React
         value={instrument}
         onChange={(value) => updateReaderSettings({ instrument: value })}
       />
-      <View className="min-h-72 justify-center gap-2">
+      <View className="min-h-80 justify-center gap-2">
         {ChordDiagram ? (
           <ChordDiagram symbol={playedChord} instrument={instrument} />
         ) : (

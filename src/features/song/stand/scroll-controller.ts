@@ -30,7 +30,8 @@ export function createScrollController(): ScrollController {
   let contentHeight = 0;
   let isDragging = false;
 
-  const isAtEnd = (): boolean => offset >= contentHeight - viewportHeight - OFFSET_TOLERANCE;
+  const isAtEnd = (): boolean =>
+    contentHeight > 0 && offset >= contentHeight - viewportHeight - OFFSET_TOLERANCE;
 
   function scrollTo(targetOffset: number, animated: boolean): void {
     offset = Math.max(0, Math.min(targetOffset, contentHeight - viewportHeight));
