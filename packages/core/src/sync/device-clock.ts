@@ -27,16 +27,19 @@ export interface RoundTrip {
 export const INITIAL_CLOCK: DeviceClock = { offset: 0, serverTime: 0, lastEditTime: 0 };
 
 /**
- * The server read its clock during the round trip, which bounds the offset. The offset moves only
- * as far as those bounds demand, so a slow response does not disturb a good estimate.
+ * The server read its clock during the round trip, which bounds the offset. The highest lower
+ * bound so far is kept: it never falls while the clock runs steadily, so a device's edits keep
+ * their order, and a slow response does not disturb a good estimate.
  */
 export function updateClock(
   clock: DeviceClock,
   { serverTime, receipts }: Pick<SyncResponse, 'serverTime' | 'receipts'>,
   { sentAt, receivedAt }: RoundTrip,
 ): DeviceClock {
+  const lowerBound = serverTime - receivedAt;
+  const isEstimateValid = clock.serverTime > 0 && clock.offset <= serverTime - sentAt;
   return {
-    offset: Math.max(serverTime - receivedAt, Math.min(clock.offset, serverTime - sentAt)),
+    offset: isEstimateValid ? Math.max(clock.offset, lowerBound) : lowerBound,
     serverTime,
     lastEditTime: Math.max(clock.lastEditTime, ...receipts.map(({ updatedAt }) => updatedAt)),
   };
