@@ -15,7 +15,7 @@ buildSync({
   bundle: true,
   platform: 'node',
   format: 'esm',
-  target: 'node20',
+  target: 'node20.19',
   external: externalPackages,
   sourcemap: true,
 });

@@ -19,7 +19,7 @@ export interface Mailbox {
 }
 
 /** Starts an SMTP server on loopback that keeps every message in memory. */
-export async function startMailbox(): Promise<Mailbox> {
+export async function startMailbox(onMessage?: (message: MailMessage) => void): Promise<Mailbox> {
   const messages: MailMessage[] = [];
   const smtpServer = new SMTPServer({
     authOptional: true,
@@ -31,6 +31,7 @@ export async function startMailbox(): Promise<Mailbox> {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of session.envelope.rcptTo) {
           messages.unshift({ recipient: address, subject, text, receivedAt: new Date() });
+          onMessage?.(messages[0]);
         }
         callback();
       }, callback);

@@ -4,7 +4,7 @@ import { createSmtpCodeDelivery } from './accounts/smtp-code-delivery';
 import { createServer } from './create-server';
 import { openDatabase } from './database/open-database';
 import { listenOnPort } from './http/listen';
-import { readServerEnvironment } from './operations/environment';
+import { getServerSettings, readServerEnvironment } from './operations/environment';
 import { createLogger } from './operations/logger';
 import { runCommand } from './operations/operator-error';
 
@@ -19,10 +19,7 @@ await runCommand(async () => {
     logger,
     codeDelivery: createSmtpCodeDelivery(environment.SMTP_URL, environment.MAIL_FROM),
     settings: {
-      publicUrl: new URL(environment.PUBLIC_URL).origin,
-      tokenSecret: environment.TOKEN_SECRET,
-      trustedProxyCount: environment.TRUST_PROXY,
-      requestsPerMinute: environment.REQUESTS_PER_MINUTE,
+      ...getServerSettings(environment),
       webDirectory: path.resolve(environment.WEB_DIR),
     },
   });

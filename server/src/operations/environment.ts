@@ -1,4 +1,5 @@
 import { number, object, string, ValidationError, type InferType, type Schema } from 'yup';
+import type { ServerSettings } from '../dependencies';
 import { OperatorError } from './operator-error';
 
 const MIN_TOKEN_SECRET_LENGTH = 32;
@@ -31,6 +32,8 @@ const serverSchema = databaseSchema.shape({
   WEB_DIR: string().default('dist/web'),
 });
 
+type ServerEnvironment = InferType<typeof serverSchema>;
+
 function readEnvironment<Value>(schema: Schema<Value>, environment: object): Value {
   try {
     return schema.validateSync({ ...environment }, { abortEarly: false, stripUnknown: true });
@@ -40,10 +43,19 @@ function readEnvironment<Value>(schema: Schema<Value>, environment: object): Val
   }
 }
 
-export function readServerEnvironment(environment: object): InferType<typeof serverSchema> {
+export function readServerEnvironment(environment: object): ServerEnvironment {
   return readEnvironment(serverSchema, environment);
 }
 
 export function readDatabaseUrl(environment: object): string {
   return readEnvironment(databaseSchema, environment).DATABASE_URL;
+}
+
+export function getServerSettings(environment: ServerEnvironment): ServerSettings {
+  return {
+    publicUrl: new URL(environment.PUBLIC_URL).origin,
+    tokenSecret: environment.TOKEN_SECRET,
+    trustedProxyCount: environment.TRUST_PROXY,
+    requestsPerMinute: environment.REQUESTS_PER_MINUTE,
+  };
 }

@@ -1,0 +1,14 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.assetExts.push('wasm');
+// The app's source is at the workspace root, outside every workspace package.
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = withNativeWind(config, {
+  input: '../global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
