@@ -7,9 +7,9 @@ import { createTestDatabase } from './test-database';
 export type ProductionStack = Awaited<ReturnType<typeof startProductionStack>>;
 
 /** Starts the production build on a throwaway database that holds `songs`. */
-export async function startProductionStack(songs: SongRecord[]) {
-  const { database, databaseUrl, drop } = await createTestDatabase();
-  const addSongs = (records: SongRecord[]) =>
+export async function startProductionStack(songs: Iterable<SongRecord>, postgresUrl?: string) {
+  const { database, databaseUrl, drop } = await createTestDatabase(postgresUrl);
+  const addSongs = (records: Iterable<SongRecord>) =>
     importSongs(database, records, { permission: 'Test data' });
   await addSongs(songs);
   const mailbox = await startMailbox();

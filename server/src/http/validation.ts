@@ -1,12 +1,18 @@
 import type { Request } from 'express';
-import type { Schema } from 'yup';
-import { createNotFoundError } from './http-error';
+import { ValidationError, type Schema } from 'yup';
+import { createNotFoundError, HttpError } from './http-error';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
-/** Validates a request body or query. The error handler answers a ValidationError with 400. */
+/** Validates a request body or query, and answers 400 when it does not fit the schema. */
 export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value {
-  return schema.validateSync(input ?? {}, { stripUnknown: true });
+  try {
+    return schema.validateSync(input ?? {}, { stripUnknown: true });
+  } catch (error) {
+    // yup's casts throw a TypeError on some wrongly typed JSON, such as an object for a string.
+    const message = ValidationError.isError(error) ? error.message : 'A field has the wrong type.';
+    throw new HttpError(400, 'invalid_input', message);
+  }
 }
 
 /** Reads a UUID path parameter. A malformed id names no record, so it answers 404. */
