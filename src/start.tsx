@@ -5,13 +5,7 @@ import type { ReactElement } from 'react';
 import { ServicesContext, type Services } from './services/services';
 
 export function start(services: Services): void {
-  // The import mode is "lazy" in the web build, which gives each route its own script file.
-  const routes = require.context(
-    '../app',
-    true,
-    /\.tsx$/,
-    process.env.EXPO_ROUTER_IMPORT_MODE as 'sync' | 'lazy',
-  );
+  const routes = require.context('../app');
 
   function App(): ReactElement {
     return (
