@@ -6,9 +6,14 @@ import { getIdParameter, parseInput } from '../http/validation';
 import { getServerCatalog } from './server-catalog';
 import { findSong } from './song-queries';
 
-export function createCatalogRouter({ database }: ServerDependencies): Router {
+export function createCatalogRouter({ database, logger }: ServerDependencies): Router {
   const catalog = getServerCatalog(database);
   const router = Router();
+
+  // Indexing starts now, so that the first search does not wait for it. A request retries a failure.
+  catalog
+    .updateIndex()
+    .catch((error: Error) => logger.warn({ reason: error.message }, 'catalog indexing failed'));
 
   router.get('/songs/:id', async (request, response) => {
     const song = await findSong(database, getIdParameter(request));

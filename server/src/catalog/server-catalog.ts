@@ -2,7 +2,7 @@ import { CatalogIndex, type IndexableSong, type SongHit } from '@stuti/core/cata
 import { createResultPage, type ResultSource } from '@stuti/core/catalog/song-results';
 import type { FacetListing, Page, SongFilters, SongQuery, SongResult } from '@stuti/types';
 import type { Database } from '../database/pool';
-import { LATEST_REVISION_EXPRESSION, listSongChanges } from './song-changes';
+import { getLatestRevision, listSongChanges } from './song-changes';
 import { SONG_SUMMARY_COLUMNS } from './song-queries';
 
 const CHANGE_BATCH_SIZE = 256;
@@ -31,11 +31,8 @@ export class ServerCatalog {
 
   /** Resolves once the index holds every write that was committed before the call. */
   async updateIndex(): Promise<void> {
-    const { rows } = await this.database.query<{ revision: number }>({
-      name: 'get-latest-revision',
-      text: `SELECT ${LATEST_REVISION_EXPRESSION} AS revision`,
-    });
-    while (this.cursor < rows[0].revision) {
+    const latestRevision = await getLatestRevision(this.database);
+    while (this.cursor < latestRevision) {
       this.pendingUpdate ??= this.applyChangeBatch().finally(() => (this.pendingUpdate = null));
       if (!(await this.pendingUpdate)) return;
     }

@@ -1,33 +1,27 @@
-import type { FacetListing, Page, SongFilters, SongQuery, SongResult } from '@stuti/types';
-import { useMemo } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import type { CatalogApi } from '../api/catalog-api';
+import type { DownloadManager } from '../downloads/download-manager';
+import { useDownloadManager } from '../downloads/useDownloadManager';
 import { useServices } from '../services';
+import type { SongLoader } from '../songs/song-loader';
+import { useSongCache } from '../songs/useSongCache';
+import { createCatalog, type Catalog } from './catalog';
+import { createDeviceCatalog } from './device-catalog';
 
-export type CatalogSource = 'server' | 'download' | 'cache';
+// One catalog per account, because it remembers the source of each list for as long as it is cached.
+const catalogs = new WeakMap<SongLoader, Catalog>();
 
-export interface Catalog {
-  listSongs(
-    query: SongQuery,
-    signal?: AbortSignal,
-  ): Promise<Page<SongResult> & { source: CatalogSource }>;
-  getFacets(
-    filters?: SongFilters,
-    signal?: AbortSignal,
-  ): Promise<FacetListing & { source: CatalogSource }>;
+function getCatalog(api: CatalogApi, downloads: DownloadManager, songCache: SongLoader): Catalog {
+  if (!catalogs.has(songCache)) {
+    const deviceCatalog = createDeviceCatalog(downloads, songCache.listSongs);
+    catalogs.set(
+      songCache,
+      createCatalog(api, deviceCatalog, () => onlineManager.isOnline()),
+    );
+  }
+  return catalogs.get(songCache)!;
 }
 
 export function useCatalog(): Catalog {
-  const { catalog } = useServices().api;
-  return useMemo(
-    () => ({
-      listSongs: async (query, signal) => ({
-        ...(await catalog.listSongs(query, signal)),
-        source: 'server',
-      }),
-      getFacets: async (filters, signal) => ({
-        ...(await catalog.getFacets(filters, signal)),
-        source: 'server',
-      }),
-    }),
-    [catalog],
-  );
+  return getCatalog(useServices().api.catalog, useDownloadManager(), useSongCache());
 }

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useDownloadManager } from '../downloads/useDownloadManager';
 import { useServices, type Services } from '../services';
 import { useSession } from '../session/useSession';
 import { getAccountStorageKey } from '../storage/account-storage';
@@ -12,6 +13,7 @@ const loadersByServices = new WeakMap<Services, Map<string, SongLoader>>();
 export function useSongCache(): SongLoader {
   const services = useServices();
   const queryClient = useQueryClient();
+  const downloads = useDownloadManager();
   const { accountId } = useSession();
   const loaders = loadersByServices.get(services) ?? new Map<string, SongLoader>();
   const loader =
@@ -21,7 +23,7 @@ export function useSongCache(): SongLoader {
       queryClient,
       cache: new SongCache(cacheStorage, getAccountStorageKey(accountId, 'songs:v1')),
       fetchSong: (id) => services.api.catalog.getSong(id),
-      findDownloadedSong: async () => null,
+      findDownloadedSong: (id) => downloads.findSong(id),
     });
   loadersByServices.set(services, loaders.set(accountId, loader));
   return loader;

@@ -8,7 +8,7 @@ const FACET_ROWS: FacetRow[] = [
   [1, 'occasion', 'advent', 'Advent', /\badvent\b/],
   [2, 'occasion', 'christmas', 'Christmas', /christmas|nativity|epiphany|\bmagi\b|\bcarols?\b/],
   [3, 'occasion', 'new-year', 'New Year', /new year/],
-  [4, 'occasion', 'good-friday', 'Lent and Good Friday', /\b(passion|lent)\b|palm sunday|s sufferings/],
+  [4, 'occasion', 'good-friday', 'Lent and Good Friday', /\b(passion|lent)\b|good friday|holy week|palm sunday|s sufferings/],
   [5, 'occasion', 'easter', 'Easter', /\beaster\b(?! week)|resurrection|ascension/],
   [6, 'occasion', 'pentecost', 'Pentecost', /pentecost/],
   [7, 'occasion', 'harvest', 'Harvest', /harvest(?! time)/],

@@ -42,11 +42,14 @@ export function alignPattern(
   const { substitutionCosts, querySkipCosts, textSkipCosts } = pattern;
   const rowCount = querySkipCosts.length;
   const swapCost = SLIP_COST << COST_SHIFT;
+  const inactiveCell = (Math.floor(maxCost) + 1) << COST_SHIFT;
   const alignments: Alignment[] = [];
   let previous = createFirstColumn(pattern, createStartCell(pattern, text, window.start));
   let beforePrevious = previous.slice();
   let current = previous.slice();
   let previousLetter = 0;
+  // Ukkonen's cut-off: rows far past the last one within `maxCost` cannot be within it either.
+  let lastActiveRow = rowCount;
 
   for (let index = window.start; index < window.end; index++) {
     const sound = text[index];
@@ -55,7 +58,10 @@ export function alignPattern(
     const skipCost =
       letter === previousLetter ? textSkipCosts.repeated : textSkipCosts.bySound[sound];
     current[0] = createStartCell(pattern, text, index + 1);
-    for (let row = 0; row < rowCount; row++) {
+    const reachableRowCount = lastActiveRow + 2;
+    lastActiveRow = 0;
+    let row = 0;
+    for (; row < rowCount && (row < reachableRowCount || row === lastActiveRow); row++) {
       const costs = substitutionCosts[row];
       let cell = Math.min(
         previous[row] + (costs[sound] << COST_SHIFT),
@@ -66,7 +72,9 @@ export function alignPattern(
         cell = Math.min(cell, beforePrevious[row - 1] + swapCost);
       }
       current[row + 1] = cell;
+      if (cell < inactiveCell) lastActiveRow = row + 1;
     }
+    for (; row < rowCount; row++) current[row + 1] = inactiveCell;
     if (!isSeparator(sound)) {
       previousLetter = letter;
       const isWordEnd = index + 1 === text.length || isSeparator(text[index + 1]);

@@ -1,9 +1,9 @@
 import { extractTerms, MAX_TERMS_PER_SOUND, type TermOptions } from './extract-terms';
 import { SEGMENT_SIZE, type IndexSegment } from './index-segment';
-import type { SearchQuery } from './search-query';
+import { MAX_QUERY_SOUND_COUNT, type SearchQuery } from './search-query';
 
-/** Terms vote from the rarest on, until this many postings are read. It bounds a query's time. */
-const POSTING_BUDGET = 120_000;
+/** Terms vote from the rarest on, until this many postings per text have been read. */
+const POSTINGS_PER_TEXT = 1;
 /** A text with less than this share of the best score is not a candidate. */
 const MIN_SCORE_SHARE = 0.3;
 
@@ -12,12 +12,17 @@ export interface CandidateOptions {
   allowedSlots: { has(slot: number): boolean };
 }
 
+// Both buffers are reused, because allocating them takes a large share of a query's time.
+const termBuffer = new Int32Array(MAX_TERMS_PER_SOUND * 2 * MAX_QUERY_SOUND_COUNT);
+let scoreBuffer = new Uint16Array(0);
+
 function listQueryTerms(query: SearchQuery, options: TermOptions): number[] {
-  const terms = Object.values(query.phrase).flatMap(({ sounds }) => {
-    const buffer = new Int32Array(MAX_TERMS_PER_SOUND * (sounds.length + 1));
-    return [...buffer.subarray(0, extractTerms(sounds, options, buffer))];
-  });
-  return [...new Set(terms)];
+  const terms = new Set<number>();
+  for (const sounds of query.lookupTexts) {
+    const termCount = extractTerms(sounds, options, termBuffer);
+    for (let index = 0; index < termCount; index++) terms.add(termBuffer[index]);
+  }
+  return [...terms];
 }
 
 function countPostings(segments: IndexSegment[], term: number): number {
@@ -49,7 +54,7 @@ function scoreTexts(segments: IndexSegment[], terms: number[], scores: Uint16Arr
     .sort((left, right) => left.count - right.count);
   let postingCount = 0;
   for (const { term, count } of termCounts) {
-    if (postingCount > POSTING_BUDGET) break;
+    if (postingCount > POSTINGS_PER_TEXT * scores.length) break;
     postingCount += count;
     addVotes(segments, term, 1 + Math.round(Math.log2(scores.length / count)), scores);
   }
@@ -65,24 +70,24 @@ function selectBestSlots(scores: Uint16Array, { limit, allowedSlots }: Candidate
     if (score < minScore || !allowedSlots.has(slot)) continue;
     (slotsByScore[score] ??= []).push(slot);
     slotCount++;
-    while (slotCount >= limit) slotCount -= slotsByScore[minScore++]?.length ?? 0;
+    while (slotCount >= limit || minScore < MIN_SCORE_SHARE * score) {
+      slotCount -= slotsByScore[minScore++]?.length ?? 0;
+    }
   }
-  const lowestScore = Math.max(minScore - 1, Math.floor(MIN_SCORE_SHARE * slotsByScore.length));
-  return slotsByScore.slice(lowestScore).reverse().flat().slice(0, limit);
+  const bestBuckets = slotsByScore.slice(minScore - 1);
+  return bestBuckets.reduceRight((slots, bucket) => slots.concat(bucket), []).slice(0, limit);
 }
-
-// Reused, because a new array per query makes garbage in proportion to the catalog.
-let scoreBuffer = new Uint16Array(0);
 
 /** Lists the slots of the texts that share the most terms with the query, best first. */
 export function findCandidates(
   segments: IndexSegment[],
   query: SearchQuery,
-  options: TermOptions & CandidateOptions,
+  termOptions: TermOptions,
+  options: CandidateOptions,
 ): number[] {
   const slotCount = segments.length * SEGMENT_SIZE;
   if (scoreBuffer.length < slotCount) scoreBuffer = new Uint16Array(slotCount);
   const scores = scoreBuffer.subarray(0, slotCount).fill(0);
-  scoreTexts(segments, listQueryTerms(query, options), scores);
+  scoreTexts(segments, listQueryTerms(query, termOptions), scores);
   return selectBestSlots(scores, options);
 }

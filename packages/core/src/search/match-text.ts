@@ -6,8 +6,9 @@ import type { Pattern, Phrase, SearchQuery } from './search-query';
 import { FIRST_INDIC_CODE } from './sound-codes';
 
 const MAX_KEY_EDIT_SHARE = 0.35;
+const WORD_ERROR_SHARE = 0.6;
 const REORDERED_WORDS_COST = 4;
-const MAX_GAP_COST = 20;
+const MAX_GAP_COST_PER_WORD = 8;
 const SOUNDS_PER_GAP_COST = 3;
 
 export interface TextMatch {
@@ -64,14 +65,17 @@ function groupOccurrences(anchor: Alignment, otherWords: Alignment[][]): TextMat
   const gapLength = spans
     .slice(1)
     .reduce((sum, span, index) => sum + span.start - spans[index].end - 1, 0);
-  const gapCost = Math.min(MAX_GAP_COST, Math.max(0, Math.floor(gapLength / SOUNDS_PER_GAP_COST)));
+  const gapCost = Math.min(
+    MAX_GAP_COST_PER_WORD * spans.length,
+    Math.max(0, Math.floor(gapLength / SOUNDS_PER_GAP_COST)),
+  );
   const cost = spans.reduce((sum, span) => sum + span.cost, REORDERED_WORDS_COST + gapCost);
   return { cost, spans };
 }
 
-function matchWords(words: Pattern[], text: Uint8Array, costLimit: number): TextMatch | null {
+function matchWords(words: Pattern[], text: Uint8Array, maxErrorCost: number): TextMatch | null {
   const occurrencesByWord: Alignment[][] = [];
-  let remainingCost = costLimit - REORDERED_WORDS_COST;
+  let remainingCost = maxErrorCost;
   for (const word of words) {
     const occurrences = remainingCost < 0 ? [] : findOccurrences(word, text, remainingCost);
     if (occurrences.length === 0) return null;
@@ -97,7 +101,12 @@ export function matchText(
   const phraseMatch = occurrence ? { cost: occurrence.cost, spans: [occurrence] } : null;
   if (query.words.length === 1) return phraseMatch;
   const wordCostLimit = phraseMatch ? phraseMatch.cost - 1 : costLimit;
+  // Words that may be anywhere match by chance more often, so they are allowed fewer errors.
+  const maxErrorCost = Math.min(
+    wordCostLimit - REORDERED_WORDS_COST,
+    WORD_ERROR_SHARE * pattern.maxCost,
+  );
   const words = query.words.map((word) => word[reading]);
-  const wordMatch = matchWords(words, text, Math.min(wordCostLimit, pattern.maxCost));
+  const wordMatch = matchWords(words, text, maxErrorCost);
   return wordMatch && wordMatch.cost <= wordCostLimit ? wordMatch : phraseMatch;
 }

@@ -15,6 +15,8 @@ const DIGRAPH_RULES: [RegExp, string][] = [
   [/chr/g, 'kr'],
   [/dny/g, 'gy'],
   [/nr/g, 'ndr'],
+  [/([hst])wo/g, '$1wa'],
+  [/lujah/g, 'luyah'],
   [/sh/g, spellSound('श')],
   [/zh/g, spellSound('ऴ')],
   [/f/g, 'ph'],
@@ -25,7 +27,7 @@ const DIGRAPH_RULES: [RegExp, string][] = [
 export function readAsRomanized(sounds: Uint8Array): Uint8Array {
   const spelling = DIGRAPH_RULES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    Array.from(sounds, (code) => String.fromCharCode(code)).join(''),
+    String.fromCharCode(...sounds),
   );
-  return Uint8Array.from(spelling, (character) => character.charCodeAt(0));
+  return new Uint8Array(spelling.split('').map((character) => character.charCodeAt(0)));
 }

@@ -31,7 +31,7 @@ export const SEARCH_FIELDS: Record<SearchFieldName, SearchField> = {
   lyrics: {
     getLines: (song) => getLyricLines(song.body),
     termOptions: { hashBits: 16, gramLength: 5, maxPrefixLength: 0 },
-    candidateLimit: 150,
+    candidateLimit: 300,
     rankPenalty: 7,
   },
   songwriter: { ...NAME_FIELD, getLines: (song) => song.songwriters },

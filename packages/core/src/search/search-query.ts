@@ -15,9 +15,10 @@ import { FINAL_SCHWA, FIRST_INDIC_CODE, getPlainLetter, SPACE } from './sound-co
 import { getKeySymbols, SYMBOL_COUNT } from './sound-key';
 
 /** A longer query, such as a pasted verse, is searched by its beginning. */
-const MAX_SOUND_COUNT = 80;
+export const MAX_QUERY_SOUND_COUNT = 80;
 /** The key is matched in the bits of one integer. */
 const MAX_KEY_LENGTH = 31;
+const LETTER_A = 'a'.charCodeAt(0);
 
 /** One reading of a phrase, with the tables that matching needs. */
 export interface Pattern {
@@ -40,6 +41,8 @@ export interface SearchQuery {
   phrase: Phrase;
   /** Longest first, so that a text without every word is rejected early. */
   words: Phrase[];
+  /** The spellings to look up in the index. */
+  lookupTexts: Uint8Array[];
   scriptId: number;
 }
 
@@ -100,10 +103,17 @@ function splitWords(sounds: Uint8Array): Uint8Array[] {
 
 /** Returns null for text without a letter or a digit. */
 export function parseSearchQuery(text: string): SearchQuery | null {
-  const sounds = encodeSounds(text.replace(/\s/g, ' ')).subarray(0, MAX_SOUND_COUNT);
+  const sounds = encodeSounds(text.replace(/\s/g, ' ')).subarray(0, MAX_QUERY_SOUND_COUNT);
   if (sounds.length === 0) return null;
   const words = splitWords(sounds).filter((word) => word.length > 0);
+  // A song may write as one word what the query splits.
+  const joinedPairs = words.slice(1).map((word, index) => Uint8Array.of(...words[index], ...word));
+  // The index leaves out the final inherent vowel that Nepali pronounces: "huncha" for हुन्छ.
+  const withoutFinalA = sounds.filter(
+    (code, index) => code !== LETTER_A || sounds[index + 1] > SPACE,
+  );
   return {
+    lookupTexts: [sounds, ...[sounds, withoutFinalA, ...joinedPairs].map(readAsRomanized)],
     phrase: createPhrase(sounds),
     words: words.sort((left, right) => right.length - left.length).map(createPhrase),
     scriptId: getScriptId(text),

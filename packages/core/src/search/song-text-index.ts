@@ -1,3 +1,4 @@
+import { TYPO_COST } from './edit-costs';
 import type { CandidateOptions } from './find-candidates';
 import { matchText, type TextMatch } from './match-text';
 import {
@@ -12,8 +13,7 @@ import { LINE_BREAK } from './sound-codes';
 import { TextIndex } from './text-index';
 
 const INNER_TITLE_PENALTY = 2;
-/** Matching stops after this many candidates in a row fail, provided that some song matched. */
-const MAX_FAILURE_STREAK = 40;
+
 const COMBINED_CANDIDATE_LIMIT = 60;
 
 type AllowedSlots = CandidateOptions['allowedSlots'];
@@ -30,6 +30,11 @@ export type SongTextSnapshot = Record<SearchFieldName, Uint8Array[]>;
 /** Matches that cost this much more than the best one are noise beside it. */
 function getCostMargin(query: SearchQuery): number {
   return 9 + Math.floor(query.phrase.forIndicText.sounds.length / 2);
+}
+
+/** How many candidates in a row may fail. The index orders them better for a longer query. */
+function getMaxFailureStreak(query: SearchQuery): number {
+  return query.phrase.forIndicText.keyLength >= 10 ? 10 : 40;
 }
 
 function getRank(field: SearchFieldName, match: TextMatch, text: Uint8Array): number {
@@ -65,22 +70,12 @@ export class SongTextIndex {
     allowedSlots: AllowedSlots,
   ): FieldMatch[] {
     const matches: FieldMatch[] = [];
-    let costLimit = Infinity;
+    // Titles come first, so a misspelling in some lyrics never hides a correctly spelled title.
     for (const field of fields) {
-      const index = this.indexes[field];
-      const limit = SEARCH_FIELDS[field].candidateLimit;
-      let failureStreak = 0;
-      for (const slot of index.findCandidates(query, { limit, allowedSlots })) {
-        const text = index.getSounds(slot);
-        const match = matchText(query, text, costLimit);
-        failureStreak = match ? 0 : failureStreak + 1;
-        if (failureStreak > MAX_FAILURE_STREAK && matches.length > 0) break;
-        if (!match) continue;
-        matches.push({ ...match, slot, field, rank: getRank(field, match, text) });
-        costLimit = Math.min(costLimit, match.cost + getCostMargin(query));
-      }
+      const bestCost = Math.min(...matches.map((match) => match.cost));
+      matches.push(...this.matchField(query, field, allowedSlots, bestCost));
     }
-    return matches.filter((match) => match.cost <= costLimit);
+    return matches;
   }
 
   /** Matches a query that has words of both a title and its credits: "amazing grace newton". */
@@ -107,5 +102,30 @@ export class SongTextIndex {
   serialize(): SongTextSnapshot {
     const entries = SEARCH_FIELD_NAMES.map((field) => [field, this.indexes[field].serialize()]);
     return Object.fromEntries(entries);
+  }
+
+  private matchField(
+    query: SearchQuery,
+    field: SearchFieldName,
+    allowedSlots: AllowedSlots,
+    bestCost: number,
+  ): FieldMatch[] {
+    const index = this.indexes[field];
+    const limit = SEARCH_FIELDS[field].candidateLimit;
+    const matches: FieldMatch[] = [];
+    let costLimit = bestCost + getCostMargin(query);
+    let failureStreak = 0;
+    for (const slot of index.findCandidates(query, { limit, allowedSlots })) {
+      const text = index.getSounds(slot);
+      const match = matchText(query, text, costLimit);
+      failureStreak = match ? 0 : failureStreak + 1;
+      // A phrase of common words can be far down among lyrics, so those are read until one matches.
+      const canStop = field !== 'lyrics' || costLimit <= TYPO_COST + getCostMargin(query);
+      if (canStop && failureStreak > getMaxFailureStreak(query)) break;
+      if (!match) continue;
+      matches.push({ ...match, slot, field, rank: getRank(field, match, text) });
+      costLimit = Math.min(costLimit, match.cost + getCostMargin(query));
+    }
+    return matches.filter((match) => match.cost <= costLimit);
   }
 }

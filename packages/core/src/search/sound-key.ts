@@ -10,19 +10,20 @@ const R_SYMBOL = SYMBOL_LETTERS.indexOf('r');
 
 /** A key state holds the latest symbol and two flags. */
 export const SYMBOL_MASK = 0x0f;
-const AFTER_VOWEL_FLAG = 0x10;
+/** Set when the next sound does not directly follow the state's symbol. */
+const INTERRUPTED_FLAG = 0x10;
 /** Set when the sound that led to the state adds the state's symbol to the key. */
 export const EMIT_FLAG = 0x20;
 const STATE_COUNT = 0x40;
 
 function getNextState(state: number, letter: string, symbol: number): number {
   const previousSymbol = state & SYMBOL_MASK;
-  if (letter === 'a') return state | AFTER_VOWEL_FLAG;
+  const endsWordInR = state === R_SYMBOL && letter.trim() === '';
+  if (letter === 'a' || endsWordInR) return state | INTERRUPTED_FLAG;
   if (symbol === 0) return state;
   if (symbol >= FIRST_CONSONANT_SYMBOL) return state === symbol ? state : symbol | EMIT_FLAG;
   // The vowel after "r" is dropped because ऋ is written "ri", "ru" or "r".
-  const isDropped = previousSymbol === symbol || previousSymbol === R_SYMBOL;
-  return isDropped ? state | AFTER_VOWEL_FLAG : symbol | EMIT_FLAG;
+  return previousSymbol === symbol || state === R_SYMBOL ? state : symbol | EMIT_FLAG;
 }
 
 function createTransitions(): Uint8Array {

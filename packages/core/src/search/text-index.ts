@@ -40,7 +40,7 @@ export class TextIndex {
 
   findCandidates(query: SearchQuery, options: CandidateOptions): number[] {
     this.flush();
-    return findCandidates(this.segments, query, { ...this.options, ...options });
+    return findCandidates(this.segments, query, this.options, options);
   }
 
   serialize(): Uint8Array[] {
