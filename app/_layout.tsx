@@ -1,5 +1,5 @@
 import '../global.css';
-import { SplashScreen } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/features/shell/AppProviders';
 import { RootNavigator } from '@/features/shell/RootNavigator';

@@ -43,7 +43,7 @@ export function DateField({ label, value, onChange, error }: DateFieldProps): Re
           onChange={handleChange}
           onFocus={() => setDraft(value ?? '')}
           onBlur={() => setDraft(null)}
-          className="min-h-6 w-full bg-transparent text-body text-ink"
+          className="relative -mb-2 -mt-6 min-h-14 w-full pb-2 pt-6 bg-transparent text-body text-ink"
           style={{ fontFamily }}
         />
       </label>

@@ -41,7 +41,7 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-export function Screen(props: ScreenProps): ReactElement {
+export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
   const { title, hasLargeTitle = false, hasAppBar = true, hasBackButton = true } = props;
   const { isScrollable = true, width = 'content', footer, floating, children } = props;
   const goBack = useGoBack(props.backHref);
@@ -80,7 +80,7 @@ export function Screen(props: ScreenProps): ReactElement {
         <View role="main" className="flex-1">
           {isScrollable ? (
             <ScrollArea
-              ref={props.scrollRef}
+              ref={scrollRef}
               scrollEventThrottle={50}
               {...props.scrollProps}
               onScroll={(event) => {

@@ -1,8 +1,7 @@
 import { TYPE_SCALE } from '@stuti/tokens';
 import { clsx } from 'clsx';
-import { useId, useImperativeHandle, useRef, useState } from 'react';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { Platform, Pressable, TextInput, type TextInputProps } from 'react-native';
+import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/theme-context';
 import { useScriptFont } from '@/theme/useScriptFont';
 import { FieldFrame } from './FieldFrame';
@@ -20,22 +19,11 @@ export interface TextFieldProps extends TextInputProps {
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const {
-    label,
-    error,
-    hint,
-    trailing,
-    isMonospace,
-    ref,
-    numberOfLines = 3,
-    ...inputProps
-  } = props;
+  const { label, error, hint, trailing, isMonospace, numberOfLines = 3, ...inputProps } = props;
   const { colors, isDark } = useTheme();
   const { fontFamily, script } = useScriptFont(props.value || props.placeholder || '', 'sans');
   const [isFocused, setIsFocused] = useState(false);
   const messageId = useId();
-  const inputRef = useRef<TextInput>(null);
-  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   return (
     <FieldFrame
@@ -45,18 +33,10 @@ export function TextField(props: TextFieldProps): ReactElement {
       messageId={messageId}
       trailing={trailing}
     >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => inputRef.current?.focus()}
-        className="px-3.5 pt-2 web:cursor-text"
-      >
-        <Text variant="caption" color={error ? 'error' : 'muted'}>
-          {label}
-        </Text>
-      </Pressable>
+      <Text variant="caption" color={error ? 'error' : 'muted'} className="px-3.5 pt-2">
+        {label}
+      </Text>
       <TextInput
-        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? messageId : undefined}
@@ -74,8 +54,10 @@ export function TextField(props: TextFieldProps): ReactElement {
           props.onBlur?.(event);
         }}
         className={clsx(
-          'w-full px-3.5 pb-2 pt-0 text-ink',
-          script === 'latin' ? 'text-body' : 'text-body-indic',
+          // A line height would misalign the text of an input on iOS.
+          'w-full px-3.5 pb-2 text-[1rem] text-ink web:leading-relaxed',
+          // A single line extends over its label, so the whole field takes the touch.
+          props.multiline ? 'pt-0 web:[field-sizing:content]' : '-mt-6 min-h-14 pt-6',
           props.className,
         )}
         style={[

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { TYPE_SCALE } from '@stuti/tokens';
 import type { Role } from '@stuti/types';
 import { onlineManager } from '@tanstack/react-query';
 import { act, cleanup } from '@testing-library/react-native';
@@ -8,6 +9,7 @@ import { hideSnackbar } from '@/components/snackbar-store';
 import { AppProviders } from '@/features/shell/AppProviders';
 import { RootNavigator } from '@/features/shell/RootNavigator';
 import { applyUiLanguage } from '@/i18n/i18n';
+import { UI_LANGUAGE_NAMES } from '@/i18n/languages';
 import {
   DEFAULT_PREFERENCES,
   updatePreferences,
@@ -17,6 +19,9 @@ import { queryClient } from '@/services/query-client';
 import { ServicesContext } from '@/services/services';
 import { eraseAccountData } from '@/services/session/account-cleanup';
 import { GUEST_ACCOUNT_ID } from '@/services/storage/account-storage';
+import { loadFont } from '@/theme/font-loader';
+import { getFont } from '@/theme/fonts';
+import { detectScript } from '@/theme/script';
 import { createMemoryBackend, type MemoryBackend } from './memory-backend';
 
 interface RenderOptions {
@@ -34,6 +39,13 @@ interface ScreenOptions extends RenderOptions {
 }
 
 const backends: MemoryBackend[] = [];
+
+// A font that finished loading in the middle of a test would update the tree outside `act`.
+beforeAll(async () => {
+  for (const script of Object.values(UI_LANGUAGE_NAMES).map(detectScript)) {
+    for (const { face } of Object.values(TYPE_SCALE)) await loadFont(getFont(script, face));
+  }
+});
 
 afterEach(async () => {
   cleanup();
@@ -61,7 +73,7 @@ export async function renderRoutes(routes, initialUrl: string, options: RenderOp
       <ServicesContext value={backend.services}>{children}</ServicesContext>
     ),
   });
-  // Lets fonts, device storage and the first queries load.
+  // Lets device storage and the first queries load.
   await act(() => jest.advanceTimersByTimeAsync(50));
   return backend;
 }

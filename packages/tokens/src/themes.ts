@@ -33,7 +33,7 @@ export const THEMES: Record<ThemeName, Theme> = {
       page: '#f5f2ec',
       card: '#ffffff',
       ink: '#2c2416',
-      muted: '#6b5540',
+      muted: '#685a46',
       primary: '#5c4f3a',
       'on-primary': '#ffffff',
       tonal: '#e6dfd1',

@@ -52,15 +52,7 @@ export function Overlay({
     <OverlayWindow title={title} onClose={onClose}>
       <ThemeScope name={theme.name} className="flex-1">
         <GestureHandlerRootView>
-          <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-            <Pressable
-              accessible={false}
-              tabIndex={-1}
-              onPress={onClose}
-              className="flex-1 bg-scrim/40 web:cursor-default"
-            />
-          </Animated.View>
-          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
+          <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="z-10 flex-1">
             <View
               pointerEvents="box-none"
               className={clsx(
@@ -75,6 +67,15 @@ export function Overlay({
               </View>
             </View>
           </KeyboardAvoidingView>
+          {/* After the content, so that the focus trap starts on a control. */}
+          <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              className="flex-1 bg-scrim/50 web:cursor-default"
+            />
+          </Animated.View>
         </GestureHandlerRootView>
       </ThemeScope>
     </OverlayWindow>

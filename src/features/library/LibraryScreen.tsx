@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
+import { SessionExpiredBanner } from '@/features/account/SessionExpiredBanner';
 import { useSession } from '@/services/session/useSession';
 import { AccountCard } from './AccountCard';
 import { LIBRARY_GROUPS } from './library-links';
@@ -20,6 +21,7 @@ export function LibraryScreen(): ReactElement {
   return (
     <Screen title={t('common:tabs.library')} hasLargeTitle hasBackButton={false}>
       <OfflineNotice />
+      <SessionExpiredBanner />
       <AccountCard />
       {groups.map((group) => (
         <ListGroup key={group.name} title={t(`groups.${group.name}`)}>

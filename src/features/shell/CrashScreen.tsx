@@ -1,4 +1,5 @@
-import { SplashScreen, type ErrorBoundaryProps } from 'expo-router';
+import type { ErrorBoundaryProps } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';

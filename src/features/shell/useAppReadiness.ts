@@ -1,6 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { UiLanguage } from '@stuti/types';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { showSnackbar } from '@/components/snackbar-store';
 import { applyUiLanguage, getDeviceLanguage, i18n } from '@/i18n/i18n';
@@ -38,11 +38,17 @@ async function loadInterfaceStrings(language: UiLanguage): Promise<void> {
 
 /** Keeps the interface language applied, and returns true once the first screen can be drawn. */
 export function useAppReadiness(): boolean {
-  const { onFinishHydration, hasHydrated } = usePreferences.persist;
-  const arePreferencesLoaded = useSyncExternalStore(onFinishHydration, hasHydrated);
+  const [arePreferencesLoaded, setArePreferencesLoaded] = useState(false);
   const language = usePreferences((preferences) => preferences.uiLanguage) ?? getDeviceLanguage();
   const { isRestored } = useSession();
   const [isInterfaceLoaded, setIsInterfaceLoaded] = useState(false);
+
+  useEffect(() => {
+    // Unlike `onFinishHydration`, this also settles when the stored value is unreadable.
+    void Promise.resolve(usePreferences.persist.rehydrate()).then(() =>
+      setArePreferencesLoaded(true),
+    );
+  }, []);
 
   useEffect(() => {
     if (!arePreferencesLoaded) return;

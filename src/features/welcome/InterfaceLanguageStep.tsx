@@ -29,7 +29,7 @@ export function InterfaceLanguageStep(): ReactElement {
       <View
         role="radiogroup"
         aria-label={t('interfaceLanguage')}
-        className="flex-row flex-wrap gap-2"
+        className="-m-1 flex-row flex-wrap"
       >
         {UI_LANGUAGES.map((language) => (
           <LanguageTile

@@ -28,7 +28,7 @@ export function SongLanguagesStep(): ReactElement {
         </Text>
         <Text color="muted">{t('songLanguagesHint')}</Text>
       </View>
-      <View role="group" aria-label={t('songLanguages')} className="flex-row flex-wrap gap-2">
+      <View role="group" aria-label={t('songLanguages')} className="-m-1 flex-row flex-wrap">
         {SONG_LANGUAGES.map((language) => (
           <LanguageTile
             key={language}
