@@ -4,6 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { ApiError } from '@/services/api/api-error';
 import { addMemorySongs } from '../../../dev/stand-ins/memory-songs';
 import { renderScreen } from '../../../test/native/render-screen';
+import { SyncManager } from '../sync/SyncManager';
 import { SongScreen } from './SongScreen';
 
 jest.mock('expo-keep-awake', () => ({
@@ -23,14 +24,20 @@ const SONG = {
 };
 
 function renderSong(songChanges = {}, { params, prepare, ...options } = {}) {
-  return renderScreen(<SongScreen />, {
-    ...options,
-    params: { id: SONG.id, ...params },
-    async prepare(backend) {
-      addMemorySongs(backend.database, [{ ...SONG, ...songChanges }]);
-      await prepare?.(backend);
+  return renderScreen(
+    <>
+      <SyncManager />
+      <SongScreen />
+    </>,
+    {
+      ...options,
+      params: { id: SONG.id, ...params },
+      async prepare(backend) {
+        addMemorySongs(backend.database, [{ ...SONG, ...songChanges }]);
+        await prepare?.(backend);
+      },
     },
-  });
+  );
 }
 
 const getChords = () =>
