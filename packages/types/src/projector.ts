@@ -15,6 +15,8 @@ export interface ProjectorState {
   itemId: string | null;
   /** The key that the band plays in. Null means the song's original key. */
   key: string | null;
+  /** When set, displays show this code and its QR code in place of the slide. */
+  joinCode: string | null;
   /** The section that is sung next in this song. */
   nextSectionIndex: number | null;
   nextSongId: string | null;

@@ -1,6 +1,5 @@
+import type { SlideCommand } from '@stuti/core/projector/slide-command';
 import { useKeyboardShortcuts } from '@/components/useKeyboardShortcuts';
-
-export type SlideCommand = 'next' | 'previous' | 'blank';
 
 // Clickers and pedals send page or arrow keys, and "b" or "." for a black screen.
 const COMMANDS_BY_KEY: Record<string, SlideCommand> = {

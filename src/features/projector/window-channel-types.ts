@@ -1,5 +1,5 @@
+import type { SlideCommand } from '@stuti/core/projector/slide-command';
 import type { DisplayFrame } from './display-frame';
-import type { SlideCommand } from './useSlideKeys';
 
 /** The presenter sends "frame" and "end". The second window sends "request" and "command". */
 export type WindowMessage =

@@ -1,4 +1,5 @@
-import type { LyricScript, Setlist } from '@stuti/types';
+import type { Setlist } from '@stuti/types';
+import type { SlideStyle } from '../slides/slide-deck';
 
 /** One song of the running order. */
 export interface PresentationEntry {
@@ -27,14 +28,10 @@ export interface PresentationPlan {
   entries: PresentationEntry[];
 }
 
-export interface PresentationSettings {
-  blank: boolean;
-  fontScale: number;
-  script: LyricScript;
-}
-
-export interface Presentation extends PresentationPlan, PresentationSettings {
+export interface Presentation extends PresentationPlan, SlideStyle {
   position: Position;
+  blank: boolean;
+  joinCode: string | null;
 }
 
 export function createStartPosition(entryId: string): Position {
@@ -60,10 +57,10 @@ export function createSetlistPlan(setlist: Setlist): PresentationPlan {
 /** `plan` must have an entry. */
 export function startPresentation(
   plan: PresentationPlan,
-  { fontScale, script }: Omit<PresentationSettings, 'blank'>,
+  { fontScale, script }: SlideStyle,
 ): Presentation {
   const position = createStartPosition(plan.entries[0].id);
-  return { ...plan, position, blank: false, fontScale, script };
+  return { ...plan, position, blank: false, joinCode: null, fontScale, script };
 }
 
 /** Takes in edits of the setlist. Unplanned songs and the song on the wall stay in place. */
@@ -93,5 +90,11 @@ export function addUnplannedSong(
   const currentIndex = entries.findIndex((entry) => entry.id === presentation.position.entryId);
   entries.splice(currentIndex + 1, 0, { id, itemId: null, songId, key: null, order: [] });
   if (timing === 'next') return { ...presentation, entries };
-  return { ...presentation, entries, position: createStartPosition(id), blank: false };
+  return {
+    ...presentation,
+    entries,
+    position: createStartPosition(id),
+    blank: false,
+    joinCode: null,
+  };
 }

@@ -25,6 +25,7 @@ export function createSlideState(presentation: Presentation, songs: SongsById): 
     sectionIndex: cue.slide.sectionIndex,
     slideIndex: cue.slide.slideIndex,
     blank: presentation.blank,
+    joinCode: presentation.joinCode,
     fontScale: presentation.fontScale,
     script: presentation.script,
     nextSectionIndex: cue.sectionOrder[cue.position.orderIndex + 1] ?? null,

@@ -26,6 +26,7 @@ const stateSchema = object({
   script: string<LyricScript>().oneOf(['native', 'latin', 'both']).default('native'),
   itemId: optionalIdSchema,
   key: optionalKeySchema,
+  joinCode: string().matches(SESSION_CODE_PATTERN).nullable().default(null),
   nextSectionIndex: optionalIndexSchema,
   nextSongId: optionalIdSchema,
   nextSongKey: optionalKeySchema,

@@ -49,6 +49,11 @@ describe('layOutSlides', () => {
     ]);
   });
 
+  it('prefers to break after punctuation', () => {
+    const phrases = ['You walk me where the water rests,', 'and every day the same'];
+    expect(getRows(layOutBody(phrases.join(' '), WALL))).toEqual(phrases);
+  });
+
   it('wraps a line that has no spaces', () => {
     expect(getRows(layOutBody('光'.repeat(40), PHONE)).length).toBeGreaterThan(2);
   });

@@ -11,8 +11,10 @@ export const VERTICAL_MARGIN_RATIO = 0.09;
 const HORIZONTAL_MARGIN_RATIO = 0.05;
 
 const MAX_FONT_SIZE = 0.08;
-const MIN_UNWRAPPED_FONT_SIZE = 0.048;
-const WRAPPED_FONT_SIZE = 0.058;
+const MIN_FONT_SIZE = 0.048;
+const MAX_WRAPPED_FONT_SIZE = 0.07;
+// The longer half of a line that wraps between words is about this share of the line.
+const WRAPPED_WIDTH_RATIO = 0.6;
 // Keeps the widest line clear of floating-point error at the edge of the text area.
 const UNWRAPPED_FILL_RATIO = 0.995;
 
@@ -20,7 +22,8 @@ const ROMANIZATION_SCALE = 0.75;
 const LATIN_LINE_HEIGHT = 1.3;
 // Stacked Telugu and Kannada conjuncts with their vowel signs span up to 1.4 em.
 const INDIC_LINE_HEIGHT = 1.5;
-const LINE_GAP = 0.15;
+const LINE_GAP = 0.2;
+const SCRIPT_PAIR_GAP = 0.45;
 const NON_LATIN_PATTERN = /[^\u0020-\u036f\u2000-\u206f]/;
 
 export interface Size {
@@ -55,7 +58,10 @@ export function createParagraphs(line: string, language: string, script: LyricSc
   const needsLatin = script !== 'native' && canRomanize(language);
   const latinLine = needsLatin ? romanizeText(line, language) : line;
   if (script === 'both' && latinLine !== line) {
-    return [createParagraph(line), createParagraph(latinLine, true)];
+    return [
+      { ...createParagraph(line), marginTop: SCRIPT_PAIR_GAP },
+      createParagraph(latinLine, true),
+    ];
   }
   return [createParagraph(latinLine)];
 }
@@ -68,12 +74,13 @@ export function getTextArea(aspectRatio: number): Size {
   };
 }
 
-/** The font size at a `fontScale` of 1: the largest that wraps no line, unless that is too small. */
+/** The font size at a `fontScale` of 1: the longest line takes one row, or two if that is too small. */
 export function getBaseFontSize(songParagraphs: Paragraph[], area: Size): number {
   const maxWidth = Math.max(...songParagraphs.map(({ unwrappedWidth }) => unwrappedWidth));
   const unwrappedFontSize = (area.width / maxWidth) * UNWRAPPED_FILL_RATIO;
-  if (unwrappedFontSize < MIN_UNWRAPPED_FONT_SIZE) return WRAPPED_FONT_SIZE;
-  return Math.min(unwrappedFontSize, MAX_FONT_SIZE);
+  if (unwrappedFontSize >= MIN_FONT_SIZE) return Math.min(unwrappedFontSize, MAX_FONT_SIZE);
+  const wrappedFontSize = unwrappedFontSize / WRAPPED_WIDTH_RATIO;
+  return Math.min(Math.max(wrappedFontSize, MIN_FONT_SIZE), MAX_WRAPPED_FONT_SIZE);
 }
 
 export function canFitParagraphs(paragraphs: Paragraph[], fontSize: number, area: Size): boolean {

@@ -1,4 +1,4 @@
-import GLYPH_BLOCKS from './glyph-widths.json';
+import GLYPH_BLOCKS from './glyph-widths.json' with { type: 'json' };
 
 const UNITS_PER_EM = 100;
 // Other scripts use a system font. A full em is exact for CJK and generous for alphabets.

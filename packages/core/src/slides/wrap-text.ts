@@ -4,6 +4,8 @@ import { estimateTextWidth } from './text-width';
 /** A longer run without spaces may break between graphemes. All widths here are in ems. */
 const MAX_UNBROKEN_WIDTH = 14;
 const BALANCE_PRECISION = 0.1;
+const PHRASE_END_PATTERN = /[-–—|।॥;:,.!?]$/;
+const MIN_PHRASE_WIDTH_RATIO = 0.5;
 const SPACE_WIDTH = estimateTextWidth(' ');
 
 /** The text between two possible line breaks. */
@@ -47,9 +49,28 @@ export function wrapTokens(tokens: TextToken[], maxWidth: number): TextRow[] {
   return rows;
 }
 
+/** Returns the most even pair of rows that breaks after punctuation, if there is a usable one. */
+function wrapAtPhraseEnd(tokens: TextToken[], maxWidth: number): TextRow[] | undefined {
+  let bestRows: TextRow[] | undefined;
+  let bestWidth = maxWidth;
+  tokens.slice(0, -1).forEach(({ text }, index) => {
+    if (!PHRASE_END_PATTERN.test(text)) return;
+    const phrases = [tokens.slice(0, index + 1), tokens.slice(index + 1)];
+    const rows = phrases.flatMap((phrase) => wrapTokens(phrase, Infinity));
+    const longerWidth = Math.max(rows[0].width, rows[1].width);
+    const isBalanced = rows.every(({ width }) => width >= longerWidth * MIN_PHRASE_WIDTH_RATIO);
+    if (!isBalanced || longerWidth > bestWidth) return;
+    bestRows = rows;
+    bestWidth = longerWidth;
+  });
+  return bestRows;
+}
+
 /** Returns as many rows as `wrapTokens`, of similar widths, so that no word is left alone. */
 export function wrapTokensEvenly(tokens: TextToken[], maxWidth: number): TextRow[] {
   const rowCount = wrapTokens(tokens, maxWidth).length;
+  const phraseRows = rowCount === 2 && wrapAtPhraseEnd(tokens, maxWidth);
+  if (phraseRows) return phraseRows;
   let lowerBound = 0;
   let upperBound = maxWidth;
   while (upperBound - lowerBound > BALANCE_PRECISION) {

@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/Text';
@@ -30,6 +31,7 @@ export function SecondWindowScreen(): ReactElement {
     });
   }, []);
 
+  if (!windowChannel) return <Redirect href="/join" />;
   return (
     <Stage
       frame={frame}

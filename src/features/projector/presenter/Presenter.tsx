@@ -34,6 +34,10 @@ export function Presenter({ plan, record }: PresenterProps): ReactElement {
   useSlideKeys(runCommand);
   useSecondWindow(frame, runCommand);
 
+  const hasOutdatedJoinCode =
+    presentation.joinCode && presentation.joinCode !== hosting.session?.code;
+  if (hasOutdatedJoinCode) control.updatePresentation({ joinCode: null });
+
   useEffect(
     () => savePresenterRecord(accountId, { presentation, session: hosting.session }),
     [accountId, presentation, hosting.session],

@@ -32,8 +32,13 @@ export function PresenterConsole({
   onEnd,
 }: PresenterConsoleProps): ReactElement {
   const { t } = useTranslation('projector');
-  const { isLandscape } = useLayout();
-  const sessionCard = <SessionCard hosting={hosting} />;
+  const { isLandscape, isTablet } = useLayout();
+  const sessionCard = (
+    <SessionCard
+      hosting={hosting}
+      onProjectCode={(joinCode) => control.updatePresentation({ joinCode, blank: false })}
+    />
+  );
 
   return (
     <Screen
@@ -49,12 +54,12 @@ export function PresenterConsole({
     >
       <SessionBanner hosting={hosting} />
       <View className={isLandscape ? 'w-full max-w-6xl flex-row gap-6 self-center' : 'gap-4'}>
-        <View className={clsx('gap-3', isLandscape && 'flex-[3]')}>
+        <View className={clsx('gap-3', isLandscape && (isTablet ? 'w-3/5' : 'w-2/5'))}>
           {!isLandscape && sessionCard}
           <CurrentSlide control={control} />
           {!isLandscape && <NextSlide control={control} />}
         </View>
-        <View className={clsx('gap-4', isLandscape && 'flex-[2]')}>
+        <View className={clsx('gap-4', isLandscape && 'flex-1')}>
           {isLandscape && sessionCard}
           {isLandscape && <NextSlide control={control} />}
           <SlideSettings control={control} />

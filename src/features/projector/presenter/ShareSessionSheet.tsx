@@ -8,15 +8,22 @@ import { showSnackbar } from '@/components/snackbar-store';
 import { Text } from '@/components/Text';
 import { shareText } from '@/services/device/sharing';
 import { useServices } from '@/services/services';
-import { QrCode } from './QrCode';
+import { QrCode } from '../QrCode';
+
+const QR_CODE_SIDE = 208;
 
 interface ShareSessionSheetProps {
   code: string;
   isOpen: boolean;
   onClose: () => void;
+  onProjectCode: (code: string) => void;
 }
 
-export function ShareSessionSheet({ code, ...sheetProps }: ShareSessionSheetProps): ReactElement {
+export function ShareSessionSheet({
+  code,
+  onProjectCode,
+  ...sheetProps
+}: ShareSessionSheetProps): ReactElement {
   const { t } = useTranslation(['projector', 'common']);
   const { publicUrl } = useServices();
   const displayUrl = `${publicUrl}/display/${code}`;
@@ -29,10 +36,15 @@ export function ShareSessionSheet({ code, ...sheetProps }: ShareSessionSheetProp
     }
   }
 
+  function projectCode(): void {
+    onProjectCode(code);
+    sheetProps.onClose();
+  }
+
   return (
     <Sheet title={t('share.title')} {...sheetProps}>
       <View className="items-center gap-2">
-        <QrCode text={displayUrl} label={t('share.qrCode')} />
+        <QrCode text={displayUrl} label={t('share.qrCode')} side={QR_CODE_SIDE} />
         <Text variant="headline" face="sansBold" selectable className="tracking-[6px]">
           {code}
         </Text>
@@ -41,6 +53,7 @@ export function ShareSessionSheet({ code, ...sheetProps }: ShareSessionSheetProp
         </Text>
       </View>
       <ListGroup>
+        <ListRow icon="qr-code-2" title={t('share.projectCode')} onPress={projectCode} />
         <ListRow
           icon="tv"
           title={t('share.displayLink')}

@@ -1,4 +1,4 @@
-import { getNextPosition, getPreviousPosition } from '@stuti/core/projector/running-order';
+import { applySlideCommand, type SlideCommand } from '@stuti/core/projector/slide-command';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,8 @@ import type { PresentationControl } from './usePresentation';
 export function SlideControls({ control }: { control: PresentationControl }): ReactElement {
   const { t } = useTranslation('projector');
   const { presentation, songs, runCommand } = control;
+  const hasEffect = (command: SlideCommand): boolean =>
+    applySlideCommand(presentation, songs, command) !== presentation;
   return (
     <View className="w-full max-w-form flex-row items-center justify-between gap-3 self-center">
       <IconButton
@@ -16,7 +18,7 @@ export function SlideControls({ control }: { control: PresentationControl }): Re
         size="large"
         variant="tonal"
         label={t('presenter.previous')}
-        disabled={!getPreviousPosition(presentation, songs)}
+        disabled={!hasEffect('previous')}
         onPress={() => runCommand('previous')}
       />
       <Button
@@ -31,7 +33,7 @@ export function SlideControls({ control }: { control: PresentationControl }): Re
         size="large"
         variant="filled"
         label={t('presenter.next')}
-        disabled={!getNextPosition(presentation, songs)}
+        disabled={!hasEffect('next')}
         onPress={() => runCommand('next')}
         className="min-w-24"
       />

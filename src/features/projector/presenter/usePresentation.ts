@@ -6,16 +6,12 @@ import {
   type PresentationPlan,
 } from '@stuti/core/projector/presentation';
 import { createSlideState } from '@stuti/core/projector/projector-state';
-import {
-  getNextPosition,
-  getPreviousPosition,
-  type SongsById,
-} from '@stuti/core/projector/running-order';
+import type { SongsById } from '@stuti/core/projector/running-order';
+import { applySlideCommand, type SlideCommand } from '@stuti/core/projector/slide-command';
 import { useMemo, useState } from 'react';
 import { usePreferences } from '@/services/preferences/preferences-store';
 import { useSongCache } from '@/services/songs/useSongCache';
 import { createDisplayFrame, type DisplayFrame } from '../display-frame';
-import type { SlideCommand } from '../useSlideKeys';
 import { useSongsWithRetry } from '../useSongsWithRetry';
 
 export interface PresentationControl {
@@ -24,19 +20,9 @@ export interface PresentationControl {
   /** Null while the current song is unavailable. */
   frame: DisplayFrame | null;
   runCommand(command: SlideCommand): void;
+  /** Any change also takes the QR code off the displays. */
   updatePresentation(changes: Partial<Presentation>): void;
   addSong(songId: string, timing: 'now' | 'next'): void;
-}
-
-function applyCommand(
-  presentation: Presentation,
-  songs: SongsById,
-  command: SlideCommand,
-): Presentation {
-  if (command === 'blank') return { ...presentation, blank: !presentation.blank };
-  const getPosition = command === 'next' ? getNextPosition : getPreviousPosition;
-  const position = getPosition(presentation, songs);
-  return position ? { ...presentation, position } : presentation;
 }
 
 function resumeOrStart(plan: PresentationPlan, stored?: Presentation): Presentation {
@@ -70,8 +56,10 @@ export function usePresentation(
     presentation,
     songs,
     frame,
-    runCommand: (command) => setPresentation((current) => applyCommand(current, songs, command)),
-    updatePresentation: (changes) => setPresentation((current) => ({ ...current, ...changes })),
+    runCommand: (command) =>
+      setPresentation((current) => applySlideCommand(current, songs, command)),
+    updatePresentation: (changes) =>
+      setPresentation((current) => ({ ...current, joinCode: null, ...changes })),
     addSong(songId, timing) {
       // Stores the song on the device, so that it survives a reload with no connection.
       void markOpened(songId);

@@ -1,6 +1,6 @@
+import type { SlideCommand } from '@stuti/core/projector/slide-command';
 import { useEffect, useEffectEvent } from 'react';
 import type { DisplayFrame } from '../display-frame';
-import type { SlideCommand } from '../useSlideKeys';
 import { windowChannel } from '../window-channel';
 import type { WindowMessage } from '../window-channel-types';
 

@@ -7,6 +7,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useScriptFont } from '@/theme/useScriptFont';
 import type { DisplayFrame } from '../display-frame';
+import { JoinSlide } from './JoinSlide';
 import { SlideCredit } from './SlideCredit';
 
 interface SlideViewProps {
@@ -45,6 +46,7 @@ export function SlideView({ frame, size, script, hasCredit = true }: SlideViewPr
   );
   const slide = findSlide(deck, state.sectionIndex, state.slideIndex);
 
+  if (state.joinCode) return <JoinSlide code={state.joinCode} size={size} />;
   return (
     <View className="justify-center" style={size}>
       <View testID="slide-lyrics">

@@ -14,7 +14,13 @@ function createModulePath(modules: boolean[][]): string {
     .join('');
 }
 
-export function QrCode({ text, label }: { text: string; label: string }): ReactElement {
+interface QrCodeProps {
+  text: string;
+  label: string;
+  side: number;
+}
+
+export function QrCode({ text, label, side }: QrCodeProps): ReactElement {
   const { data, size } = useMemo(
     () => encode(text, { ecc: 'M', border: QUIET_ZONE_MODULES }),
     [text],
@@ -24,7 +30,8 @@ export function QrCode({ text, label }: { text: string; label: string }): ReactE
       accessible
       role="img"
       aria-label={label}
-      className="h-56 w-56 overflow-hidden rounded-card"
+      className="overflow-hidden rounded-card"
+      style={{ width: side, height: side }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${size} ${size}`}>
         <Rect width={size} height={size} fill={LIGHT_COLOR} />
