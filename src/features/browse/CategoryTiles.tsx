@@ -23,7 +23,7 @@ export function CategoryTiles({ facets }: { facets: FacetCount[] }): ReactElemen
         // A minimum width, not a fixed one, lets a tile with a long name take a row of its own.
         <View
           key={facet.id}
-          className={clsx('max-w-full grow p-1.5', isTablet ? 'min-w-[33%]' : 'min-w-[50%]')}
+          className={clsx('max-w-full grow p-1.5', isTablet ? 'min-w-[33.3%]' : 'min-w-[50%]')}
         >
           <Card
             className="grow gap-3"

@@ -9,6 +9,9 @@ import { CategoryTiles } from '@/features/browse/CategoryTiles';
 import { HymnBookList } from '@/features/browse/HymnBookList';
 import { LanguageChips } from '@/features/browse/LanguageChips';
 import { ListingBoundary } from '@/features/browse/ListingBoundary';
+import { usePreferredListing } from '@/features/browse/usePreferredListing';
+import { FeaturedSetlists } from '@/features/community/FeaturedSetlists';
+import { ResumePresentationBanner } from '@/features/projector/ResumePresentationBanner';
 import { SavedSongs } from '@/features/search/SavedSongs';
 import { Section } from '@/features/search/Section';
 import { SongRow } from '@/features/search/SongRow';
@@ -21,29 +24,28 @@ function renderSong(song: SongSummary): ReactElement {
   return <SongRow song={song} onPress={() => router.push(`/song/${song.id}`)} />;
 }
 
-function CatalogSections({ listing }: { listing: FacetListing }): ReactElement {
+function CategorySection({ listing }: { listing: FacetListing }): ReactElement {
   const { t } = useTranslation('browse');
   return (
-    <>
-      <Section title={t('title')} seeAllHref="/browse">
-        <View className="gap-3">
-          <CategoryTiles facets={listing.items} />
-          <AllSongsLink languages={listing.languages} />
-        </View>
-      </Section>
-      <HymnBookList books={listing.books} />
-    </>
+    <Section title={t('title')} seeAllHref="/browse">
+      <View className="gap-3">
+        <CategoryTiles facets={listing.items} />
+        <AllSongsLink languages={listing.languages} />
+      </View>
+    </Section>
   );
 }
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
   const today = useToday();
+  const books = usePreferredListing().data?.books ?? [];
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
   return (
     <Screen title={t('title')} hasAppBar={false} scrollRef={scrollRef}>
+      <ResumePresentationBanner />
       <View className="-mb-1 gap-3">
         <HomeHero />
         <LanguageChips />
@@ -51,7 +53,9 @@ export function HomeScreen(): ReactElement {
       <NextService today={today} />
       <DailySong today={today} />
       <SavedSongs renderSong={renderSong} hasLinks />
-      <ListingBoundary>{(listing) => <CatalogSections listing={listing} />}</ListingBoundary>
+      <ListingBoundary>{(listing) => <CategorySection listing={listing} />}</ListingBoundary>
+      <FeaturedSetlists />
+      <HymnBookList books={books} />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import type { CatalogSource } from '@/services/catalog/catalog';
 import { useIsOnline } from '@/services/network/useIsOnline';
 
 interface CatalogSourceNoticeProps {
-  source: 'server' | 'download' | 'cache' | undefined;
+  source: CatalogSource | undefined;
   onRetry: () => void;
 }
 

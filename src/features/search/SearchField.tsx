@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from '@stuti/core/catalog/song-query-schema';
+import { MAX_QUERY_LENGTH } from '@stuti/core/sync/history';
 import { clsx } from 'clsx';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
@@ -37,8 +37,9 @@ export function SearchField({ form, onSubmit }: SearchFieldProps): ReactElement 
   return (
     <View
       className={clsx(
-        'min-h-14 flex-row items-center rounded-sheet border-2 bg-card pl-4 pr-1',
+        'min-h-14 flex-row items-center rounded-sheet border-2 bg-card pl-4',
         isFocused ? 'border-primary' : 'border-border',
+        isEmpty ? 'pr-4' : 'pr-1',
       )}
     >
       <Icon name="search" color="primary" />
@@ -63,7 +64,7 @@ export function SearchField({ form, onSubmit }: SearchFieldProps): ReactElement 
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
         className={clsx(
-          'min-h-target min-w-0 flex-1 px-3 text-ink web:outline-none',
+          'min-h-target min-w-0 flex-1 bg-card pl-3 text-ink web:outline-none',
           script === 'latin' ? 'text-body' : 'text-body-indic',
         )}
         style={{ fontFamily }}

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/action';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { EMPTY_CRITERIA } from './search-rules';
+import { usePreferences } from '@/services/preferences/preferences-store';
+import { EMPTY_CRITERIA, orderNumberMatches } from './search-rules';
 import { SongList } from './SongList';
-import { useSongPages } from './useCatalogQueries';
+import { useSongPages, type SongPages } from './useCatalogQueries';
 import type { SearchForm } from './useSearchForm';
 
 interface SearchResultsProps {
@@ -18,7 +19,18 @@ interface SearchResultsProps {
 export function SearchResults({ form, renderSong, emptyAction }: SearchResultsProps): ReactElement {
   const { t } = useTranslation('search');
   const { query, scope, language } = form.criteria;
-  const songPages = useSongPages({ q: query, scope, lang: language ? [language] : undefined });
+  const songLanguages = usePreferences((preferences) => preferences.songLanguages);
+  const orderPages = (data: SongPages): SongPages => ({
+    ...data,
+    pages: data.pages.map((page) => ({
+      ...page,
+      items: orderNumberMatches(page.items, songLanguages),
+    })),
+  });
+  const songPages = useSongPages(
+    { q: query, scope, lang: language ? [language] : undefined },
+    orderPages,
+  );
   const isFiltered = language !== null || scope !== 'all';
 
   return (

@@ -1,5 +1,5 @@
 import type { SongResult } from '@stuti/types';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -34,7 +34,11 @@ function KeyBadge({ songKey }: { songKey: string }): ReactElement {
   );
 }
 
-function SongRowContent({ song, bookName }: SongRowProps): ReactElement {
+// Memoized, because each keystroke in the search box renders every visible row again.
+const SongRowContent = memo(function SongRowContent({
+  song,
+  bookName,
+}: SongRowProps): ReactElement {
   const getLanguageName = useLanguageName();
   const book =
     song.matchedBook ?? song.books.find(({ name }) => name === bookName) ?? song.books.at(0);
@@ -65,7 +69,7 @@ function SongRowContent({ song, bookName }: SongRowProps): ReactElement {
       {song.originalKey && <KeyBadge songKey={song.originalKey} />}
     </>
   );
-}
+});
 
 /** Has no background, so it fits in a card, a group of rows or a swipe row. */
 export function SongRow({ song, bookName, onPress, trailing }: SongRowProps): ReactElement {

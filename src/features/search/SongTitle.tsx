@@ -11,7 +11,7 @@ export function SongTitle({ song, ...textProps }: SongTitleProps): ReactElement 
   return (
     <SongText
       face="serifBold"
-      numberOfLines={2}
+      numberOfLines={3}
       {...textProps}
       text={song.title}
       language={song.language}

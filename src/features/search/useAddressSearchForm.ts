@@ -1,4 +1,4 @@
-import { MAX_QUERY_LENGTH } from '@stuti/core/catalog/song-query-schema';
+import { normalizeQuery } from '@stuti/core/sync/history';
 import { SEARCH_SCOPES } from '@stuti/types';
 import { useLocalSearchParams, useNavigation, type UnknownOutputParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
@@ -13,9 +13,7 @@ interface SearchParams {
 
 function parseCriteria({ q, scope, lang }: UnknownOutputParams): SearchCriteria {
   return {
-    query: String(q ?? '')
-      .slice(0, MAX_QUERY_LENGTH)
-      .trim(),
+    query: normalizeQuery(String(q ?? '')),
     scope: SEARCH_SCOPES.find((candidate) => candidate === scope) ?? 'all',
     language: lang ? String(lang) : null,
   };

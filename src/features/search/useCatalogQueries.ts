@@ -8,14 +8,16 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getNextPageNumber } from '@/components/paging';
-import { useCatalog, type Catalog } from '@/services/catalog/useCatalog';
+import type { Catalog } from '@/services/catalog/catalog';
+import { useCatalog } from '@/services/catalog/useCatalog';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { useSession } from '@/services/session/useSession';
 
 type SongPage = Awaited<ReturnType<Catalog['listSongs']>>;
 type SourcedFacets = Awaited<ReturnType<Catalog['getFacets']>>;
 
-export type SongPagesQuery = UseInfiniteQueryResult<InfiniteData<SongPage>>;
+export type SongPages = InfiniteData<SongPage>;
+export type SongPagesQuery = UseInfiniteQueryResult<SongPages>;
 
 /** An offline answer is partial and comes from one account's cache, so both are in the query key. */
 function useCatalogKey(): unknown[] {
@@ -23,13 +25,17 @@ function useCatalogKey(): unknown[] {
 }
 
 /** A change of `query` aborts the request in flight, and keeps the last results until new ones load. */
-export function useSongPages(query: SongQuery): SongPagesQuery {
+export function useSongPages(
+  query: SongQuery,
+  select?: (data: SongPages) => SongPages,
+): SongPagesQuery {
   const catalog = useCatalog();
   return useInfiniteQuery({
     queryKey: [...useCatalogKey(), 'songs', query],
     queryFn: ({ pageParam, signal }) => catalog.listSongs({ ...query, page: pageParam }, signal),
     initialPageParam: query.page ?? 1,
     getNextPageParam: getNextPageNumber,
+    select,
     placeholderData: keepPreviousData,
   });
 }

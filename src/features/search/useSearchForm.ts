@@ -1,3 +1,4 @@
+import { normalizeQuery } from '@stuti/core/sync/history';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { EMPTY_CRITERIA, isIncompleteQuery, type SearchCriteria } from './search-rules';
 
@@ -31,7 +32,7 @@ export function useSearchForm(
   }
 
   const commitTypedText = useEffectEvent(() => {
-    const query = text.trim();
+    const query = normalizeQuery(text);
     commitCriteria({ query: isIncompleteQuery(query, criteria.scope) ? '' : query });
   });
 
@@ -51,7 +52,7 @@ export function useSearchForm(
     },
     submit(changes = {}) {
       if (changes.query !== undefined) setText(changes.query);
-      return commitCriteria({ query: text.trim(), ...changes });
+      return commitCriteria({ query: normalizeQuery(text), ...changes });
     },
   };
 }

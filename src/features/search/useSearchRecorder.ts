@@ -1,26 +1,50 @@
-import { useEffect, useEffectEvent } from 'react';
-import { useHistoryActions } from '@/services/sync/useHistory';
-import { getQueryStatus, type SearchCriteria } from './search-rules';
+import { getHistoryKey } from '@stuti/core/sync/history';
+import type { HistoryEntry } from '@stuti/types';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useHistory, useHistoryActions } from '@/services/sync/useHistory';
+import { getQueryStatus, isFragmentOf, type SearchCriteria } from './search-rules';
 import type { SearchForm } from './useSearchForm';
 
 const SETTLE_MS = 700;
 
-/** Adds a search to history once typing has paused. The returned function records one at once. */
+/**
+ * Adds a search to history when typing pauses, in place of the fragment recorded at the last pause.
+ * Returns a function that records a confirmed search, which later typing does not replace.
+ */
 export function useSearchRecorder(form: SearchForm): (criteria: SearchCriteria) => void {
-  const { recordSearch } = useHistoryActions();
-  const { criteria, isTyping } = form;
+  const entries = useHistory('search');
+  const { recordSearch, removeEntry } = useHistoryActions();
+  const lastRecord = useRef({ query: '', isReplaceable: false });
 
-  function recordCriteria(searchedCriteria: SearchCriteria): void {
-    if (getQueryStatus(searchedCriteria) === 'valid') recordSearch(searchedCriteria.query);
+  function findEntry(query: string): HistoryEntry | undefined {
+    return entries.find((entry) => getHistoryKey(entry.query ?? '') === getHistoryKey(query));
   }
 
-  // Not an effect dependency: a change of account must not copy the query to the next account.
-  const recordSettledCriteria = useEffectEvent(recordCriteria);
-  useEffect(() => {
-    if (isTyping) return undefined;
-    const timer = setTimeout(() => recordSettledCriteria(criteria), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [criteria, isTyping]);
+  function recordQuery(query: string, isReplaceable: boolean): void {
+    const previous = lastRecord.current;
+    if (previous.isReplaceable && isFragmentOf(previous.query, query)) {
+      const fragmentEntry = findEntry(previous.query);
+      if (fragmentEntry) removeEntry(fragmentEntry);
+    }
+    recordSearch(query);
+    lastRecord.current = { query, isReplaceable };
+  }
 
-  return recordCriteria;
+  const recordSettledQuery = useEffectEvent((query: string) => {
+    const isErasing = lastRecord.current.query.startsWith(query);
+    if (!isErasing) recordQuery(query, !findEntry(query));
+  });
+
+  const { query } = form.criteria;
+  const isSettling = !form.isTyping && getQueryStatus(form.criteria) === 'valid';
+  useEffect(() => {
+    if (!query) lastRecord.current = { query, isReplaceable: false };
+    if (!isSettling) return undefined;
+    const timer = setTimeout(() => recordSettledQuery(query), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [query, isSettling]);
+
+  return (criteria) => {
+    if (getQueryStatus(criteria) === 'valid') recordQuery(criteria.query, false);
+  };
 }

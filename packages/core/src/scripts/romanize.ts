@@ -1,3 +1,4 @@
+import { foldDigits } from '../search/fold-text';
 import { spellAksharas } from './common-spelling';
 import { getLanguageRules } from './language-rules';
 import { parseWord } from './parse-word';
@@ -5,40 +6,47 @@ import { parseWord } from './parse-word';
 const LANGUAGES = new Set(['hi', 'mr', 'ne', 'ta', 'te', 'kn', 'ml']);
 const MAX_CACHED_WORDS = 20_000;
 
-const DIGITS = '०-९௦-௯౦-౯೦-೯൦-൯';
 const SYMBOLS: Record<string, string> = { '।': '.', '॥': '.', ॐ: 'om', ௐ: 'om' };
-const SYMBOL = `[${DIGITS}${Object.keys(SYMBOLS).join('')}]`;
+const SYMBOL = `[०-९௦-௯౦-౯೦-೯൦-൯${Object.keys(SYMBOLS).join('')}]`;
 const LETTER = `(?!${SYMBOL})[\u0900-\u097f\u0b80-\u0d7f]`;
 const JOINER = '[\u200c\u200d]';
+const SYMBOL_PATTERN = new RegExp(`^${SYMBOL}`);
 const TOKEN_PATTERN = new RegExp(`${SYMBOL}|${LETTER}(?:${LETTER}|${JOINER})*`, 'g');
-const DIGIT_PATTERN = new RegExp(`[${DIGITS}]`);
 
-const wordCache = new Map<string, string[]>();
-
-function spellWord(word: string, language: string): string[] {
-  const aksharas = parseWord(word);
-  const spellings = spellAksharas(aksharas, getLanguageRules(word, language));
-  // A spelling is stored at its akshara's last character, so a split inside one falls before it.
-  return aksharas.flatMap(({ source }, index) => [
-    ...Array<string>(source.length - 1).fill(''),
-    spellings[index],
-  ]);
+interface Spelling {
+  text: string;
+  /** One Latin string, possibly empty, for each character of the source. */
+  byCharacter: string[];
 }
 
-/** Returns one Latin string, possibly empty, for each character of `token`. */
-function spellToken(token: string, language: string): string[] {
-  if (token in SYMBOLS) return [SYMBOLS[token]];
-  // Each script's digits are at offsets 0x66 to 0x6f of its 128-character Unicode block.
-  if (DIGIT_PATTERN.test(token)) return [String((token.charCodeAt(0) % 0x80) - 0x66)];
+const cachesByLanguage = new Map<string, Map<string, Spelling>>();
 
-  const cacheKey = `${language}:${token}`;
-  let spellings = wordCache.get(cacheKey);
-  if (!spellings) {
-    if (wordCache.size >= MAX_CACHED_WORDS) wordCache.clear();
-    spellings = spellWord(token, language);
-    wordCache.set(cacheKey, spellings);
+function spellCharacters(token: string, language: string): string[] {
+  if (SYMBOL_PATTERN.test(token)) return [SYMBOLS[token] ?? foldDigits(token)];
+  const aksharas = parseWord(token);
+  const byCharacter = Array<string>(token.length).fill('');
+  let end = 0;
+  spellAksharas(aksharas, getLanguageRules(token, language)).forEach((spelling, index) => {
+    end += aksharas[index].source.length;
+    // A spelling is stored at its akshara's last character, so a split inside one falls before it.
+    byCharacter[end - 1] = spelling;
+  });
+  return byCharacter;
+}
+
+function getSpelling(token: string, language: string): Spelling {
+  let cache = cachesByLanguage.get(language);
+  if (!cache || cache.size >= MAX_CACHED_WORDS) {
+    cache = new Map();
+    cachesByLanguage.set(language, cache);
   }
-  return spellings;
+  let spelling = cache.get(token);
+  if (!spelling) {
+    const byCharacter = spellCharacters(token, language);
+    spelling = { text: byCharacter.join(''), byCharacter };
+    cache.set(token, spelling);
+  }
+  return spelling;
 }
 
 export function canRomanize(language: string): boolean {
@@ -47,7 +55,7 @@ export function canRomanize(language: string): boolean {
 
 /** Spells Indic words in lowercase ASCII as singers write them. Other text is unchanged. */
 export function romanizeText(text: string, language: string): string {
-  return text.replace(TOKEN_PATTERN, (token) => spellToken(token, language).join(''));
+  return text.replace(TOKEN_PATTERN, (token) => getSpelling(token, language).text);
 }
 
 /** Romanizes consecutive `fragments` of one line. A word that spans fragments is spelled whole. */
@@ -55,7 +63,7 @@ export function romanizeFragments(fragments: string[], language: string): string
   const line = fragments.join('');
   const spellings = line.split('');
   for (const match of line.matchAll(TOKEN_PATTERN)) {
-    spellToken(match[0], language).forEach((spelling, offset) => {
+    getSpelling(match[0], language).byCharacter.forEach((spelling, offset) => {
       spellings[match.index + offset] = spelling;
     });
   }

@@ -1,0 +1,95 @@
+import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
+import { expect, test } from './fixtures';
+
+const TEST_SOURCE = 'Category browser test';
+
+const getRows = (page) => page.getByTestId('song-row').filter({ visible: true });
+const christmasSongs = SAMPLE_SONGS.filter(({ topics }) => topics.includes('Christmas'));
+
+async function expectSongs(page, songs) {
+  await expect(getRows(page)).toHaveCount(songs.length);
+  for (const { title } of songs)
+    await expect(getRows(page).filter({ hasText: title })).toBeVisible();
+}
+
+/** Adds a hymn book whose titles sort in the opposite order to its numbers. */
+async function addHymnBook(stack, name, songCount, fields = {}) {
+  await stack.addSongs(
+    Array.from({ length: songCount }, (_, index) => ({
+      title: `${name} ${999 - index}`,
+      language: 'es',
+      source: TEST_SOURCE,
+      body: `{verse 1}\nCanto ${index}`,
+      books: [{ name, number: String(index + 1) }],
+      ...fields,
+    })),
+  );
+  return `/browse/songs?${new URLSearchParams({ book: name })}`;
+}
+
+// Other test files share this worker's catalog.
+test.afterEach(({ stack }) =>
+  stack.database.query('DELETE FROM songs WHERE source = $1', [TEST_SOURCE]),
+);
+
+test('acceptance 3: Christmas and then the key D lists only songs with both', async ({ page }) => {
+  await page.goto('/browse');
+  await page.getByRole('button', { name: /^Christmas/ }).click();
+  await page.getByRole('button', { name: 'Key', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^D ·/ }).click();
+
+  await expectSongs(
+    page,
+    christmasSongs.filter(({ originalKey }) => originalKey === 'D'),
+  );
+  await expect(page).toHaveURL(/facet=christmas&key=D/);
+});
+
+test('removing one filter keeps the others', async ({ page }) => {
+  await page.goto('/browse/songs?facet=christmas,children&key=D');
+  await expect(page.getByRole('heading', { name: 'No songs found' })).toBeVisible();
+  await page.getByRole('button', { name: 'Remove filter Key D' }).click();
+
+  await expectSongs(
+    page,
+    christmasSongs.filter(({ topics }) => topics.includes('Children')),
+  );
+  await expect(page).not.toHaveURL(/key=/);
+});
+
+test('a sharp key and a punctuated book name survive a reload', async ({ page, stack }) => {
+  await page.goto(
+    await addHymnBook(stack, 'Salmos, Himnos & Cantos (1908)', 1, { originalKey: 'F#m' }),
+  );
+  await page.getByRole('button', { name: 'Key', exact: true }).click();
+  await page.getByRole('button', { name: /^F♯m ·/ }).click();
+  await expect(page).toHaveURL(/key=/);
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Remove filter Key F♯m' })).toBeVisible();
+  await expect(getRows(page)).toHaveCount(1);
+});
+
+test('a hymn book is in number order', async ({ page, stack }) => {
+  await page.goto(await addHymnBook(stack, 'Himnario', 2));
+
+  await expect(getRows(page)).toContainText(['Himnario 999', 'Himnario 998']);
+});
+
+test('a list can be sorted by title', async ({ page, stack }) => {
+  await page.goto(await addHymnBook(stack, 'Coros', 2));
+  await page.getByRole('button', { name: /^Sort by/ }).click();
+  await page.getByRole('radio', { name: 'Title A–Z' }).click();
+
+  await expect(getRows(page)).toContainText(['Coros 998', 'Coros 999']);
+});
+
+test('scrolling past 30 songs loads the next page', async ({ page, stack }) => {
+  await page.goto(await addHymnBook(stack, 'Cantoral', 31));
+  await getRows(page).first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(page.getByText('Cantoral 969')).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});
