@@ -14,6 +14,10 @@ function getEncoding(bytes: Uint8Array): string {
   return encoding === 'ascii' ? 'utf-8' : encoding;
 }
 
+export function isText(bytes: Uint8Array): boolean {
+  return detect(bytes, DETECTION_OPTIONS).encoding !== null;
+}
+
 export function decodeText(bytes: Uint8Array): string {
   return iconv.decode(Buffer.from(bytes), getEncoding(bytes));
 }

@@ -2,11 +2,11 @@ import { createReadStream, readdirSync, readFileSync, realpathSync, statSync } f
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { FileReport } from '@stuti/types';
-import { decodeChunks, decodeText } from './encoding';
+import { decodeChunks, decodeText, isText } from './encoding';
 import { createProblemReport, type ReadOptions } from './file-report';
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES } from './limits';
 import { isSystemFile, readSongFile } from './read-song-file';
-import { isJsonLines, streamJsonLines } from './readers/read-json-lines';
+import { isStreamable, streamJsonLines } from './readers/read-json-lines';
 import { assertFileSize, SongFileError } from './song-file-error';
 
 const SAMPLE_BYTES = 200_000;
@@ -53,8 +53,7 @@ async function* readFile(
 ): AsyncGenerator<FileReport> {
   if (byteCount > MAX_TEXT_BYTES) {
     const sample = await buffer(createReadStream(filePath, { end: SAMPLE_BYTES }));
-    const sampleText = decodeText(sample);
-    if (isJsonLines(sampleText, filePath) && !sampleText.trimStart().startsWith('[')) {
+    if (isText(sample) && isStreamable(decodeText(sample), filePath)) {
       const chunks = createReadStream(filePath, { highWaterMark: CHUNK_BYTES });
       return yield* streamJsonLines(decodeChunks(chunks, sample), filePath);
     }

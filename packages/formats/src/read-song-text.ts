@@ -9,6 +9,7 @@ import { isSongSelect, readSongSelect } from './readers/read-songselect';
 import { readText, type FileContent } from './readers/read-text';
 import { isVideoPsalm, readVideoPsalm } from './readers/read-videopsalm';
 import { assertFileSize, createUnsupportedError, SongFileError } from './song-file-error';
+import { isExportedChordPro } from './text/read-exported-chordpro';
 import { findElements, parseRootElement } from './xml/xml-tree';
 
 const XML_PATTERN = /^\s*<(?![biu]>|span\b)[?!a-z]/i;
@@ -30,11 +31,14 @@ export function readSongText(filePath: string, text: string, options: ReadOption
 }
 
 function readDrafts(text: string, fileName: string): FileContent {
-  if (isVideoPsalm(text)) return { format: 'videopsalm', drafts: readVideoPsalm(text) };
+  const isExport = isExportedChordPro(text);
+  if (!isExport && isVideoPsalm(text))
+    return { format: 'videopsalm', drafts: readVideoPsalm(text) };
   assertFileSize(Buffer.byteLength(text), MAX_TEXT_BYTES);
   if (XML_PATTERN.test(text)) return readXml(text);
   if (isJson(text) || RICH_TEXT_PATTERN.test(text)) throw createUnsupportedError();
-  if (isSongSelect(text)) return { format: 'songselect', drafts: readSongSelect(text) };
+  if (!isExport && isSongSelect(text))
+    return { format: 'songselect', drafts: readSongSelect(text) };
   if (DOCUMENT_NAME_PATTERN.test(fileName) && !/^\s*\{/.test(text)) throw createUnsupportedError();
   return readText(text, fileName);
 }

@@ -27,6 +27,10 @@ export function convertBamini(text: string): string {
       // The second half of the "au" sign is typed as "La", but never carries a sign itself.
       .replace(/ெள(?![ா-்])/g, 'ௌ')
       .replace(/ுூ/g, 'ூ')
+      // The key for the dot is a real semicolon wherever it does not follow a consonant.
+      .replace(/(?<![க-ஹ])்/g, ';')
+      // Inside a word it is a slip of the finger.
+      .replace(/(?<=[ா-்]);(?=[க-ஹ])/g, '')
       // A sign typed twice is drawn over itself.
       .replace(/([ா-்])\1+/g, '$1')
       .normalize('NFC')

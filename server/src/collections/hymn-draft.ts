@@ -5,9 +5,12 @@ import { assembleDraft } from '@stuti/formats/text/assemble-draft';
 import { splitLines } from '@stuti/formats/text/split-lines';
 import { readTokens } from '@stuti/formats/text/tokenize';
 
+/** Needless, since the chorus follows each verse by default. */
+const CHORUS_CUE_PATTERN = /(?<=\S) ?\[(?:chorus|refrain)\]/gi;
+
 /** Reads plain lyrics with numbered or labelled stanzas. */
 export function readStanzas(lyrics: string): DraftSection[] {
-  return assembleDraft(readTokens(splitLines(lyrics))).sections;
+  return assembleDraft(readTokens(splitLines(lyrics.replace(CHORUS_CUE_PATTERN, '')))).sections;
 }
 
 /** Indian hymn books list a song by its first line. */

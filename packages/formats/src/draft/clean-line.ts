@@ -1,6 +1,8 @@
 import { readChord, replaceBrackets } from './chord-text';
 
-const INVISIBLE_PATTERN = /[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+/** Terminal colour codes, control characters, and marks that word processors hide in text. */
+const INVISIBLE_PATTERN =
+  /\x1b\[[\d;]*m|[\0-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 const UNCLOSED_CHORD_PATTERN = /\[([A-G][#b]?m?7?)(?=[A-Z ][^[\]]*(?:\[|$))/g;
 const CLOSED_BRACKET_PATTERN = /\[([^[\]]*)\]/;
 

@@ -1,6 +1,8 @@
 const NAME_SEPARATOR_PATTERN = /[;|/·]| & | and /;
 const COMMA_PATTERN = /,(?! ?[JS]r\b)/;
-const DATES_PATTERN = /\([^()]*\d[^()]*\)|(?:\b(?:ca?|[bd])\.? ?)?\b\d{3,4}\b(?: ?[-–] ?\d{0,4})?/g;
+const ALTERED_PATTERN = /\balt\./gi;
+const DATES_PATTERN =
+  /\([^()\d]*\d[^()]*\)|(?:\b(?:circa|ca?|[bd])\.? ?)?\b\d{3,4}\b(?: ?[-–] ?\d{0,4})?\.?/g;
 const ROLE_PATTERN = /^(?:(?:words|music|written) )?by |^tr\. /i;
 const PLACEHOLDER_PATTERN = /^(?:author unknown|unknown|undefined|words|music|-)?$/i;
 
@@ -8,6 +10,7 @@ const PLACEHOLDER_PATTERN = /^(?:author unknown|unknown|undefined|words|music|-)
 export function splitNames(credit: string): string[] {
   return credit
     .replace(DATES_PATTERN, '')
+    .replace(ALTERED_PATTERN, '')
     .split(NAME_SEPARATOR_PATTERN)
     .flatMap(splitAtCommas)
     .map((name) => name.replace(ROLE_PATTERN, ''))

@@ -1,3 +1,4 @@
+import { collapseSpaces } from '@stuti/core/chart/chart-syntax';
 import type { DraftField } from './song-draft';
 
 /** The names under which song files store each value, lowercase and without separators. */
@@ -45,9 +46,10 @@ export type FieldValues = Partial<Record<FieldKind, string[]>>;
 
 export function groupFields(fields: DraftField[]): FieldValues {
   const values: FieldValues = {};
+  const isExport = fields.some(([name]) => getFieldKind(name) === 'formatVersion');
   for (const [name, value] of fields) {
     const kind = getFieldKind(name);
-    const text = value.replace(/\s+/g, ' ').trim();
+    const text = isExport ? value.trim() : collapseSpaces(value);
     if (kind && text) (values[kind] ??= []).push(text);
   }
   return values;

@@ -13,8 +13,8 @@ export function mergeVerseParts(verses: CodedVerse[]): DraftSection[] {
   for (const { code, lines } of verses) {
     const name = readSectionCode(code);
     const previousSection = sections[sections.length - 1];
-    if (previousSection?.name === name) previousSection.lines = previousSection.lines.concat(lines);
-    else if (lines.some((line) => line.trim())) sections.push({ name, lines });
+    if (previousSection?.name === name) lines.forEach((line) => previousSection.lines.push(line));
+    else if (lines.some((line) => line.trim())) sections.push({ name, lines: [...lines] });
   }
   return sections;
 }

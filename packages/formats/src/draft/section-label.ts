@@ -43,7 +43,10 @@ function simplifyLabel(label: string): string {
     .replace(/^(?:final|last|guitar|piano) (?=.{4})/, '')
     .replace(/^([a-z-]{3,}(?: \d+)?) ?\([a-z ]+\)$/, '$1')
     .replace(/^(\d)(?:st|nd|rd|th) (.+)$/, '$2 $1')
-    .replace(/ [a-z]+$/, (word) => String(NUMBER_WORDS.indexOf(word.trim()) + 1 || word));
+    .replace(
+      /^([a-z-]{3,}) ([a-z]+)$/,
+      (_, name: string, word: string) => `${name} ${NUMBER_WORDS.indexOf(word) + 1 || word}`,
+    );
 }
 
 function toCustomName(label: string): string {

@@ -64,7 +64,7 @@ export function detectLanguage(lyrics: string): LanguageEvidence {
 function detectLatinLanguage(words: string[]): LanguageEvidence {
   const { candidates, certainty } = rankLanguages(words, LATIN_MARKER_WORDS, MIN_LATIN_LEAD);
   const [language] = candidates;
-  const markerCount = words.filter((word) => LATIN_MARKER_WORDS[language].has(word)).length;
+  const markerCount = words.filter((word) => LATIN_MARKER_WORDS[language].test(word)).length;
   const hasMarkers = markerCount >= words.length * MIN_LATIN_MARKER_SHARE;
   if (certainty === 'certain' && hasMarkers) return { candidates: [language], certainty };
 
@@ -90,7 +90,7 @@ function rankLanguages(
   const scores = Object.entries(markerWords)
     .map(([language, markers]) => ({
       language,
-      count: distinctWords.filter((word) => markers.has(word)).length,
+      count: distinctWords.filter((word) => markers.test(word)).length,
     }))
     .sort((left, right) => right.count - left.count);
   const [first, second] = scores;

@@ -3,14 +3,14 @@ const languageNames = new Intl.DisplayNames('en', { type: 'language', fallback: 
 
 let codesByName: Map<string | undefined, string> | undefined;
 
-/** Reads "hi", "hi-IN", "hin" or "Hindi" as an ISO 639-1 code. Returns null for other text. */
+/** Reads "hi", "hi-IN", "hin" or "Hindi" as the shortest ISO 639 code. Returns null for other text. */
 export function readLanguageCode(text: string): string | null {
   const [name] = text.trim().toLowerCase().split(/[-_ ]/);
   const tag = /^[a-z]{2,3}$/.test(name) ? name : findCodeByName(name);
   if (!tag) return null;
   const { language } = new Intl.Locale(tag);
   const code = language.length === 2 ? language : tag;
-  return code.length === 2 && languageNames.of(code) ? code : null;
+  return languageNames.of(code) ? code : null;
 }
 
 function findCodeByName(name: string): string | undefined {

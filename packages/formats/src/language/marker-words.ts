@@ -1,9 +1,13 @@
 /** Frequent words that tell apart the languages of one script, by ISO 639-1 code. */
-export type MarkerWords = Record<string, Set<string>>;
+export type MarkerWords = Record<string, RegExp>;
 
+/** An entry that starts with a hyphen is an ending. */
 function createMarkerWords(wordsByLanguage: Record<string, string>): MarkerWords {
   return Object.fromEntries(
-    Object.entries(wordsByLanguage).map(([code, words]) => [code, new Set(words.split(/\s+/))]),
+    Object.entries(wordsByLanguage).map(([code, words]) => {
+      const alternatives = words.replace(/\s+/g, '|').replace(/-/g, '.+');
+      return [code, new RegExp(`^(?:${alternatives})$`)];
+    }),
   );
 }
 
@@ -11,9 +15,11 @@ export const DEVANAGARI_MARKER_WORDS = createMarkerWords({
   hi: `हैं में मैं और से नहीं मेरा तेरा तेरी तेरे मेरे मुझे मुझको तुझे तुझको हूँ हूं लिए लिये किया अपने अपनी
     अपना वह यह उसका उसकी उसके उसने तूने हमें हमारा हमारे हमारी हुआ था भी इस उस कोई क्या रहा होगा है`,
   mr: `आहे आहेस आणि नाही मला मी माझा माझी माझे माझ्या तुझा तुझी तुझ्या तुला आम्ही आम्हा आमचा आमुचा त्याचा
-    त्याची त्याचे त्याच्या त्याला ह्या त्या किती आता झाला केला केले मज येशूला येशूचे देवाचे ख्रिस्ता होतो आपुल्या`,
-  ne: `छ छन् छु छैन छौं हुन् होस् र म नै पनि मेरो हाम्रो तिम्रो उनको मलाई हामी हामीलाई तिमी तिमीलाई तपाईं
-    तपाईंको तपाईंलाई उहाँ उहाँको येशूलाई प्रभुलाई सबै सधैँ लागि त्यो भयो गर्नुहोस् आफ्नो अनि हुन्छ`,
+    त्याची त्याचे त्याच्या त्याला ह्या त्या किती आता झाला केला केले मज येशूला येशूचे देवाचे ख्रिस्ता होतो आपुल्या
+    -ाचा -ाची -ाचे -च्या`,
+  ne: `छ छन् छु छैन छौं हुन् होस् र म नै पनि यो मेरो हाम्रो तिम्रो उनको हामी तिमी तपाईं तपाईंको उहाँ उहाँको
+    सबै सधैँ लागि त्यो भयो आफ्नो अनि येशूको ख्रीष्ट ख्रीष्टको मलाई -ीलाई -ूलाई -ुलाई -ंलाई -्छ -ँछ -छु -छन् -छौं
+    -होस् -हरू -बाट`,
 });
 
 export const LATIN_MARKER_WORDS = createMarkerWords({

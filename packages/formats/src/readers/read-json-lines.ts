@@ -4,11 +4,23 @@ import { assertFormatVersion } from '../format-version';
 import { MAX_TEXT_BYTES } from '../limits';
 import { assertFileSize, SongFileError } from '../song-file-error';
 
-const LINE_BREAK_PATTERN = /\r{0,2}\n|\r(?=\s*\{)/;
+const LINE_BREAK_PATTERN = /\r{0,2}\n|\r(?=\{)/;
+/** npm prints these lines to stdout, so they start a file saved with `npm run catalog … >`. */
+const NPM_BANNER_PATTERN = /^\s*> (?:stuti@|tsx )/;
+const ONE_VALUE_PATTERN = /^\s*(?:\[\s*\{|\{ *\r?\n\s*")/;
+const NO_BREAK_SPACE_PATTERN = /\u00a0|(?<!\\)\\u00a0/gi;
 const SONG_ROW_PATTERN = /^\s*(?:\[\s*)?\{\s*"/;
 
 export function isJsonLines(text: string, fileName: string): boolean {
-  return /\.(?:jsonl|ndjson)$/i.test(fileName) || (isJson(text) && /"body"\s*:/.test(text));
+  return (
+    /\.(?:jsonl|ndjson)$/i.test(fileName) ||
+    NPM_BANNER_PATTERN.test(text) ||
+    (isJson(text) && /"body"\s*:/.test(text))
+  );
+}
+
+export function isStreamable(sample: string, fileName: string): boolean {
+  return isJsonLines(sample, fileName) && !ONE_VALUE_PATTERN.test(sample);
 }
 
 export function isJson(text: string): boolean {
@@ -18,8 +30,9 @@ export function isJson(text: string): boolean {
 /** Reads JSON Lines, and also the same songs after an editor reformatted them as one JSON value. */
 export function readJsonLines(text: string, filePath: string): FileReport {
   const report = createReport(filePath, 'json-lines');
-  const isOneValue = /^\s*(?:\[\s*\{|\{\s*\n)/.test(text);
-  if (isOneValue) [parseJson(text)].flat().forEach((row) => addRow(report, () => row));
+  if (text.trim() === '') throw new SongFileError('no_lyrics', 'The file is empty.');
+  if (ONE_VALUE_PATTERN.test(text))
+    [parseJson(text)].flat().forEach((row) => addRow(report, () => row));
   else addLines(report, text.split(LINE_BREAK_PATTERN), 1);
   return report;
 }
@@ -48,7 +61,7 @@ export async function* streamJsonLines(
 
 function addLines(report: FileReport, lines: string[], firstLineNumber: number): void {
   lines.forEach((line, index) => {
-    if (line.trim() === '') return;
+    if (line.trim() === '' || NPM_BANNER_PATTERN.test(line)) return;
     const parseRow = (): unknown => {
       assertFileSize(line.length, MAX_TEXT_BYTES);
       return parseJson(line.trim());
@@ -74,7 +87,7 @@ function addRow(report: FileReport, parseRow: () => unknown, line?: number): voi
 
 function parseJson(text: string): unknown {
   try {
-    return JSON.parse(text);
+    return JSON.parse(text.replace(NO_BREAK_SPACE_PATTERN, ' '));
   } catch (error) {
     throw new SongFileError('malformed_file', `Invalid JSON: ${(error as SyntaxError).message}`);
   }

@@ -18,9 +18,9 @@ export function readOpenSong(song: XmlElement): SongDraft {
 }
 
 function readLyrics(lyrics: string): DraftSection[] {
-  const text = splitLines(lyrics)
-    .filter((line) => !IGNORED_LINE_PATTERN.test(line))
-    .join('\n');
+  const lines = splitLines(lyrics).filter((line) => !IGNORED_LINE_PATTERN.test(line));
+  const isDoubleSpaced = lines.every((line, index) => !line || !lines[index + 1]);
+  const text = isDoubleSpaced ? lines.join('\n').replace(/\n\n/g, '\n') : lines.join('\n');
   // Splitting on a pattern with one group alternates lyrics and headings.
   const [unlabelledText, ...parts] = text.split(/^\[([^\]\n]*)\].*$/m);
   return [

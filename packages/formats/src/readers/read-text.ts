@@ -38,10 +38,11 @@ export function readText(text: string, fileName = ''): FileContent {
 }
 
 function readSong(rawLines: string[], hasOnSongExtension: boolean): TextSong {
-  if (isExportedChordPro(rawLines)) {
+  const text = rawLines.join('\n');
+  if (isExportedChordPro(text)) {
     return { format: 'chordpro', draft: readExportedChordPro(rawLines) };
   }
-  const lines = restorePrintedDirectives(splitLines(rawLines.join('\n')));
+  const lines = restorePrintedDirectives(splitLines(text));
   const tokens = readTokens(lines);
   const format = hasOnSongExtension ? 'onsong' : identifyFormat(tokens);
   const titledTokens = readHeader(tokens, hasOnSongExtension);

@@ -1,3 +1,4 @@
+import { collapseSpaces } from '@stuti/core/chart/chart-syntax';
 import JSON5 from 'json5';
 import { array, number, object, string, type InferType } from 'yup';
 import type { DraftSection, SongDraft } from '../draft/song-draft';
@@ -43,7 +44,7 @@ export function isVideoPsalm(text: string): boolean {
 
 export function readVideoPsalm(text: string): SongDraft[] {
   const songbook = songbookSchema.validateSync(parseSongbook(text));
-  return songbook.Songs.map((song) => readSong(song, songbook.Text.trim()));
+  return songbook.Songs.map((song) => readSong(song, collapseSpaces(songbook.Text)));
 }
 
 /** A songbook is JSON5, except that its strings hold raw line breaks. */

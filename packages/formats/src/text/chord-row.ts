@@ -14,6 +14,7 @@ const RHYTHM_PATTERN = /^[-–/\\.:%_*~>()]+$/;
 const REMARK_PATTERN = /^\(?(?:n\.?c\.?|[x×+]\d{1,2}|\d{1,2}[x×])\)?$/i;
 /** A chord that cannot be mistaken for a word, even if its quality is unknown. */
 const DISTINCT_CHORD_PATTERN = /^\(?[A-G](?:b|m|maj|min|sus|add|dim|aug){0,2}[#\d/(]/;
+const GRID_ROW_PATTERN = /^\| [\w#/]{1,8} \|/;
 const CHORDS_PER_WORD = 3;
 
 /**
@@ -40,7 +41,9 @@ export function readChordRow(line: string): PositionedChord[] | null {
     (text) => !DISTINCT_CHORD_PATTERN.test(text) && !readChord(text),
   ).length;
   const isChordRow =
-    wordCount <= distinctCount || wordCount * CHORDS_PER_WORD <= symbols.filter(isChord).length;
+    GRID_ROW_PATTERN.test(line) ||
+    wordCount <= distinctCount ||
+    wordCount * CHORDS_PER_WORD <= symbols.filter(isChord).length;
   return isChordRow ? tokens : null;
 }
 

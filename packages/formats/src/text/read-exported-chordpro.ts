@@ -1,10 +1,8 @@
 import type { DraftSection, SongDraft } from '../draft/song-draft';
 import { readDirective } from './tokenize';
 
-const VERSION_PATTERN = /^\s*\{meta:\s*stuti_format\s/i;
-
-export function isExportedChordPro(lines: string[]): boolean {
-  return lines.some((line) => VERSION_PATTERN.test(line));
+export function isExportedChordPro(text: string): boolean {
+  return /\{meta:\s?stuti_format\s/i.test(text);
 }
 
 /**

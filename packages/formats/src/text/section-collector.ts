@@ -1,3 +1,4 @@
+import { getLyricLines } from '@stuti/core/chart/lyrics';
 import { formatAnnotation } from '../draft/chord-text';
 import type { DraftSection } from '../draft/song-draft';
 import type { LabelLine } from './label-line';
@@ -7,13 +8,11 @@ export class SectionCollector {
   private readonly sections: DraftSection[] = [];
   private readonly writtenNames = new Set<string | null>();
   private openSection: DraftSection | null = null;
+  /** Whether the open section has more than chords. */
+  private hasWords = false;
   private isInEnvironment = false;
   /** Remarks that belong to the next section that has lines. */
   private remarks: string[] = [];
-
-  hasLines(): boolean {
-    return this.writtenNames.size > 0;
-  }
 
   startEnvironment(name: string | null): void {
     // In "{comment: Chorus 2}" and then "{soc}", both name one section.
@@ -41,7 +40,9 @@ export class SectionCollector {
     const { name, lines } = this.openSection;
     const isRepeat =
       name !== 'verse' && (this.writtenNames.has(name) || this.writtenNames.has(`${name} 1`));
-    if (lines.length > 0 || isRepeat) this.openSection = null;
+    const awaitsWords = /^(?:verse|chorus)/.test(name ?? '') && !this.hasWords;
+    if (isRepeat && lines.length === 0) this.openSection = null;
+    if (lines.length > 0 && !awaitsWords) this.openSection = null;
   }
 
   addRemark(text: string): void {
@@ -53,6 +54,7 @@ export class SectionCollector {
     const section = this.openSection ?? this.startSection(null);
     if (this.remarks.length > 0) section.lines = section.lines.concat(this.remarks.splice(0));
     section.lines.push(line);
+    this.hasWords ||= getLyricLines(line).length > 0;
     this.writtenNames.add(section.name);
   }
 
@@ -64,6 +66,7 @@ export class SectionCollector {
 
   private startSection(name: string | null): DraftSection {
     this.openSection = { name, lines: [] };
+    this.hasWords = false;
     this.sections.push(this.openSection);
     return this.openSection;
   }

@@ -26,9 +26,9 @@ const BARE_FIELD_PATTERNS = {
   author: /^(?:words and music|words|music|written) by (.*)$/i,
 };
 const STRING_ROW_PATTERN = /^[a-g-]?[#b]? {0,3}[|:]*[-\d][^ ]{0,12}--/i;
-const FINGERING_PATTERN = /(?:^|[ =|'])[x\d]{6}(?:[ |]|$)|^EADGBE\b|=[x\d]{5}\b|^\^/i;
-/** Underlines, and the slashes of a strumming pattern. */
-const RULE_PATTERN = /^[-=_*~|/ ]+$/;
+const FINGERING_PATTERN = /(?:^|[ =|'])[x\d]{6}(?:[ |]|$)|^EADGBE\b|=[x\d]{5}\b/i;
+/** Underlines, the slashes of a strumming pattern, carets under tablature, and code fences. */
+const RULE_PATTERN = /^[-=_*~|/ ]+$|^\^|^```/;
 /** The tags of Ultimate Guitar, which take no columns. */
 const SITE_TAG_PATTERN = /\[\/?(?:ch|tab)\]/g;
 
@@ -45,7 +45,12 @@ export function readDirective(line: string): Directive | null {
 }
 
 export function readTokens(lines: string[]): Token[] {
-  return removeDoubleSpacing(lines.flatMap((line) => readToken(line) ?? []));
+  // After a ChordPro chorus, "{chorus}" repeats it. In the chart format it opens one.
+  const hasChorusEnvironment = lines.some((line) => /^ *\{(?:soc|start_of_chorus)\b/i.test(line));
+  const isRepeat = (line: string): boolean => hasChorusEnvironment && /^ *\{chorus\}$/i.test(line);
+  return removeDoubleSpacing(
+    lines.flatMap((line) => (isRepeat(line) ? readDirective(line) : readToken(line)) ?? []),
+  );
 }
 
 /** Classifies a line of ChordPro, OnSong or plain text. Returns null for one that means nothing. */
@@ -62,10 +67,15 @@ export function readToken(rawLine: string): Token | null {
     return { type: 'tablature' };
   }
   const label = readLabelLine(line);
-  return label ? { type: 'label', ...label } : (field ?? readLyrics(line));
+  return label ? { type: 'label', ...label } : (field ?? readRemark(text) ?? readLyrics(line));
 }
 
-/** The chart format's own markers, such as "{verse 1}". ChordPro's "{chorus}" is one too. */
+function readRemark(text: string): Token | null {
+  const content = /^\[\*?([^[\]]+)\]$/.exec(text)?.[1];
+  return content && !readChordRow(content) ? { type: 'remark', text: content } : null;
+}
+
+/** The chart format's own markers, such as "{verse 1}". */
 function readMarker(text: string): Token | null {
   const content = /^\{([^:{}]{3,})\}$/.exec(text)?.[1];
   const name = content && readSectionLabel(content);

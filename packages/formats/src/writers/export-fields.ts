@@ -10,7 +10,7 @@ export function listFields(valuesByName: Record<string, FieldValue>): DraftField
     [value]
       .flat()
       .filter(Boolean)
-      .map((item): DraftField => [name, String(item).replace(/\s+/g, ' ')]),
+      .map((item): DraftField => [name, String(item).replace(/[\r\n\u2028\u2029]+/g, ' ')]),
   );
 }
 

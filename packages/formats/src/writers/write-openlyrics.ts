@@ -48,9 +48,10 @@ export function writeOpenLyrics(song: SongRecord, modifiedDate = new Date()): st
 function assignVerseCodes(sections: ChartSection[]): string[] {
   const codes = new Set<string>();
   for (const { kind, number } of sections) {
-    let codeNumber = number || 1;
-    while (codes.has(LETTERS_BY_KIND[kind] + codeNumber)) codeNumber += 1;
-    codes.add(LETTERS_BY_KIND[kind] + codeNumber);
+    const letter = LETTERS_BY_KIND[kind];
+    let code = letter + (number || (kind === 'verse' ? 1 : ''));
+    for (let nextNumber = 2; codes.has(code); nextNumber += 1) code = letter + nextNumber;
+    codes.add(code);
   }
   return [...codes];
 }

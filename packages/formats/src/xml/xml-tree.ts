@@ -1,9 +1,12 @@
 import { parseXml, XmlElement, XmlError } from '@rgrove/parse-xml';
-import { removeInvisibleCharacters } from '../draft/clean-line';
+
 import { SongFileError } from '../song-file-error';
 
+/** Control characters, which XML forbids, and no-break spaces, which it forbids inside tags. */
+const MISPLACED_CHARACTER_PATTERN = /[\0-\x08\v\f\x0e-\x1f\u00a0]/g;
+
 export function parseRootElement(text: string): XmlElement {
-  const xml = removeInvisibleCharacters(text).replace(/[\u00a0\v\f]/g, ' ');
+  const xml = text.replace(MISPLACED_CHARACTER_PATTERN, ' ');
   const content = xml.trimStart();
   try {
     const resolveUndefinedEntity = (entity: string): string | null =>

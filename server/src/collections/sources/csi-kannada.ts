@@ -34,7 +34,7 @@ export const csiKannada: Collection = {
 };
 
 function readSong(hymn: Hymn, bookName: string, path: string): CollectionSong {
-  const sections = readStanzas(hymn.kannadaLyrics ?? '');
+  const sections = readStanzas(hymn.kannadaLyrics?.replace(/^\.*end\.* *$/gim, '') ?? '');
   return {
     path,
     draft: {

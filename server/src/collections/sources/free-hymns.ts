@@ -104,7 +104,7 @@ function removeScoreMarks(lyrics: string): string {
   return (
     lyrics
       // Stanzas that only the score shows, voice changes, and page breaks.
-      .replace(/^_:.*(?:\n.+)*|^=.*:.*\n|^BW\d+(?:>|\n)/gm, '')
+      .replace(/^(?:_:|Refrain:\d@).*(?:\n.+)*|^=.*:.*\n|^BW\d+(?:>|\n)/gm, '')
       // The measure at which a stanza starts.
       .replace(/:\d*@.*$/gm, ':')
       .replace(

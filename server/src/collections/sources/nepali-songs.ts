@@ -38,7 +38,7 @@ function readSong({ path, text }: RepositoryFile): CollectionSong {
       fields: [
         createFirstLineTitle(sections),
         ['language', 'ne'],
-        ['key', /^Key: *(\S+)/m.exec(text)?.[1] ?? ''],
+        ['key', /^Key: *([\w#]+)/m.exec(text)?.[1] ?? ''],
         ['time', /^Beat: *(\S+)/m.exec(text)?.[1] ?? ''],
       ],
       books: number ? [{ name: 'Khristiya Bhajan', number }] : [],

@@ -15,6 +15,7 @@ interface Hymn {
 }
 
 const SONGS_DIRECTORY = 'worship-song-library-runtime/public/exports/songs';
+const CUE_PATTERN = /^[. ]*(?:repeat|chorus:?) *$/i;
 const LANGUAGES = ['hindi', 'marathi'];
 /** Copies of a song differ in vowel signs, spaces and repeats, but open with the same letters. */
 const OPENING_LETTER_COUNT = 20;
@@ -68,7 +69,7 @@ function readSong({ path, title, language, sections }: Hymn): CollectionSong {
       ],
       sections: sections.map(({ label, lines }) => ({
         name: readSectionLabel(label),
-        lines: lines.map(formatLine),
+        lines: lines.filter(({ text }) => !CUE_PATTERN.test(text)).map(formatLine),
       })),
     },
   };

@@ -24,6 +24,8 @@ const SONG_FILE_PATTERN = /^songs\/\w+\/public-domain\/[^/]+\/(?:song\.json|lyri
 const DEDICATED_TEXT_SOURCE = 'cyber-hymnal';
 /** Anonymous songs whose stated year looks too early. */
 const DOUBTFUL_TITLES = ['Give Me Oil in My Lamp'];
+/** Undecodable bytes, or PostScript from a score. */
+const GARBLED_NAME_PATTERN = /[\ufffd{]/;
 const MALAYALAM_SYLLABLE_BREAK_PATTERN = /(?<=[\u0d00-\u0d7f\u200d])-(?: ?-)*(?=[\u0d00-\u0d7f])/g;
 
 export const worshipCommons: Collection = {
@@ -58,7 +60,9 @@ function readSong({ path, text }: RepositoryFile, details: SongDetails): Collect
     ['time', details.timeSignature ?? ''],
     ['tempo', String(details.bpm ?? '')],
   ];
-  const legibleWriters = details.writer.split('·').filter((name) => !name.includes('\ufffd'));
+  const legibleWriters = details.writer
+    .split('·')
+    .filter((name) => !GARBLED_NAME_PATTERN.test(name));
   const fields: DraftField[] = [
     ['title', details.title],
     ['language', path.split('/')[1]],
