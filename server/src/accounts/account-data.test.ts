@@ -5,6 +5,19 @@ import { createTestMember } from '../../../test/support/test-member';
 import { startTestServer, type TestServer } from '../../../test/support/test-server';
 import { createTestSong } from '../../../test/support/test-song';
 
+/** The export's list for each table that references a user. Null: sync bookkeeping only. */
+const EXPORT_LISTS_BY_TABLE = {
+  auth_sessions: 'signIns',
+  edit_receipts: null,
+  favorites: 'favorites',
+  history_lists: 'history',
+  projector_sessions: 'projectorSessions',
+  setlist_reports: 'setlistReports',
+  setlist_tombstones: null,
+  setlists: 'setlists',
+  user_revisions: null,
+};
+
 let server: TestServer;
 beforeAll(async () => {
   server = await startTestServer();
@@ -40,6 +53,15 @@ test("the export holds each kind of the member's records, and nobody else's", as
     setlistLinks: [{ setlistId: setlist.id }],
     setlistReports: [{ reason: 'Spam' }],
   });
+});
+
+test('every table that references a user has a list in the export', async () => {
+  const { api } = await createTestMember(server);
+  const listNames = [null, ...Object.keys(await api.account.exportAccount())];
+  const { rows } = await server.database.query(
+    "SELECT conrelid::regclass::text AS name FROM pg_constraint WHERE confrelid = 'users'::regclass",
+  );
+  expect(rows.filter(({ name }) => !listNames.includes(EXPORT_LISTS_BY_TABLE[name]))).toEqual([]);
 });
 
 test.each(['email', 'id'])("after deletion no table holds the user's %s", async (fieldName) => {

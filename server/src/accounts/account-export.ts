@@ -17,11 +17,21 @@ async function exportUserData(database: Queryable, userId: string): Promise<obje
   };
 }
 
+async function exportProjectorSessions(database: Queryable, userId: string): Promise<object> {
+  const { rows } = await database.query(
+    `SELECT code, setlist_id AS "setlistId", state, expires_at AS "expiresAt"
+     FROM projector_sessions WHERE host_user_id = $1`,
+    [userId],
+  );
+  return { projectorSessions: rows };
+}
+
 /** Every subject that stores rows of a user has an entry here. */
 const SUBJECT_EXPORTERS: SubjectExporter[] = [
   exportSessions,
   exportUserData,
   exportCommunityRecords,
+  exportProjectorSessions,
 ];
 
 export async function exportAccount(database: Queryable, user: User): Promise<AccountExport> {

@@ -25,13 +25,16 @@ function ShareOptions({ setlist }: { setlist: Setlist }): ReactElement {
 
   return (
     <>
+      {hasNotes && (
+        <Banner
+          icon={setlist.sharesNotes ? 'visibility' : 'lock-outline'}
+          message={t(setlist.sharesNotes ? 'share.notesShared' : 'share.notesPrivate')}
+        />
+      )}
       <PrivateLinkSection link={link} />
       <Card className="gap-3">
         <Text role="heading" aria-level={3} variant="subtitle">
           {t('share.textTitle')}
-        </Text>
-        <Text selectable variant="small" className="rounded-field bg-page px-3 py-2">
-          {text}
         </Text>
         <Button
           variant="tonal"
@@ -39,13 +42,10 @@ function ShareOptions({ setlist }: { setlist: Setlist }): ReactElement {
           label={t('share.shareText')}
           onPress={() => shareMessage(text)}
         />
+        <Text selectable variant="small" className="rounded-field bg-page px-3 py-2">
+          {text}
+        </Text>
       </Card>
-      {hasNotes && (
-        <Banner
-          icon={setlist.sharesNotes ? 'visibility' : 'lock-outline'}
-          message={t(setlist.sharesNotes ? 'share.notesShared' : 'share.notesPrivate')}
-        />
-      )}
     </>
   );
 }

@@ -27,10 +27,15 @@ export function CodeStep({ email }: { email: string }): ReactElement {
   });
   const resend = useMutation({
     mutationFn: useSendCode(),
-    onSuccess: () => showSnackbar(t('signIn.codeResent')),
+    onSuccess() {
+      form.resetForm();
+      showSnackbar(t('signIn.codeResent'));
+    },
     onError: (error) => showSnackbar(getErrorMessage(error)),
   });
   const codeField = form.bindText('code');
+  // The server's refusal no longer applies once the user starts to correct the code.
+  const refusal = codeField.value.length === CODE_LENGTH ? form.submitError : undefined;
 
   async function changeCode(text: string): Promise<void> {
     const code = normalizeCode(text).slice(0, CODE_LENGTH);
@@ -47,7 +52,7 @@ export function CodeStep({ email }: { email: string }): ReactElement {
       />
       <TextField
         value={codeField.value}
-        error={form.isSubmitting ? undefined : (codeField.error ?? form.submitError)}
+        error={codeField.error ?? refusal}
         onChangeText={changeCode}
         label={t('signIn.codeLabel')}
         hint={t('signIn.codeHint', { minutes: CODE_LIFETIME_MINUTES })}
