@@ -5,6 +5,7 @@ import { Banner } from '@/components/Banner';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { useSession } from '@/services/session/useSession';
 import { useSyncStatus } from '@/services/sync/useSyncStatus';
+import { SessionExpiredBanner } from '../account/SessionExpiredBanner';
 
 /** The most serious obstacle to syncing, if there is one. */
 export function SyncNotice({
@@ -19,7 +20,6 @@ export function SyncNotice({
     useSyncStatus();
   const retry = { label: t('common:actions.retry'), onPress: syncNow };
   const viewDetails = { label: t('view'), onPress: () => router.push('/sync') };
-  const signIn = { label: t('signIn'), onPress: () => router.push('/sign-in') };
 
   if (hasStorageError) return <Banner tone="error" message={t('status.storage')} action={retry} />;
   if (hasDetailsLink && refusedEditCount > 0) {
@@ -31,6 +31,6 @@ export function SyncNotice({
     return <Banner icon="cloud-off" message={message} action={viewDetails} />;
   }
   if (!isOnline) return <Banner icon="cloud-off" message={t('status.offline')} />;
-  if (isExpired) return <Banner message={t('status.expired')} action={signIn} />;
+  if (isExpired) return <SessionExpiredBanner />;
   return syncError ? <Banner tone="error" message={t('status.failed')} action={retry} /> : null;
 }
