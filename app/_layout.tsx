@@ -2,10 +2,9 @@ import '../global.css';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { AppProviders } from '@/features/shell/AppProviders';
+import { BackgroundTasks } from '@/features/shell/BackgroundTasks';
 import { RootNavigator } from '@/features/shell/RootNavigator';
 import { useAppReadiness } from '@/features/shell/useAppReadiness';
-import { SyncManager } from '@/features/sync/SyncManager';
-import { useProfileSync } from '@/services/session/useProfileSync';
 
 export { CrashScreen as ErrorBoundary } from '@/features/shell/CrashScreen';
 
@@ -13,7 +12,6 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
   const isReady = useAppReadiness();
-  useProfileSync();
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -22,7 +20,7 @@ export default function RootLayout(): ReactElement | null {
   if (!isReady) return null;
   return (
     <AppProviders>
-      <SyncManager />
+      <BackgroundTasks />
       <RootNavigator />
     </AppProviders>
   );

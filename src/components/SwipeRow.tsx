@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { playHaptic } from '@/services/device/haptics';
@@ -16,12 +16,15 @@ interface SwipeRowProps {
 /** A card whose action runs on a swipe to the left, or from its button for those who cannot swipe. */
 export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  // The row moves with a mouse, so releasing the button would otherwise click its content.
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function commitSwipe(): void {
     playHaptic('warning');
     action.onPress();
     // A list may recycle this row for another item.
     swipeableRef.current?.reset();
+    setIsSwiping(false);
   }
 
   return (
@@ -30,6 +33,8 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
         ref={swipeableRef}
         rightThreshold={COMMIT_DISTANCE}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableOpen={commitSwipe}
         renderRightActions={() => (
           <View className="w-24 items-center justify-center">
@@ -39,7 +44,10 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
           </View>
         )}
       >
-        <View className="flex-row items-center rounded-card bg-card pr-1">
+        <View
+          pointerEvents={isSwiping ? 'none' : 'auto'}
+          className="flex-row items-center rounded-card bg-card pr-1"
+        >
           <View className="flex-1">{children}</View>
           <IconButton
             icon={action.icon}

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { SyncManager } from '@/features/sync/SyncManager';
+import { useDownloadUpdates } from '@/services/downloads/useDownloadUpdates';
+import { useProfileSync } from '@/services/session/useProfileSync';
+
+/** Work that continues whichever screen is open. Draws nothing. */
+export function BackgroundTasks(): ReactElement {
+  useProfileSync();
+  useDownloadUpdates();
+  return <SyncManager />;
+}
