@@ -8,7 +8,7 @@ import { SectionView } from './chart/SectionView';
 import { useChartTypography } from './chart/useChartTypography';
 
 /** About one screen of one column. The sections after it are drawn just after the first paint. */
-const FIRST_PAINT_LINE_COUNT = 10;
+const FIRST_PAINT_SEGMENT_COUNT = 24;
 
 export interface ChartViewProps {
   chart: Chart;
@@ -24,11 +24,11 @@ export interface ChartViewProps {
   onChordPress?: (symbol: string) => void;
 }
 
-function takeSections(sections: ChartSection[], lineLimit: number): ChartSection[] {
-  let lineCount = 0;
+function takeSections(sections: ChartSection[], segmentLimit: number): ChartSection[] {
+  let segmentCount = 0;
   const lastIndex = sections.findIndex((section) => {
-    lineCount += section.lines.length;
-    return lineCount >= lineLimit;
+    for (const line of section.lines) segmentCount += line.segments.length;
+    return segmentCount >= segmentLimit;
   });
   return lastIndex === -1 ? sections : sections.slice(0, lastIndex + 1);
 }
@@ -36,7 +36,7 @@ function takeSections(sections: ChartSection[], lineLimit: number): ChartSection
 export const ChartView = memo(function ChartView(props: ChartViewProps): ReactElement {
   const { chart, language, script = 'native', showsChords = true, columnCount = 1 } = props;
   const typography = useChartTypography(chart, language, script);
-  const lineLimit = useDeferredValue(Infinity, FIRST_PAINT_LINE_COUNT * columnCount);
+  const segmentLimit = useDeferredValue(Infinity, FIRST_PAINT_SEGMENT_COUNT * columnCount);
   const sectionIndexes = props.sectionIndexes ?? getWrittenOrder(chart);
   const sections = sectionIndexes.flatMap((index) => chart.sections[index] ?? []);
 
@@ -46,7 +46,7 @@ export const ChartView = memo(function ChartView(props: ChartViewProps): ReactEl
         className="flex-row flex-wrap items-start justify-between"
         style={{ rowGap: typography.sectionGap }}
       >
-        {takeSections(sections, lineLimit).map((section, position) => (
+        {takeSections(sections, segmentLimit).map((section, position) => (
           <SectionView
             key={position}
             section={section}

@@ -58,7 +58,8 @@ describe('reading', () => {
       tempoBpm: 90,
     });
     expect(screen.getByText('Asha · Written by Ravi')).toBeOnTheScreen();
-    expect(screen.getByText('English · 1901 · Original key G · 3/4 · 90 BPM')).toBeOnTheScreen();
+    expect(screen.getByText('English · 1901')).toBeOnTheScreen();
+    expect(screen.getByText('Original key G · 3/4 · 90 BPM')).toBeOnTheScreen();
   });
 
   test('a song without chords or a key has no chord controls', async () => {

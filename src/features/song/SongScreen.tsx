@@ -1,6 +1,8 @@
 import { normalizeKey } from '@stuti/core/music/key';
+import type { Song } from '@stuti/types';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useScreenAwake } from '@/services/device/useScreenAwake';
 import { useSong } from '@/services/songs/useSong';
 import { useSongCache } from '@/services/songs/useSongCache';
@@ -21,23 +23,33 @@ function useRecordOpening(requestedId: string, songId: string | undefined): void
     recordSong(loadedId);
     void markOpened(requestedId);
   });
+  // Deferred, so that the lists behind this screen update after the song has been painted.
+  const paintedSongId = useDeferredValue(songId, '');
   useEffect(() => {
-    if (songId) recordOpening(songId);
-  }, [songId]);
+    if (paintedSongId) recordOpening(paintedSongId);
+  }, [paintedSongId]);
+}
+
+/** Signing in reloads the song. Keeping it meanwhile lets the action that asked for sign-in finish. */
+function useRetainedSong(id: string, { data, isPending }: UseQueryResult<Song>): Song | undefined {
+  const [retained, setRetained] = useState({ id, song: data });
+  if (data && data !== retained.song) setRetained({ id, song: data });
+  return isPending && retained.id === id ? retained.song : data;
 }
 
 export function SongScreen(): ReactElement {
   const params = useLocalSearchParams<SongParams>();
   const query = useSong(params.id);
+  const song = useRetainedSong(params.id, query);
   const { position, isLoading } = useSetlistPosition(params.setlist, params.item);
-  useRecordOpening(params.id, query.data?.id);
+  useRecordOpening(params.id, song?.id);
   useScreenAwake();
 
   const content =
-    query.data && !isLoading ? (
+    song && !isLoading ? (
       <SongReader
         key={position?.item.id ?? params.id}
-        song={query.data}
+        song={song}
         requestedId={params.id}
         linkKey={normalizeKey(String(params.key ?? '')) ?? undefined}
         position={position}

@@ -26,7 +26,11 @@ describe('words', () => {
   });
 
   test('a word with several chords wraps as one unit', () => {
-    expect(splitLine('sing [G]halle[C]lujah now')).toEqual(['sing', '[G]halle[C]lujah', 'now']);
+    expect(splitLine('sing [G]halle[C]lujah forever')).toEqual([
+      'sing',
+      '[G]halle[C]lujah',
+      'forever',
+    ]);
   });
 
   test('a chord typed before a space sits on the next word', () => {

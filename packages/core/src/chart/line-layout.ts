@@ -4,13 +4,11 @@ import { splitSyllables } from './syllables';
 /** Segments that wrap as one unit. Each draws its chord or annotation above its own text. */
 export type ChartWord = ChartSegment[];
 
+const MAX_JOINED_LENGTH = 12;
+
 /** Groups a line into words, with every chord at the start of a syllable. */
 export function splitIntoWords(line: ChartLine): ChartWord[] {
-  return absorbShortWords(groupByWhitespace(line.segments).map(snapSegments));
-}
-
-function getLabel(segment: ChartSegment): string | undefined {
-  return segment.chord ?? segment.annotation;
+  return joinShortWords(groupByWhitespace(line.segments).map(snapSegments));
 }
 
 function groupByWhitespace(segments: ChartSegment[]): ChartWord[] {
@@ -52,27 +50,18 @@ function getSyllableStarts(text: string): number[] {
   return starts;
 }
 
-/** An estimate. It allows two extra characters, because chords are bold and grow when transposed. */
-function hasWideLabel(segment: ChartSegment): boolean {
-  const label = getLabel(segment);
-  return label !== undefined && label.length + 2 >= segment.text.length;
-}
-
-/** Lets a long chord extend over the chordless words after it instead of pushing them away. */
-function absorbShortWords(words: ChartWord[]): ChartWord[] {
-  const mergedWords: ChartWord[] = [];
+/** Takes fewer views to draw, and lets a long chord extend over the short words after it. */
+function joinShortWords(words: ChartWord[]): ChartWord[] {
+  const joinedWords: ChartWord[] = [];
   for (const word of words) {
-    const previous = mergedWords.at(-1)?.at(-1);
-    if (
-      previous &&
-      hasWideLabel(previous) &&
-      word.length === 1 &&
-      getLabel(word[0]) === undefined
-    ) {
-      previous.text += ` ${word[0].text}`;
+    const previous = joinedWords.at(-1)?.at(-1);
+    const [{ chord, annotation, text }] = word;
+    const isPlain = word.length === 1 && chord === undefined && annotation === undefined;
+    if (previous && isPlain && previous.text.length + text.length < MAX_JOINED_LENGTH) {
+      previous.text += ` ${text}`;
     } else {
-      mergedWords.push(word);
+      joinedWords.push(word);
     }
   }
-  return mergedWords;
+  return joinedWords;
 }

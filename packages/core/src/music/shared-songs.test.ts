@@ -17,7 +17,7 @@ describe.skipIf(!hasSharedData)('the shared songs with chords', () => {
   });
 
   test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11])(
-    '99%% of chord occurrences have both exact diagrams %i semitones up',
+    '99 in 100 chord occurrences have both exact diagrams %i semitones up',
     (semitones) => {
       const symbols = songs.flatMap((song) =>
         getChordSymbols(transposeChart(song.chart, getOriginalKey(song, song.chart), semitones)),

@@ -2,8 +2,9 @@ import { formatChart } from '@stuti/core/chart/format-chart';
 import { canRomanize } from '@stuti/core/scripts/romanize';
 import { LINE_HEIGHT_RATIOS } from '@stuti/tokens';
 import type { Chart, LyricScript } from '@stuti/types';
+import { rem } from 'nativewind';
 import { useMemo } from 'react';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 import { useLayout } from '@/theme/useLayout';
 import { useScriptFont } from '@/theme/useScriptFont';
 import { useReaderSettings } from '../reader-settings-store';
@@ -11,6 +12,7 @@ import { useReaderSettings } from '../reader-settings-store';
 const PHONE_FONT_SIZE = 18;
 /** A tablet is read from a stand, at arm's length. */
 const TABLET_FONT_SIZE = 22;
+const DEFAULT_BROWSER_FONT_SIZE = 16;
 const CHORD_LINE_HEIGHT_RATIO = 1.25;
 
 /** Sizes as fractions of the lyric font size. */
@@ -31,6 +33,11 @@ export interface ChartTypography {
   wordGap: number;
   lineGap: number;
   sectionGap: number;
+}
+
+/** Phones apply the system's text size themselves. A browser applies its own only to rem lengths. */
+function getBrowserTextScale(): number {
+  return Platform.OS === 'web' ? rem.get() / DEFAULT_BROWSER_FONT_SIZE : 1;
 }
 
 function createTextStyle(
@@ -56,7 +63,8 @@ export function useChartTypography(
   const chordFamily = useScriptFont('', 'sansBold').fontFamily;
   const textScale = useReaderSettings((settings) => settings.textScale);
   const spacingScale = useReaderSettings((settings) => settings.spacingScale);
-  const fontSize = (useLayout().isTablet ? TABLET_FONT_SIZE : PHONE_FONT_SIZE) * textScale;
+  const fontSize =
+    (useLayout().isTablet ? TABLET_FONT_SIZE : PHONE_FONT_SIZE) * textScale * getBrowserTextScale();
 
   return useMemo(() => {
     const chordSize = fontSize * RATIOS.chord;

@@ -39,14 +39,12 @@ export function SongHeader({ reading, latinTitle, item }: SongHeaderProps): Reac
   const book = song.books.at(0);
   const detailLines = [
     formatAuthors(song, t),
+    joinDetails([getLanguageName(song.language), song.year, book && `${book.name} ${book.number}`]),
     joinDetails([
-      getLanguageName(song.language),
-      book && `${book.name} ${book.number}`,
-      song.year,
       originalKey && t('key.original', { key: getKeyLabel(originalKey) }),
       formatRhythm(song, t),
+      formatOrder(item?.order.length ? item.order : song.order, t),
     ]),
-    formatOrder(item?.order.length ? item.order : song.order, t),
   ].filter(Boolean);
 
   return (
