@@ -8,7 +8,7 @@ describe('Bamini', () => {
     ['tells the "au" sign from the letter La', 'ngsj;j nts;sk;', 'பௌத்த வெள்ளம்'],
     ['lengthens a "u"', 'J}a G+kp', 'தூய பூமி'],
     ['reads the "aa" sign under a dot as "ra"', 'mth; ghh;', 'அவர் பார்'],
-    ['keeps a semicolon after a vowel', 'tpz;Nz; th>', 'விண்ணே; வா,'],
+    ['keeps a semicolon after a vowel', 'tpz;Nz; th;', 'விண்ணே; வா;'],
   ])('%s', (_, bamini, tamil) => {
     expect(convertBamini(bamini)).toBe(tamil);
   });

@@ -18,10 +18,11 @@ const LETTERS_BY_KEY = {
  * in which they are seen, to Unicode, which stores them in the order in which they are spoken.
  */
 export function convertBamini(text: string): string {
+  // Some typists use the "aa" sign for "ra", which looks the same under a dot or an "i" sign.
+  // In the text of any other, those keys end a word in "aa" with a semicolon.
+  const keys = /[hpP]h;|h[pP]|h;[a-z]/.test(text) ? text.replace(/h(?=[;pP])/g, 'u') : text;
   return (
-    text
-      // Typists use the sign for "aa" as "ra", which looks the same under a dot or an "i" sign.
-      .replace(/h(?=[;pP])/g, 'u')
+    keys
       .replace(/[!-~]/g, (key) => LETTERS_BY_KEY[key] ?? key)
       .replace(/([ெேை])(க்ஷ|[க-ஹ])/g, '$2$1')
       // The second half of the "au" sign is typed as "La", but never carries a sign itself.

@@ -6,7 +6,7 @@ import { splitLines } from '@stuti/formats/text/split-lines';
 import { readTokens } from '@stuti/formats/text/tokenize';
 
 /** Needless, since the chorus follows each verse by default. */
-const CHORUS_CUE_PATTERN = /(?<=\S) ?\[(?:chorus|refrain)\]/gi;
+const CHORUS_CUE_PATTERN = /(?<=\S)[ \t\u00a0]*[[(](?:chorus|refrain)[\])]/gi;
 
 /** Reads plain lyrics with numbered or labelled stanzas. */
 export function readStanzas(lyrics: string): DraftSection[] {

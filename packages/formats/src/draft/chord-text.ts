@@ -8,6 +8,7 @@ const VOICING_MARK_PATTERN = /['†*]$/;
  * @example readChord('(d/f#)') // 'D/F#'
  */
 export function readChord(text: string): string | null {
+  if (isChord(text)) return toAsciiAccidentals(text);
   const symbol = toAsciiAccidentals(
     text.replace(/^\((.*)\)$/, '$1').replace(VOICING_MARK_PATTERN, ''),
   );

@@ -14,6 +14,7 @@ async function readReport(lyrics, language?) {
 describe('the language of a song', () => {
   it.each([
     ['en', 'Come sing'],
+    ['en', 'A lamp, a light, a hallelujah\n'.repeat(4)],
     ['ta', 'காலை ஒளியில் பாடுவோம்\nKaalai oliyil paaduvom'],
     ['te', 'ఉదయ కాంతిలో పాడెదము'],
     ['hi', 'मैं तेरे लिए गाता हूँ और तू मेरा है'],

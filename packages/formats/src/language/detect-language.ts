@@ -64,8 +64,8 @@ export function detectLanguage(lyrics: string): LanguageEvidence {
 function detectLatinLanguage(words: string[]): LanguageEvidence {
   const { candidates, certainty } = rankLanguages(words, LATIN_MARKER_WORDS, MIN_LATIN_LEAD);
   const [language] = candidates;
-  const markerCount = words.filter((word) => LATIN_MARKER_WORDS[language].test(word)).length;
-  const hasMarkers = markerCount >= words.length * MIN_LATIN_MARKER_SHARE;
+  const markers = words.filter((word) => LATIN_MARKER_WORDS[language].test(word));
+  const hasMarkers = markers.length >= words.length * MIN_LATIN_MARKER_SHARE;
   if (certainty === 'certain' && hasMarkers) return { candidates: [language], certainty };
 
   const text = words.join(' ');
@@ -74,7 +74,7 @@ function detectLatinLanguage(words: string[]): LanguageEvidence {
 
   const isPlausible =
     (language === 'en' && hasMarkers) || new Set(words).size <= MAX_ASSUMED_WORD_COUNT;
-  const hasForeignMarkers = language !== 'en' && hasMarkers && markerCount >= MIN_MARKER_COUNT;
+  const hasForeignMarkers = language !== 'en' && hasMarkers && new Set(markers).size > 1;
   if (isPlausible && !hasForeignMarkers && !words.some((word) => NOT_ENGLISH_PATTERN.test(word))) {
     return { candidates: ['en'], certainty: 'assumed' };
   }

@@ -24,7 +24,8 @@ export const DEVANAGARI_MARKER_WORDS = createMarkerWords({
 
 export const LATIN_MARKER_WORDS = createMarkerWords({
   en: `the and of to is you your my our we his him he thy thee thou with for that this are be will
-    shall lord god love all from who when what it on have has not us at by sing praise holy i in`,
+    shall lord god love all from who when what it on have has not us at by sing praise holy i in
+ a me no do so as was were they their there every now how but come let`,
   es: `el la los las y que de en es mi tu por con su del señor dios al un cristo yo`,
   pt: `o os e que de em é meu minha teu não com do da senhor deus ao um eu seu`,
   fr: `le la les et que de des du est je tu nous vous mon ton dans pour seigneur dieu qui il au en`,

@@ -104,7 +104,9 @@ function removeScoreMarks(lyrics: string): string {
   return (
     lyrics
       // Stanzas that only the score shows, voice changes, and page breaks.
-      .replace(/^(?:_:|Refrain:\d@).*(?:\n.+)*|^=.*:.*\n|^BW\d+(?:>|\n)/gm, '')
+      .replace(/^_:.*(?:\n.+)*|^=.*:.*\n|^BW\d+(?:>|\n)/gm, '')
+      // A refrain that is written again right away, broken up for a second voice.
+      .replace(/^(Refrain:.*(?:\n.+)+)\n+Refrain:.*(?:\n.+)+/m, '$1')
       // The measure at which a stanza starts.
       .replace(/:\d*@.*$/gm, ':')
       .replace(
