@@ -64,7 +64,7 @@ export function SearchField({ form, onSubmit }: SearchFieldProps): ReactElement 
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
         className={clsx(
-          'min-h-target min-w-0 flex-1 bg-card pl-3 text-ink web:outline-none web:placeholder:text-muted',
+          'min-h-target min-w-0 flex-1 bg-card pl-3 text-ink web:outline-none web:placeholder-shown:text-ink',
           script === 'latin' ? 'text-body' : 'text-body-indic',
         )}
         style={{ fontFamily }}
