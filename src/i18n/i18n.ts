@@ -38,10 +38,14 @@ export function getDeviceLanguage(): UiLanguage {
   return deviceLanguages.find((language) => UI_LANGUAGES.includes(language)) ?? 'en';
 }
 
+let requestedLanguage: UiLanguage = 'en';
+
 export async function applyUiLanguage(language: UiLanguage): Promise<void> {
+  requestedLanguage = language;
   const { strings } = await STRING_LOADERS[language]();
   for (const [namespace, bundle] of Object.entries(strings)) {
     i18n.addResourceBundle(language, namespace, bundle);
   }
-  await i18n.changeLanguage(language);
+  // The user can pick another language while these strings load.
+  if (language === requestedLanguage) await i18n.changeLanguage(language);
 }
