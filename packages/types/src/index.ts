@@ -11,3 +11,4 @@ export * from './chords';
 export * from './community';
 export * from './song-file';
 export * from './download';
+export * from './submissions';
