@@ -115,5 +115,8 @@ export async function importSongs(
     }
     onProgress?.({ ...counts }, songs);
   }
+  // Until autovacuum runs, statements would keep plans that were made for a small table.
+  if (counts.added >= BATCH_SIZE)
+    await database.query('ANALYZE songs (id, language, status, revision)');
   return counts;
 }

@@ -1,14 +1,22 @@
-import { CatalogIndex, type IndexableSong, type SongHit } from '@stuti/core/catalog/catalog-index';
+import { CatalogIndex, type IndexableSong } from '@stuti/core/catalog/catalog-index';
 import { createResultPage, type ResultSource } from '@stuti/core/catalog/song-results';
 import type { FacetListing, Page, SongFilters, SongQuery, SongResult } from '@stuti/types';
 import type { Database } from '../database/pool';
-import { getLatestRevision, listSongChanges } from './song-changes';
+import { getLatestRevision, LATEST_REVISION_EXPRESSION, listSongChanges } from './song-changes';
 import { SONG_SUMMARY_COLUMNS } from './song-queries';
 
 const CHANGE_BATCH_SIZE = 256;
 const INDEXED_COLUMNS = `
   songs.id, title, alt_titles AS "altTitles", language, artists, songwriters, year, body, facets,
   books, original_key AS "originalKey", time_signature AS "timeSignature"`;
+
+const RESULTS_STATEMENT = `
+  SELECT ${LATEST_REVISION_EXPRESSION} AS revision, json_agg(song) AS songs
+  FROM (
+    SELECT ${SONG_SUMMARY_COLUMNS}, alt_titles AS "altTitles",
+      CASE WHEN id = ANY ($2) THEN body ELSE '' END AS body
+    FROM songs WHERE id = ANY ($1) AND status <> 'hidden'
+  ) AS song`;
 
 /** Answers from an index in this process, which catches up with the database before each answer. */
 export class ServerCatalog {
@@ -19,9 +27,11 @@ export class ServerCatalog {
   constructor(private readonly database: Database) {}
 
   async listSongs(query: SongQuery): Promise<Page<SongResult>> {
+    // The index is usually current, so it is checked by the statement that loads the results.
+    const attempt = this.pendingUpdate ? null : await this.queryPage(query);
+    if (attempt?.isCurrent) return attempt.page;
     await this.updateIndex();
-    const hits = this.index.findSongs(query);
-    return createResultPage(hits, await this.loadSongs(hits.items));
+    return (await this.queryPage(query)).page;
   }
 
   async getFacets(filters: SongFilters): Promise<FacetListing> {
@@ -51,17 +61,19 @@ export class ServerCatalog {
     return songs.length + removedIds.length > 0;
   }
 
-  private async loadSongs(hits: SongHit[]): Promise<ResultSource[]> {
-    if (hits.length === 0) return [];
-    const lyricHits = hits.filter((hit) => hit.match?.field === 'lyrics');
-    const { rows } = await this.database.query<ResultSource>({
+  private async queryPage(
+    query: SongQuery,
+  ): Promise<{ page: Page<SongResult>; isCurrent: boolean }> {
+    const { cursor } = this;
+    const hits = this.index.findSongs(query);
+    const lyricHits = hits.items.filter((hit) => hit.match?.field === 'lyrics');
+    const { rows } = await this.database.query<{ revision: number; songs: ResultSource[] | null }>({
       name: 'load-song-results',
-      text: `SELECT ${SONG_SUMMARY_COLUMNS}, alt_titles AS "altTitles",
-               CASE WHEN id = ANY ($2) THEN body ELSE '' END AS body
-             FROM songs WHERE id = ANY ($1) AND status <> 'hidden'`,
-      values: [hits.map((hit) => hit.id), lyricHits.map((hit) => hit.id)],
+      text: RESULTS_STATEMENT,
+      values: [hits.items.map((hit) => hit.id), lyricHits.map((hit) => hit.id)],
     });
-    return rows;
+    const { revision, songs } = rows[0];
+    return { page: createResultPage(hits, songs ?? []), isCurrent: revision <= cursor };
   }
 }
 

@@ -1,6 +1,11 @@
 import type { SongChanges } from '@stuti/types';
 import type { Queryable } from '../database/pool';
 
+export const LATEST_REVISION_EXPRESSION = `greatest(
+  (SELECT max(revision) FROM songs WHERE status = 'published'),
+  (SELECT max(revision) FROM song_removals),
+  0)`;
+
 interface ChangeRequest {
   /** A select list over the table `songs`. */
   columns: string;
@@ -45,11 +50,7 @@ export async function listSongChanges<Item>(
 export async function getLatestRevision(queryable: Queryable): Promise<number> {
   const { rows } = await queryable.query<{ revision: number }>({
     name: 'get-latest-revision',
-    text: `SELECT greatest(
-             (SELECT max(revision) FROM songs WHERE status = 'published'),
-             (SELECT max(revision) FROM song_removals),
-             0
-           ) AS revision`,
+    text: `SELECT ${LATEST_REVISION_EXPRESSION} AS revision`,
   });
   return rows[0].revision;
 }

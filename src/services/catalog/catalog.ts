@@ -38,8 +38,8 @@ async function raceServerAndDevice<Answer>(
   if (serverAnswer) return serverAnswer;
   const deviceAnswer = await request.askDevice().catch(console.warn);
   if (!deviceAnswer || !request.hasContent(deviceAnswer)) return serverPromise;
-  const remainingMs =
-    deviceAnswer.source === 'cache' ? SERVER_TIMEOUTS_MS.cache - SERVER_TIMEOUTS_MS.download : 0;
+  if (deviceAnswer.source === 'download') return deviceAnswer;
+  const remainingMs = SERVER_TIMEOUTS_MS.cache - SERVER_TIMEOUTS_MS.download;
   return (await waitWithTimeout(serverPromise, remainingMs)) ?? deviceAnswer;
 }
 

@@ -1,5 +1,6 @@
-import type { FacetListing, Page, Song, SongFilters, SongQuery, SongResult } from '@stuti/types';
+import type { Page, Song, SongFilters, SongQuery, SongResult } from '@stuti/types';
 import type { DownloadManager } from '../downloads/download-manager';
+import type { DownloadStore } from '../downloads/download-store';
 import { getCachedFacets, listCachedSongs } from './cached-song-catalog';
 import type { Catalog } from './catalog';
 
@@ -16,15 +17,23 @@ export function createDeviceCatalog(
   downloads: Pick<DownloadManager, 'listLanguages' | 'getStore'>,
   loadCachedSongs: () => Promise<Song[]>,
 ): Catalog {
-  async function hasDownloadedLanguage({ lang }: SongFilters): Promise<boolean> {
+  /** Returns null when no language of `filters` is downloaded, or the store cannot be read. */
+  async function readDownloads<Answer>(
+    { lang }: SongFilters,
+    read: (store: DownloadStore) => Promise<Answer>,
+  ): Promise<Answer | null> {
     const languages = await downloads.listLanguages();
-    return languages.some(
+    const isDownloaded = languages.some(
       ({ language, isComplete }) => isComplete && (!lang?.length || lang.includes(language)),
     );
+    if (!isDownloaded) return null;
+    return (await downloads.getStore().then(read).catch(console.warn)) ?? null;
   }
 
-  async function listDownloadedSongs(query: SongQuery): Promise<Page<SongResult>> {
-    const page = await (await downloads.getStore()).listSongs(query);
+  async function addCachedMatches(
+    page: Page<SongResult>,
+    query: SongQuery,
+  ): Promise<Page<SongResult>> {
     if (!query.q) return page;
     const languages = (await downloads.listLanguages()).map((entry) => entry.language);
     const otherSongs = (await loadCachedSongs()).filter(
@@ -33,20 +42,16 @@ export function createDeviceCatalog(
     return otherSongs.length > 0 ? mergePages(page, listCachedSongs(otherSongs, query)) : page;
   }
 
-  async function getDownloadedFacets(filters: SongFilters): Promise<FacetListing> {
-    return (await downloads.getStore()).getFacets(filters);
-  }
-
   return {
     async listSongs(query) {
-      return (await hasDownloadedLanguage(query))
-        ? { ...(await listDownloadedSongs(query)), source: 'download' }
-        : { ...listCachedSongs(await loadCachedSongs(), query), source: 'cache' };
+      const page = await readDownloads(query, (store) => store.listSongs(query));
+      if (page) return { ...(await addCachedMatches(page, query)), source: 'download' };
+      return { ...listCachedSongs(await loadCachedSongs(), query), source: 'cache' };
     },
     async getFacets(filters = {}) {
-      return (await hasDownloadedLanguage(filters))
-        ? { ...(await getDownloadedFacets(filters)), source: 'download' }
-        : { ...getCachedFacets(await loadCachedSongs(), filters), source: 'cache' };
+      const listing = await readDownloads(filters, (store) => store.getFacets(filters));
+      if (listing) return { ...listing, source: 'download' };
+      return { ...getCachedFacets(await loadCachedSongs(), filters), source: 'cache' };
     },
   };
 }

@@ -15,15 +15,18 @@ export interface StoredLanguage {
 }
 
 export async function createTables(database: DownloadDatabase): Promise<void> {
+  // Pages are large because each page that a browser reads or writes is a slow call.
   await database.execAsync(`
-    PRAGMA auto_vacuum = FULL;
+    PRAGMA page_size = 65536;
+    PRAGMA auto_vacuum = INCREMENTAL;
     CREATE TABLE IF NOT EXISTS languages (
       language TEXT PRIMARY KEY, cursor TEXT NOT NULL, is_complete INTEGER NOT NULL
     );
     CREATE TABLE IF NOT EXISTS songs (id TEXT PRIMARY KEY, language TEXT NOT NULL, json TEXT NOT NULL);
     CREATE INDEX IF NOT EXISTS songs_language_index ON songs (language);
-    CREATE TABLE IF NOT EXISTS index_manifest (version INTEGER NOT NULL, json TEXT NOT NULL);
-    CREATE TABLE IF NOT EXISTS index_segments (field TEXT NOT NULL, bytes BLOB NOT NULL);
+    CREATE TABLE IF NOT EXISTS index_snapshot (
+      version INTEGER NOT NULL, json TEXT NOT NULL, bytes BLOB NOT NULL
+    );
     PRAGMA user_version = 1;
   `);
 }

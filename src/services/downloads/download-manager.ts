@@ -15,7 +15,7 @@ interface DownloadDependencies {
 }
 
 export interface DownloadActivity {
-  status: 'running' | 'paused' | 'failed';
+  status: 'running' | 'failed';
   error?: unknown;
 }
 
@@ -58,16 +58,7 @@ export class DownloadManager {
     if (runningTransfer) return runningTransfer.completion;
     const controller = new AbortController();
     this.setActivity(language, { status: 'running' });
-    const completion = this.transferChanges(language, controller.signal)
-      .finally(() => this.transfers.delete(language))
-      .then(
-        () => this.setActivity(language, undefined),
-        (error: unknown) =>
-          this.setActivity(
-            language,
-            controller.signal.aborted ? { status: 'paused' } : { status: 'failed', error },
-          ),
-      );
+    const completion = this.runTransfer(language, controller.signal);
     this.transfers.set(language, { controller, completion });
     return completion;
   }
@@ -99,7 +90,7 @@ export class DownloadManager {
     await store.removeLanguage(language);
     this.setActivity(language, undefined);
     await this.copyLanguageList(store);
-    await store.saveIndex();
+    await this.saveIndexWhenIdle();
   }
 
   async removeAllLanguages(): Promise<void> {
@@ -123,20 +114,36 @@ export class DownloadManager {
     );
   }
 
+  private async runTransfer(language: string, signal: AbortSignal): Promise<void> {
+    let activity: DownloadActivity | undefined;
+    try {
+      await this.transferChanges(language, signal);
+    } catch (error) {
+      if (!signal.aborted) activity = { status: 'failed', error };
+    }
+    this.transfers.delete(language);
+    await this.saveIndexWhenIdle();
+    if (!this.transfers.has(language)) this.setActivity(language, activity);
+  }
+
+  /** A failure loses nothing, because the store can build its index again. */
+  private async saveIndexWhenIdle(): Promise<void> {
+    if (this.transfers.size > 0) return;
+    await this.getStore()
+      .then((store) => store.saveIndex())
+      .catch(console.warn);
+  }
+
   private async transferChanges(language: string, signal: AbortSignal): Promise<void> {
     const store = await this.getStore();
     let cursor =
       (await store.listLanguages()).find((entry) => entry.language === language)?.cursor ?? 0;
-    try {
-      for (let hasMore = true; hasMore;) {
-        if (signal.aborted) throw new Error(`The download of "${language}" was aborted.`);
-        const changes = await this.dependencies.api.getChanges(language, cursor, signal);
-        await store.applyChanges(language, changes);
-        await this.copyLanguageList(store);
-        ({ cursor, hasMore } = changes);
-      }
-    } finally {
-      await store.saveIndex();
+    for (let hasMore = true; hasMore;) {
+      if (signal.aborted) return;
+      const changes = await this.dependencies.api.getChanges(language, cursor, signal);
+      await store.applyChanges(language, changes);
+      await this.copyLanguageList(store);
+      ({ cursor, hasMore } = changes);
     }
   }
 

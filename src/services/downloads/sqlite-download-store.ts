@@ -55,6 +55,7 @@ export class SqliteDownloadStore implements DownloadStore {
     return this.enqueue(async () => {
       await this.changeSongs(() => deleteLanguage(this.database, language));
       this.index = null;
+      await this.database.execAsync('PRAGMA incremental_vacuum');
     });
   }
 

@@ -1,4 +1,4 @@
-import type { BookEntry, SongQuery, SongSummary } from '@stuti/types';
+import type { BookEntry, Song, SongQuery } from '@stuti/types';
 import { foldText } from '../search/fold-text';
 import { compareHymnNumbers } from '../search/hymn-number';
 import { getScriptId } from '../search/indic-letters';
@@ -19,14 +19,15 @@ const UNKNOWN_YEAR = 9999;
 export function createCatalogEntry({
   id,
   title,
+  body,
   year,
   books,
-}: Pick<SongSummary, 'id' | 'title' | 'year' | 'books'>): CatalogEntry {
+}: Pick<Song, 'id' | 'title' | 'body' | 'year' | 'books'>): CatalogEntry {
   const sortTitle = foldText(title)
     .split(/[\s!-/:-@[-_{-¿\u2010-\u2027]+/)
     .filter(Boolean)
     .join(' ');
-  return { id, sortTitle, scriptId: getScriptId(title), year, books };
+  return { id, sortTitle, scriptId: getScriptId(title) || getScriptId(body), year, books };
 }
 
 // Code point order is alphabetical in Indic scripts, and the same on the server and on phones.

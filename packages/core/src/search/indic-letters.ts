@@ -22,6 +22,8 @@ const PROTHETIC_I_PLACEHOLDER = '\u0b80';
 
 /** Clusters that are not pronounced as their letters, each with a spelling that is. */
 export const RESPELLINGS: [RegExp, string][] = [
+  // Hindi writes यीशु, and its speakers type "yeshu".
+  [/(^|[^\u0900-\u0963])यी/g, '$1ये'],
   [/ज्ञ/g, 'ग्य'],
   [/జ్ఞ/g, 'గ్న'],
   [/ಜ್ಞ/g, 'ಗ್ನ'],

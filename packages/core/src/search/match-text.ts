@@ -1,9 +1,9 @@
 import type { TextRange } from '@stuti/types';
 import { alignPattern, type Alignment } from './align-pattern';
-import { VARIANT_COST } from './edit-costs';
+import { isDigit, VARIANT_COST } from './edit-costs';
 import { findWindows } from './find-windows';
 import type { Pattern, Phrase, SearchQuery } from './search-query';
-import { FIRST_INDIC_CODE } from './sound-codes';
+import { createSoundTable, FIRST_INDIC_CODE, isSeparator } from './sound-codes';
 
 const MAX_KEY_EDIT_SHARE = 0.35;
 const WORD_ERROR_SHARE = 0.6;
@@ -18,17 +18,24 @@ export interface TextMatch {
   spans: TextRange[];
 }
 
-/** Samples the text, since a song can open with a few words of another script. */
-function hasIndicSounds(text: Uint8Array): boolean {
-  const step = 1 + (text.length >> 5);
-  for (let index = 0; index < text.length; index += step) {
-    if (text[index] >= FIRST_INDIC_CODE) return true;
-  }
-  return false;
+const LATIN_FLAG = 1;
+const INDIC_FLAG = 2;
+const SCRIPT_FLAGS = createSoundTable((code) => {
+  if (code >= FIRST_INDIC_CODE) return INDIC_FLAG;
+  return isSeparator(code) || isDigit(code) ? 0 : LATIN_FLAG;
+});
+
+/** A text has both readings when, for example, a Hindi title has an English alternative. */
+function listReadings(text: Uint8Array): (keyof Phrase)[] {
+  let flags = 0;
+  for (let index = 0; index < text.length; index++) flags |= SCRIPT_FLAGS[text[index]];
+  if (!(flags & INDIC_FLAG)) return ['forLatinText'];
+  return flags & LATIN_FLAG ? ['forIndicText', 'forLatinText'] : ['forIndicText'];
 }
 
 /** Finds every occurrence that has the lowest cost. */
 function findOccurrences(pattern: Pattern, text: Uint8Array, costLimit: number): Alignment[] {
+  if (costLimit < 0) return [];
   let maxCost = Math.min(pattern.maxCost, costLimit);
   const maxKeyDistance = Math.min(
     Math.round(MAX_KEY_EDIT_SHARE * pattern.keyLength),
@@ -77,7 +84,7 @@ function matchWords(words: Pattern[], text: Uint8Array, maxErrorCost: number): T
   const occurrencesByWord: Alignment[][] = [];
   let remainingCost = maxErrorCost;
   for (const word of words) {
-    const occurrences = remainingCost < 0 ? [] : findOccurrences(word, text, remainingCost);
+    const occurrences = findOccurrences(word, text, remainingCost);
     if (occurrences.length === 0) return null;
     remainingCost -= occurrences[0].cost;
     occurrencesByWord.push(occurrences);
@@ -90,12 +97,12 @@ function matchWords(words: Pattern[], text: Uint8Array, maxErrorCost: number): T
 }
 
 /** Matches the query as a phrase, or as separate words in any order, whichever costs less. */
-export function matchText(
+function matchReading(
   query: SearchQuery,
+  reading: keyof Phrase,
   text: Uint8Array,
-  costLimit = Infinity,
+  costLimit: number,
 ): TextMatch | null {
-  const reading: keyof Phrase = hasIndicSounds(text) ? 'forIndicText' : 'forLatinText';
   const pattern = query.phrase[reading];
   const [occurrence] = findOccurrences(pattern, text, costLimit);
   const phraseMatch = occurrence ? { cost: occurrence.cost, spans: [occurrence] } : null;
@@ -109,4 +116,18 @@ export function matchText(
   const words = query.words.map((word) => word[reading]);
   const wordMatch = matchWords(words, text, maxErrorCost);
   return wordMatch && wordMatch.cost <= wordCostLimit ? wordMatch : phraseMatch;
+}
+
+/** Finds the cheapest match of the query inside `text`, which is the result of `encodeSounds`. */
+export function matchText(
+  query: SearchQuery,
+  text: Uint8Array,
+  costLimit = Infinity,
+): TextMatch | null {
+  let bestMatch: TextMatch | null = null;
+  for (const reading of listReadings(text)) {
+    bestMatch =
+      matchReading(query, reading, text, bestMatch ? bestMatch.cost - 1 : costLimit) ?? bestMatch;
+  }
+  return bestMatch;
 }

@@ -7,6 +7,9 @@ function spellSound(letter: string): string {
 // Letter groups that stand for other sounds when an Indian language is typed in Latin letters.
 const DIGRAPH_RULES: [RegExp, string][] = [
   [/(^| )i(?=y|ra)/g, `$1${String.fromCharCode(PROTHETIC_I)}`],
+  [/\by(ee|ii?)(?=s)/g, 'ye'],
+  [/\bmein\b/g, 'men'],
+  [/\bhum/g, 'ham'],
   [/aa/g, spellSound('आ')],
   [/ee|ii/g, spellSound('ई')],
   [/oo|uu/g, spellSound('ऊ')],

@@ -87,11 +87,10 @@ function createPattern(sounds: Uint8Array, costs: SkipCosts): Pattern {
 }
 
 function createPhrase(sounds: Uint8Array): Phrase {
-  const forIndicText = createPattern(readAsRomanized(sounds), SOUND_SKIP_COSTS);
   const isLatin = sounds.every((code) => code < FIRST_INDIC_CODE);
   return {
-    forIndicText,
-    forLatinText: isLatin ? createPattern(sounds, SPELLING_SKIP_COSTS) : forIndicText,
+    forIndicText: createPattern(readAsRomanized(sounds), SOUND_SKIP_COSTS),
+    forLatinText: createPattern(sounds, isLatin ? SPELLING_SKIP_COSTS : SOUND_SKIP_COSTS),
   };
 }
 
