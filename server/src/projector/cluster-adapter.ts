@@ -3,7 +3,7 @@ import type { PoolClient } from 'pg';
 import type { Logger } from 'pino';
 import type { Database } from '../database/pool';
 
-export interface ClusterAdapter {
+interface ClusterAdapter {
   adapter: ReturnType<typeof createAdapter>;
   releaseConnection(): void;
 }

@@ -26,7 +26,7 @@ const CREATION_LIMIT = {
   windowSeconds: SESSION_LIFETIME_MS / 1000,
 };
 
-export interface ProjectorServer {
+interface ProjectorServer {
   /** Also closes the HTTP server. */
   close(): Promise<void>;
 }

@@ -18,7 +18,7 @@ import { findLatestSessionCode, insertSession, type ProjectorSession } from './s
 import type { SessionRegistry } from './session-registry';
 import type { ClientSocket } from './socket-types';
 
-export interface HandlerContext {
+interface HandlerContext {
   database: Database;
   authentication: Authentication;
   registry: SessionRegistry;

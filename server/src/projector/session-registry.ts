@@ -6,6 +6,7 @@ import { SESSION_NOT_FOUND_ERROR } from './session-errors';
 import { deleteSession, findSessions, type ProjectorSession } from './session-queries';
 import type { SocketServer } from './socket-types';
 import type { StateWriter } from './state-writer';
+import { createUpdateNotifier } from './update-notifier';
 
 /**
  * This process's cache of live sessions. A slide change reaches local followers from here, so it
@@ -13,13 +14,17 @@ import type { StateWriter } from './state-writer';
  */
 export class SessionRegistry {
   private readonly sessions = new Map<string, ProjectorSession>();
+  private readonly notifyPeers: (session: ProjectorSession) => void;
 
   constructor(
     private readonly io: SocketServer,
     private readonly database: Database,
     private readonly writer: StateWriter,
   ) {
-    io.on('session:updated', (session) => this.mergeSession(session));
+    this.notifyPeers = createUpdateNotifier(io);
+    io.on('sessions:updated', (sessions) =>
+      sessions.forEach((session) => this.mergeSession(session)),
+    );
     io.on('session:ended', (code) => this.closeRoom(code));
   }
 
@@ -55,7 +60,7 @@ export class SessionRegistry {
     const state = applyStateUpdate(session.state, update);
     if (state === session.state) return;
     session.state = state;
-    this.io.serverSideEmit('session:updated', session);
+    this.notifyPeers(session);
     this.io.local.to(session.code).except(hostSocketId).emit('session:state', state);
     await this.writer.saveState(session);
   }

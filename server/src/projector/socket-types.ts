@@ -7,7 +7,7 @@ type ClientEvents = Record<keyof ProjectorRequests, (...eventArguments: unknown[
 
 /** Events between server processes. */
 interface ClusterEvents {
-  'session:updated': (session: ProjectorSession) => void;
+  'sessions:updated': (sessions: ProjectorSession[]) => void;
   'session:ended': (code: string) => void;
 }
 
