@@ -1,4 +1,5 @@
 import { connectSocket } from '../support/projector-client';
+import { createTestEmail } from '../support/sign-in';
 import { expect } from './fixtures';
 import {
   clickButton,
@@ -10,9 +11,17 @@ import {
   TELUGU_SONG,
   test,
 } from './projector-fixtures';
-import { signInBrowser } from './sign-in';
+import { completeSignInForm, signInBrowser } from './sign-in';
 
 const [CHORUS_TEXT, VERSE_1_TEXT, VERSE_2_TEXT] = ['వేకువ వెలుగులో', 'రాతిరి అంతా', 'ఈ దినమంతా'];
+
+test('a guest who signs in from the presenter gets a session code', async ({ page, stack }) => {
+  await page.goto(`/song/${SHEPHERD_SONG.id}`);
+  await clickButton(page, 'Present');
+  await page.getByRole('button', { name: 'Sign in for a session code' }).click();
+  await completeSignInForm(page, stack, createTestEmail());
+  expect(await readSessionCode(page)).toHaveLength(6);
+});
 
 test.describe('a session for one song', () => {
   let code: string;

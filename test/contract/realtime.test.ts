@@ -8,6 +8,7 @@ import { MemoryDatabase } from '../../dev/stand-ins/memory-database';
 import { createMemoryRealtime } from '../../dev/stand-ins/memory-realtime';
 import { FIRST_STATE } from '../support/projector-client';
 import { createFixedTokenProvider } from '../support/sign-in';
+import { startStallingProxy } from '../support/stalling-proxy';
 import { createTestMember } from '../support/test-member';
 import { startTestServer } from '../support/test-server';
 
@@ -20,6 +21,7 @@ async function startSocketBackend() {
   return {
     createRealtime: (tokens) => createSocketRealtime(server.url, tokens),
     createAccessToken: async () => (await createTestMember(server)).accessToken,
+    url: server.url,
     close: server.close,
   };
 }
@@ -165,6 +167,19 @@ describe.each([
 });
 
 describe('realtime (Socket.IO client only)', () => {
+  it('delivers a state that was sent on a half-open connection', async () => {
+    const backend = await startSocketBackend();
+    onTestFinished(backend.close);
+    const proxy = await startStallingProxy(backend.url);
+    onTestFinished(proxy.close);
+    const tokens = createFixedTokenProvider(await backend.createAccessToken());
+    const host = await startHost(createSocketRealtime(proxy.url, tokens));
+    const follower = await startFollower(backend.createRealtime(GUEST_TOKENS), host.code);
+    proxy.stallConnections();
+    host.publishState(SECOND_STATE);
+    await expect.poll(() => follower.state, POLL_OPTIONS).toMatchObject(SECOND_STATE);
+  });
+
   it('refreshes an expired token and resumes under the same code', async () => {
     const backend = await startSocketBackend();
     onTestFinished(backend.close);

@@ -31,7 +31,7 @@ export interface ProjectorState {
 export type ProjectorStateInput = Partial<ProjectorState> &
   Pick<ProjectorState, 'songId' | 'sectionIndex' | 'blank' | 'fontScale'>;
 
-export type CreateProjectorSessionInput = ProjectorStateInput & { setlistId?: string | null };
+type CreateProjectorSessionInput = ProjectorStateInput & { setlistId?: string | null };
 
 /** The events that a client emits, each with its payload and its acknowledgement. */
 export interface ProjectorRequests {

@@ -7,7 +7,7 @@ const JOIN_RETRY_DELAY_MS = 2000;
 
 export type FollowerStatus = 'connecting' | 'live' | 'reconnecting' | 'throttled' | 'not-found';
 
-export interface FollowerListener {
+interface FollowerListener {
   onState(state: ProjectorState): void;
   onStatusChange(status: FollowerStatus): void;
 }

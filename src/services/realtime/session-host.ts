@@ -10,7 +10,7 @@ export type HostStatus =
   | { phase: 'live'; expiresInMs: number }
   | { phase: 'refused'; error: ApiError };
 
-export interface HostOptions {
+interface HostOptions {
   /** The code of the session to resume. Null creates a session. */
   code: string | null;
   setlistId: string | null;

@@ -1,4 +1,4 @@
-export const SESSION_CODE_LENGTH = 6;
+const SESSION_CODE_LENGTH = 6;
 export const SESSION_LIFETIME_MS = 6 * 60 * 60 * 1000;
 
 /** The error code for a session code that is unknown, expired or ended. */

@@ -15,7 +15,7 @@ export interface TextToken {
   followsSpace: boolean;
 }
 
-export interface TextRow {
+interface TextRow {
   text: string;
   width: number;
 }

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { getDisplayTitles } from '@/features/song/song-titles';
 import { SongChart } from '@/features/song/SongChart';
 import { StandSheet } from '@/features/song/StandSheet';
 import { TextSheet } from '@/features/song/TextSheet';
@@ -59,7 +60,7 @@ export function BandChart({ code, frame, isConnected }: BandChartProps): ReactEl
 
   return (
     <Screen
-      title={song.title}
+      title={getDisplayTitles(song, reading.script).title}
       width={isLandscape ? 'full' : 'content'}
       actions={actions}
       scrollRef={scrollRef}

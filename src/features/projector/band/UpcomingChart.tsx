@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
+import { getDisplayTitles } from '@/features/song/song-titles';
 import { SongChart } from '@/features/song/SongChart';
 import { useKeySummary } from '@/features/song/useKeySummary';
 import { useSongReading, type SongReading } from '@/features/song/useSongReading';
@@ -15,7 +16,9 @@ function UpcomingSong({ song, state }: { song: Song; state: DisplayFrame['state'
   return (
     <View className="gap-3 border-t border-border pt-3">
       <View>
-        <Text variant="label">{t('nextSong', { title: song.title })}</Text>
+        <Text variant="label">
+          {t('nextSong', { title: getDisplayTitles(song, reading.script).title })}
+        </Text>
         {keySummary ? (
           <Text variant="small" color="muted">
             {keySummary}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
+import { getDisplayTitles } from '@/features/song/song-titles';
 import { useLayout } from '@/theme/useLayout';
 import { FullScreenButton } from '../stage/FullScreenButton';
 import type { FullScreenControl } from '../stage/useFullScreen';
@@ -33,16 +34,11 @@ export function PresenterConsole({
 }: PresenterConsoleProps): ReactElement {
   const { t } = useTranslation('projector');
   const { isLandscape, isTablet } = useLayout();
-  const sessionCard = (
-    <SessionCard
-      hosting={hosting}
-      onProjectCode={(joinCode) => control.updatePresentation({ joinCode, blank: false })}
-    />
-  );
+  const { frame } = control;
 
   return (
     <Screen
-      title={control.frame?.song.title ?? t('presenter.title')}
+      title={frame ? getDisplayTitles(frame.song, frame.state.script).title : t('presenter.title')}
       width={isLandscape ? 'full' : 'content'}
       actions={
         <>
@@ -53,15 +49,16 @@ export function PresenterConsole({
       footer={<SlideControls control={control} />}
     >
       <SessionBanner hosting={hosting} />
-      <View className={isLandscape ? 'w-full max-w-6xl flex-row gap-6 self-center' : 'gap-4'}>
-        <View className={clsx('gap-3', isLandscape && (isTablet ? 'w-3/5' : 'w-2/5'))}>
-          {!isLandscape && sessionCard}
+      <View className={isLandscape ? 'w-full max-w-6xl flex-row gap-6 self-center' : 'gap-2'}>
+        <View className={clsx(isLandscape && (isTablet ? 'w-3/5' : 'w-2/5'))}>
           <CurrentSlide control={control} />
-          {!isLandscape && <NextSlide control={control} />}
         </View>
         <View className={clsx('gap-4', isLandscape && 'flex-1')}>
-          {isLandscape && sessionCard}
-          {isLandscape && <NextSlide control={control} />}
+          <NextSlide control={control} />
+          <SessionCard
+            hosting={hosting}
+            onProjectCode={(joinCode) => control.updatePresentation({ joinCode, blank: false })}
+          />
           <SlideSettings control={control} />
           <RunningOrder control={control} />
           <EndPresentationButton onEnd={onEnd} />

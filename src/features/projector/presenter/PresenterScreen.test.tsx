@@ -16,7 +16,11 @@ jest.mock('expo-screen-orientation', () => ({
 
 const renderPresenter = (options = {}) =>
   renderScreen(<PresenterScreen />, { params: { song: SAMPLE_SONGS[0].id }, ...options });
-const pressButton = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
+
+async function pressButton(label: string) {
+  const button = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(button));
+}
 
 describe('PresenterScreen', () => {
   it('lets a guest present, and offers sign-in for a code', async () => {

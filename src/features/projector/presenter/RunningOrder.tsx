@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup } from '@/components/ListGroup';
 import { OptionRow } from '@/components/OptionRow';
+import { getDisplayTitles } from '@/features/song/song-titles';
 import type { PresentationControl } from './usePresentation';
 
 export function RunningOrder({ control }: { control: PresentationControl }): ReactElement | null {
@@ -11,8 +12,11 @@ export function RunningOrder({ control }: { control: PresentationControl }): Rea
   const { presentation, songs, updatePresentation } = control;
   if (presentation.entries.length < 2) return null;
 
-  function getSongLabel(songId: string): string {
-    return songs.get(songId)?.title ?? t(songs.has(songId) ? 'order.removed' : 'order.notLoaded');
+  function getRowText(songId: string): { label: string; description?: string } {
+    const song = songs.get(songId);
+    if (!song) return { label: t(song === null ? 'order.removed' : 'order.notLoaded') };
+    const { title, latinTitle } = getDisplayTitles(song, presentation.script);
+    return { label: title, description: latinTitle ?? undefined };
   }
 
   return (
@@ -21,7 +25,7 @@ export function RunningOrder({ control }: { control: PresentationControl }): Rea
         {presentation.entries.map(({ id, songId }) => (
           <OptionRow
             key={id}
-            label={getSongLabel(songId)}
+            {...getRowText(songId)}
             isSelected={id === presentation.position.entryId}
             onPress={() => updatePresentation({ position: createStartPosition(id) })}
           />

@@ -23,7 +23,7 @@ export function SlidePreview({ frame }: { frame: DisplayFrame }): ReactElement {
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         testID="slide-preview"
       >
-        <View className={frame.state.blank ? 'absolute opacity-60' : 'absolute opacity-100'}>
+        <View className={frame.state.blank ? 'absolute opacity-75' : 'absolute opacity-100'}>
           {width > 0 && <SlideView frame={frame} size={size} hasCredit={false} />}
         </View>
         {frame.state.blank && (
