@@ -9,6 +9,7 @@ import type { AccountApi } from '@/services/api/account-api';
 import { ApiError } from '@/services/api/api-error';
 import type { MemoryContext } from './memory-context';
 import { createMemoryId } from './memory-id';
+import { exportMemorySubmissions } from './memory-submissions';
 import { createMemoryUserDataApi } from './memory-user-data-api';
 import { findOrCreateMemoryUser } from './memory-users';
 import { parseInput } from './memory-validation';
@@ -33,7 +34,10 @@ async function exportUserData(context: MemoryContext): Promise<object> {
 }
 
 /** Every subject that stores records of a user has an entry here. */
-const SUBJECT_EXPORTERS: ((context: MemoryContext) => Promise<object>)[] = [exportUserData];
+const SUBJECT_EXPORTERS: ((context: MemoryContext) => Promise<object>)[] = [
+  exportUserData,
+  exportMemorySubmissions,
+];
 
 function createAccountTables(): AccountTables {
   return { codesByEmail: new Map(), accessTokensByRefreshToken: new Map() };

@@ -6,6 +6,7 @@ import { createMemoryChordApi } from './memory-chord-api';
 import { createMemoryCommunityApi } from './memory-community-api';
 import { createMemoryCurationApi } from './memory-curation-api';
 import { createMemoryDownloadApi } from './memory-download-api';
+import { createMemoryReviewApi } from './memory-review-api';
 import { createMemorySubmissionApi } from './memory-submission-api';
 import { createMemoryUserDataApi } from './memory-user-data-api';
 import { createMemoryContext } from './memory-context';
@@ -20,6 +21,7 @@ export function createMemoryApi(database: MemoryDatabase, tokens?: AccessTokenPr
     account: createMemoryAccountApi(context),
     userData: createMemoryUserDataApi(context),
     community: createMemoryCommunityApi(context),
+    review: createMemoryReviewApi(context),
     submissions: createMemorySubmissionApi(context),
     curation: createMemoryCurationApi(context),
   };

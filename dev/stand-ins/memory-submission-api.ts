@@ -1,6 +1,103 @@
+import {
+  createContributionContent,
+  DAILY_SUGGESTION_LIMIT,
+  SUBMISSION_ERRORS,
+} from '@stuti/core/submissions/submission-rules';
+import {
+  contributionSchema,
+  lookupQuerySchema,
+  suggestionSchema,
+} from '@stuti/core/submissions/submission-schemas';
+import type { Contribution, Submission, Suggestion, User } from '@stuti/types';
+import { ApiError } from '@/services/api/api-error';
 import type { SubmissionApi } from '@/services/api/submission-api';
-import type { MemoryContext } from './memory-context';
+import { createNotFoundError, type MemoryContext } from './memory-context';
+import { createMemoryId } from './memory-id';
+import { findMemorySong } from './memory-songs';
+import {
+  createSubmissionTable,
+  getSubmissionPage,
+  listOwnSubmissions,
+  lookUpMemorySong,
+} from './memory-submissions';
+import { parseInput } from './memory-validation';
 
-export function createMemorySubmissionApi(_context: MemoryContext): SubmissionApi {
-  return {};
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export function createMemorySubmissionApi(context: MemoryContext): SubmissionApi {
+  const { database, requireMember } = context;
+  const submissions = database.getTables(createSubmissionTable);
+
+  function countRecentSuggestions(user: User): number {
+    return [...submissions.values()].filter(
+      ({ userId, kind, createdAt }) =>
+        userId === user.id && kind === 'suggestion' && Date.parse(createdAt) > Date.now() - DAY_MS,
+    ).length;
+  }
+
+  function createSubmission<Result extends Submission>(
+    user: User,
+    { id = createMemoryId(), ...content }: { id?: string; kind: Result['kind'] },
+  ): Result {
+    const submission = submissions.get(id) ?? {
+      ...content,
+      id,
+      userId: user.id,
+      submitterName: user.displayName,
+      status: 'pending',
+      reason: null,
+      songId: null,
+      createdAt: new Date().toISOString(),
+    };
+    if (submission.userId !== user.id || submission.kind !== content.kind) {
+      throw new ApiError(...SUBMISSION_ERRORS.idInUse);
+    }
+    submissions.set(id, submission as Result);
+    return submission as Result;
+  }
+
+  return {
+    lookUpSong: async (query) => lookUpMemorySong(database, parseInput(lookupQuerySchema, query)),
+
+    async createSuggestion(body) {
+      const user = await requireMember();
+      const input = parseInput(suggestionSchema, body);
+      const isRetry = submissions.has(input.id ?? '');
+      if (!isRetry && countRecentSuggestions(user) >= DAILY_SUGGESTION_LIMIT) {
+        throw new ApiError(...SUBMISSION_ERRORS.dailyLimit);
+      }
+      return createSubmission<Suggestion>(user, { ...input, kind: 'suggestion' });
+    },
+
+    async createContribution(body) {
+      const user = await requireMember();
+      const input = parseInput(contributionSchema, body);
+      const targetSong = findMemorySong(database, input.targetSongId ?? '');
+      if (input.targetSongId && !targetSong) throw createNotFoundError('Song');
+      const content = createContributionContent(input, targetSong);
+      return createSubmission<Contribution>(user, {
+        ...content,
+        id: input.id,
+        kind: 'contribution',
+      });
+    },
+
+    async listSubmissions(page = 1) {
+      return getSubmissionPage((await listOwnSubmissions(context)).reverse(), page);
+    },
+
+    async listSuggestions(page = 1) {
+      const ownSubmissions = (await listOwnSubmissions(context)).reverse();
+      const suggestions = ownSubmissions.filter((submission) => submission.kind === 'suggestion');
+      return getSubmissionPage(suggestions, page);
+    },
+
+    async getContribution(contributionId) {
+      const submission = (await listOwnSubmissions(context)).find(
+        ({ id }) => id === contributionId,
+      );
+      if (submission?.kind !== 'contribution') throw createNotFoundError('Contribution');
+      return submission;
+    },
+  };
 }

@@ -8,6 +8,7 @@ import type { ServerDependencies } from './dependencies';
 import { createDownloadRouter } from './downloads/download-routes';
 import { createNotFoundError } from './http/http-error';
 import { createHealthRouter } from './operations/health-routes';
+import { createReviewRouter } from './submissions/review-routes';
 import { createSubmissionRouter } from './submissions/submission-routes';
 import { createUserDataRouter } from './user-data/user-data-routes';
 
@@ -19,6 +20,7 @@ export function createApiRouter(dependencies: ServerDependencies): Router {
     createAccountRouter(dependencies),
     createUserDataRouter(dependencies),
     createCommunityRouter(dependencies),
+    createReviewRouter(dependencies),
     createSubmissionRouter(dependencies),
     createCurationRouter(dependencies),
     createHealthRouter(dependencies),

@@ -64,6 +64,8 @@ export interface ContributionInput {
 interface SubmissionRecord {
   id: string;
   userId: string;
+  /** The member's display name, which may be empty. */
+  submitterName: string;
   /** The editor's reason for a rejection. */
   reason: string | null;
   /** The song that the approval created, updated or linked. */
@@ -107,12 +109,10 @@ export interface ReviewQuery {
   page?: number;
 }
 
-/** `submitterName` is the member's display name, which may be empty. */
-export type AttributedSubmission = Submission & { submitterName: string };
-export type ReviewItem = AttributedSubmission | (ReportedSetlist & { kind: 'setlist' });
+export type ReviewItem = Submission | (ReportedSetlist & { kind: 'setlist' });
 
 export interface ReviewDetail {
-  submission: AttributedSubmission;
+  submission: Submission;
   /** The current version of the song that a correction changes. */
   targetSong: Song | null;
   duplicates: SongSummary[];

@@ -15,6 +15,7 @@ const EXPORT_LISTS_BY_TABLE = {
   setlist_reports: 'setlistReports',
   setlist_tombstones: null,
   setlists: 'setlists',
+  submissions: 'submissions',
   user_revisions: null,
 };
 

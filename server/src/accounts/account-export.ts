@@ -1,6 +1,7 @@
 import { ACCOUNT_EXPORT_VERSION, type AccountExport, type User } from '@stuti/types';
 import { exportCommunityRecords } from '../community/community-export';
 import type { Queryable } from '../database/pool';
+import { exportSubmissions } from '../submissions/submission-queries';
 import { listFavorites } from '../user-data/favorite-queries';
 import { listHistory } from '../user-data/history-queries';
 import { listSetlists } from '../user-data/setlist-queries';
@@ -32,6 +33,7 @@ const SUBJECT_EXPORTERS: SubjectExporter[] = [
   exportUserData,
   exportCommunityRecords,
   exportProjectorSessions,
+  exportSubmissions,
 ];
 
 export async function exportAccount(database: Queryable, user: User): Promise<AccountExport> {

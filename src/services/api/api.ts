@@ -4,6 +4,7 @@ import type { ChordApi } from './chord-api';
 import type { CommunityApi } from './community-api';
 import type { CurationApi } from './curation-api';
 import type { DownloadApi } from './download-api';
+import type { ReviewApi } from './review-api';
 import type { SubmissionApi } from './submission-api';
 import type { UserDataApi } from './user-data-api';
 
@@ -15,6 +16,7 @@ export interface Api {
   account: AccountApi;
   userData: UserDataApi;
   community: CommunityApi;
+  review: ReviewApi;
   submissions: SubmissionApi;
   curation: CurationApi;
 }

@@ -5,6 +5,7 @@ import { createChordClient } from './chord-client';
 import { createCommunityClient } from './community-client';
 import { createCurationClient } from './curation-client';
 import { createDownloadClient } from './download-client';
+import { createReviewClient } from './review-client';
 import { createSubmissionClient } from './submission-client';
 import { createUserDataClient } from './user-data-client';
 import { createHttpClient, type AccessTokenProvider } from './http-client';
@@ -18,6 +19,7 @@ export function createHttpApi(serverUrl: string, tokens?: AccessTokenProvider): 
     account: createAccountClient(http),
     userData: createUserDataClient(http),
     community: createCommunityClient(http),
+    review: createReviewClient(http),
     submissions: createSubmissionClient(http),
     curation: createCurationClient(http),
   };

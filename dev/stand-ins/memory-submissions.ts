@@ -1,0 +1,37 @@
+import { createLookupResult } from '@stuti/core/submissions/song-lookup';
+import { SUBMISSION_PAGE_SIZE } from '@stuti/core/submissions/submission-rules';
+import type { LookupQuery, LookupResult, Page, Submission } from '@stuti/types';
+import { getMemoryCatalog } from './memory-catalog';
+import type { MemoryContext } from './memory-context';
+import type { MemoryDatabase } from './memory-database';
+
+/** Submissions by id, oldest first. */
+export function createSubmissionTable(database: MemoryDatabase): Map<string, Submission> {
+  const submissions = new Map<string, Submission>();
+  database.userDeletionListeners.push((deletedUserId) => {
+    for (const { id, userId } of submissions.values()) {
+      if (userId === deletedUserId) submissions.delete(id);
+    }
+  });
+  return submissions;
+}
+
+export function getSubmissionPage<Item>(items: Item[], page: number): Page<Item> {
+  const start = (page - 1) * SUBMISSION_PAGE_SIZE;
+  return { items: items.slice(start, start + SUBMISSION_PAGE_SIZE), total: items.length, page };
+}
+
+export async function listOwnSubmissions(context: MemoryContext): Promise<Submission[]> {
+  const user = await context.requireMember();
+  const submissions = context.database.getTables(createSubmissionTable);
+  return [...submissions.values()].filter(({ userId }) => userId === user.id);
+}
+
+export async function exportMemorySubmissions(context: MemoryContext): Promise<object> {
+  return { submissions: await listOwnSubmissions(context) };
+}
+
+export function lookUpMemorySong(database: MemoryDatabase, query: LookupQuery): LookupResult {
+  const results = getMemoryCatalog(database).listSongs({ q: query.title, scope: 'title' });
+  return createLookupResult(query, results.items);
+}

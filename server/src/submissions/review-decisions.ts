@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { planApproval } from '@stuti/core/submissions/plan-approval';
+import { isOpenSubmission, SUBMISSION_ERRORS } from '@stuti/core/submissions/submission-rules';
+import type { Approval, Submission } from '@stuti/types';
+import { lockCatalog, saveSongs } from '../catalog/save-songs';
+import { findSong } from '../catalog/song-queries';
+import { runTransaction, type Database, type Queryable } from '../database/pool';
+import { createNotFoundError, HttpError } from '../http/http-error';
+import { findTargetSong } from './review-queue';
+import { findSubmission } from './submission-queries';
+
+type Decision = Pick<Submission, 'status' | 'reason' | 'songId'>;
+
+interface ApprovalRequest {
+  id: string;
+  approval: Approval;
+  editorId: string;
+}
+
+/** Of two editors who act at once, the second waits here and then finds the submission closed. */
+async function lockOpenSubmission(client: Queryable, id: string): Promise<Submission> {
+  await client.query('SELECT FROM submissions WHERE id = $1 FOR UPDATE', [id]);
+  const submission = await findSubmission(client, id);
+  if (!submission) throw createNotFoundError('Submission');
+  if (!isOpenSubmission(submission)) throw new HttpError(...SUBMISSION_ERRORS.alreadyReviewed);
+  return submission;
+}
+
+async function saveDecision(
+  client: Queryable,
+  submission: Submission,
+  { status, reason, songId }: Decision,
+): Promise<Submission> {
+  await client.query(
+    'UPDATE submissions SET status = $2, reason = $3, song_id = $4 WHERE id = $1',
+    [submission.id, status, reason, songId],
+  );
+  return { ...submission, status, reason, songId } as Submission;
+}
+
+export function approveSubmission(
+  database: Database,
+  { id, approval }: ApprovalRequest,
+): Promise<Submission> {
+  return runTransaction(database, async (client) => {
+    await lockCatalog(client);
+    const submission = await lockOpenSubmission(client, id);
+    const linkedSong = approval.songId ? await findSong(client, approval.songId) : null;
+    if (approval.songId && !linkedSong) throw createNotFoundError('Song');
+
+    const targetSong = await findTargetSong(client, submission);
+    const plan = planApproval({ submission, approval, targetSong, newSongId: randomUUID() });
+    if (!plan) throw new HttpError(...SUBMISSION_ERRORS.staleCorrection);
+    if (plan.song) await saveSongs(client, [plan.song]);
+    return saveDecision(client, submission, { ...plan, reason: null });
+  });
+}
+
+export function rejectSubmission(
+  database: Database,
+  id: string,
+  reason: string,
+): Promise<Submission> {
+  return runTransaction(database, async (client) => {
+    const submission = await lockOpenSubmission(client, id);
+    return saveDecision(client, submission, { status: 'rejected', reason, songId: null });
+  });
+}
