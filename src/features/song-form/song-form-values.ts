@@ -121,6 +121,6 @@ export function translateSongFormError({
   }
   if (type === 'chart') return describeChartProblem(params?.problem as ChartProblem);
   if (type === 'order') return i18n.t('submissions:validation.order', { name: params?.name });
-  if (type === 'lyrics' || type === 'unchanged') return i18n.t(`submissions:validation.${type}`);
+  if (type === 'lyrics') return i18n.t('submissions:validation.lyrics');
   return undefined;
 }

@@ -1,0 +1,1 @@
+export { ContributeScreen as default } from '@/features/submissions/contribute/ContributeScreen';

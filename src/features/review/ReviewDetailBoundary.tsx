@@ -1,0 +1,46 @@
+import { isOpenSubmission } from '@stuti/core/submissions/submission-rules';
+import type { ReviewDetail } from '@stuti/types';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { QueryBoundary } from '@/components/QueryBoundary';
+import { Screen } from '@/components/Screen';
+import { SUBMISSIONS_QUERY_KEY } from '@/features/submissions/submission-query-keys';
+import { SubmissionSummary } from '@/features/submissions/SubmissionSummary';
+import { useServices } from '@/services/services';
+
+interface ReviewDetailBoundaryProps {
+  children: (detail: ReviewDetail) => ReactElement;
+}
+
+/** Loads the submission that the address names, and draws `children` while it is open. */
+export function ReviewDetailBoundary({ children }: ReviewDetailBoundaryProps): ReactElement {
+  const { t } = useTranslation('submissions');
+  const { api } = useServices();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useQuery({
+    queryKey: [SUBMISSIONS_QUERY_KEY, 'review-detail', id],
+    queryFn: () => api.review.getDetail(id),
+    // Other editors work on the same queue.
+    staleTime: 0,
+  });
+  if (query.data && isOpenSubmission(query.data.submission)) return children(query.data);
+
+  return (
+    <Screen title={t('review.title')} backHref="/review">
+      <QueryBoundary query={query}>
+        {({ submission }) => (
+          <>
+            <Banner message={t('errors.already_reviewed')} />
+            <Card>
+              <SubmissionSummary submission={submission} isForEditor />
+            </Card>
+          </>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { REVIEW_FILTERS, type ReviewFilter, type ReviewItem } from '@stuti/types';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { getNextPageNumber } from '@/components/paging';
+import { Screen } from '@/components/Screen';
+import { SUBMISSIONS_QUERY_KEY } from '@/features/submissions/submission-query-keys';
+import { SubmissionSummary } from '@/features/submissions/SubmissionSummary';
+import { useServices } from '@/services/services';
+import { ReportedSetlistCard } from './ReportedSetlistCard';
+
+const CARD_GAP = 12;
+
+function ReviewItemCard({ item }: { item: ReviewItem }): ReactElement {
+  const router = useRouter();
+  if (item.kind === 'setlist') return <ReportedSetlistCard setlist={item} />;
+  return (
+    <Card onPress={() => router.push(`/review/${item.id}`)}>
+      <SubmissionSummary submission={item} isForEditor />
+    </Card>
+  );
+}
+
+export function ReviewQueueScreen(): ReactElement {
+  const { t } = useTranslation('submissions');
+  const { api } = useServices();
+  const [filter, setFilter] = useState<ReviewFilter>('all');
+  const query = useInfiniteQuery({
+    queryKey: [SUBMISSIONS_QUERY_KEY, 'review-queue', filter],
+    queryFn: ({ pageParam }) => api.review.listItems({ filter, page: pageParam }),
+    initialPageParam: 1,
+    getNextPageParam: getNextPageNumber,
+    staleTime: 0,
+  });
+
+  const header = (
+    <View className="pb-2">
+      <ChipRow>
+        {REVIEW_FILTERS.map((name) => (
+          <Chip
+            key={name}
+            label={t(`review.filters.${name}`)}
+            isSelected={name === filter}
+            onPress={() => setFilter(name)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+
+  return (
+    <Screen title={t('review.title')} backHref="/library" isScrollable={false}>
+      <PagedList
+        query={query}
+        header={header}
+        gap={CARD_GAP}
+        keyExtractor={(item) => `${item.kind}:${item.id}`}
+        renderItem={({ item }) => <ReviewItemCard item={item} />}
+        empty={
+          <EmptyState
+            icon="done-all"
+            title={t('review.emptyTitle')}
+            message={t('review.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

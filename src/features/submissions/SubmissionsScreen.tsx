@@ -1,0 +1,66 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { PagedList } from '@/components/PagedList';
+import { getNextPageNumber } from '@/components/paging';
+import { Screen } from '@/components/Screen';
+import { useServices } from '@/services/services';
+import { useSession } from '@/services/session/useSession';
+import { SUBMISSIONS_QUERY_KEY } from './submission-query-keys';
+import { SubmissionCard } from './SubmissionCard';
+
+const CARD_GAP = 12;
+
+function SubmissionList(): ReactElement {
+  const { t } = useTranslation('submissions');
+  const { api } = useServices();
+  const { accountId } = useSession();
+  const router = useRouter();
+  const query = useInfiniteQuery({
+    queryKey: [SUBMISSIONS_QUERY_KEY, 'own', accountId],
+    queryFn: ({ pageParam }) => api.submissions.listSubmissions(pageParam),
+    initialPageParam: 1,
+    getNextPageParam: getNextPageNumber,
+    // Members come here to learn whether an editor has answered.
+    staleTime: 0,
+  });
+  return (
+    <PagedList
+      query={query}
+      gap={CARD_GAP}
+      keyExtractor={(submission) => submission.id}
+      renderItem={({ item }) => <SubmissionCard submission={item} />}
+      empty={
+        <EmptyState
+          icon="task-alt"
+          title={t('list.emptyTitle')}
+          message={t('list.emptyMessage')}
+          action={{ label: t('contribute.song'), onPress: () => router.push('/contribute') }}
+        />
+      }
+    />
+  );
+}
+
+export function SubmissionsScreen(): ReactElement {
+  const { t } = useTranslation('submissions');
+  const { user, isExpired } = useSession();
+  const router = useRouter();
+  const needsSignIn = !user || isExpired;
+  return (
+    <Screen title={t('list.title')} backHref="/library" isScrollable={needsSignIn}>
+      {needsSignIn ? (
+        <EmptyState
+          icon="task-alt"
+          title={t('list.guestTitle')}
+          message={t('list.emptyMessage')}
+          action={{ label: t('signIn'), onPress: () => router.navigate('/sign-in') }}
+        />
+      ) : (
+        <SubmissionList />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { MAX_QUERY_LENGTH } from '@stuti/core/catalog/song-query-schema';
+import type { LookupResult } from '@stuti/types';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useServices } from '@/services/services';
+
+const DEBOUNCE_MS = 300;
+const MIN_TITLE_LENGTH = 2;
+const EMPTY_RESULT: LookupResult = { artist: null, year: null, matches: [] };
+
+interface SongLookup {
+  result: LookupResult;
+  /** Looks the current text up at once. A failed lookup finds nothing. */
+  fetchResult(): Promise<LookupResult>;
+}
+
+/** Looks a song up in the catalog after each pause in typing. */
+export function useSongLookup(title: string, artist: string): SongLookup {
+  const { api } = useServices();
+  const queryClient = useQueryClient();
+  const [settledInput, setSettledInput] = useState({ title, artist });
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledInput({ title, artist }), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [title, artist]);
+
+  function getQueryOptions(input: typeof settledInput): {
+    queryKey: unknown[];
+    queryFn: () => Promise<LookupResult>;
+  } {
+    const { length } = input.title.trim();
+    const isSearchable = length >= MIN_TITLE_LENGTH && length <= MAX_QUERY_LENGTH;
+    return {
+      queryKey: ['catalog', 'lookup', input],
+      queryFn: async () => (isSearchable ? api.submissions.lookUpSong(input) : EMPTY_RESULT),
+    };
+  }
+
+  const { data } = useQuery({
+    ...getQueryOptions(settledInput),
+    placeholderData: keepPreviousData,
+  });
+  return {
+    result: data ?? EMPTY_RESULT,
+    fetchResult() {
+      setSettledInput({ title, artist });
+      return queryClient.fetchQuery(getQueryOptions({ title, artist })).catch(() => EMPTY_RESULT);
+    },
+  };
+}
