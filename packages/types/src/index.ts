@@ -12,3 +12,4 @@ export * from './community';
 export * from './song-file';
 export * from './download';
 export * from './submissions';
+export * from './curation';

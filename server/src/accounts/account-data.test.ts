@@ -11,10 +11,12 @@ const EXPORT_LISTS_BY_TABLE = {
   edit_receipts: null,
   favorites: 'favorites',
   history_lists: 'history',
+  import_batches: 'importBatches',
   projector_sessions: 'projectorSessions',
   setlist_reports: 'setlistReports',
   setlist_tombstones: null,
   setlists: 'setlists',
+  song_revisions: 'songRevisions',
   submissions: 'submissions',
   user_revisions: null,
 };

@@ -1,5 +1,6 @@
 import { ACCOUNT_EXPORT_VERSION, type AccountExport, type User } from '@stuti/types';
 import { exportCommunityRecords } from '../community/community-export';
+import { exportEditorRecords } from '../curation/editor-export';
 import type { Queryable } from '../database/pool';
 import { exportSubmissions } from '../submissions/submission-queries';
 import { listFavorites } from '../user-data/favorite-queries';
@@ -33,6 +34,7 @@ const SUBJECT_EXPORTERS: SubjectExporter[] = [
   exportUserData,
   exportCommunityRecords,
   exportProjectorSessions,
+  exportEditorRecords,
   exportSubmissions,
 ];
 

@@ -1,0 +1,47 @@
+import { getTextSymbols } from './shingles';
+import type { SongProfile, SongText } from './song-profile';
+
+/** About five words, which unrelated songs seldom share. */
+const WINDOW_LENGTH = 16;
+/** About one verse. */
+const OPENING_LENGTH = 80;
+const OPENING_HASH_COUNT = 4;
+const BODY_HASH_COUNT = 8;
+const FNV_OFFSET = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+function hashSymbols(symbols: number[], start: number, end: number): number {
+  let hash = FNV_OFFSET;
+  for (let index = start; index < end; index++) hash = Math.imul(hash ^ symbols[index], FNV_PRIME);
+  return hash | 0;
+}
+
+function selectSmallest(hashes: Int32Array, count: number): number[] {
+  const smallest: number[] = [];
+  for (const hash of hashes) {
+    if (hash >= smallest[count - 1] || smallest.includes(hash)) continue;
+    smallest.push(hash);
+    smallest.sort((left, right) => left - right).splice(count);
+  }
+  return smallest;
+}
+
+/**
+ * A MinHash sketch: two versions of a song very likely share a hash. The opening has its own
+ * hashes, so that a chart of one verse finds the whole hymn. Servers store these values, so a
+ * change here or to the sound key needs a migration that computes them again.
+ */
+export function createFingerprint({ song, symbols }: SongProfile<SongText>): number[] {
+  const hashes = new Int32Array(Math.max(0, symbols.length - WINDOW_LENGTH + 1));
+  for (let start = 0; start < hashes.length; start++) {
+    hashes[start] = hashSymbols(symbols, start, start + WINDOW_LENGTH);
+  }
+  const titleSymbols = getTextSymbols(song.title);
+  return [
+    ...new Set([
+      hashSymbols(titleSymbols, 0, titleSymbols.length),
+      ...selectSmallest(hashes.subarray(0, OPENING_LENGTH), OPENING_HASH_COUNT),
+      ...selectSmallest(hashes, BODY_HASH_COUNT),
+    ]),
+  ];
+}

@@ -1,0 +1,153 @@
+import type { Song, SongRecord, SongSummary } from './song';
+import type { FileProblem, SongFormat } from './song-file';
+import type { SongDraftInput } from './submissions';
+
+export type RevisionKind =
+  | 'import'
+  | 'contribution'
+  | 'correction'
+  | 'edit'
+  | 'hide'
+  | 'restore'
+  | 'revert'
+  | 'merge'
+  | 'unmerge';
+
+export interface RevisionOptions {
+  kind: RevisionKind;
+  /** Null for a change that a command or a rule made. */
+  editorId: string | null;
+  /** The `updatedAt` of the version that the change was made to. A stale one is refused. */
+  baseUpdatedAt?: string;
+}
+
+export interface SongRevision {
+  kind: RevisionKind;
+  editorName: string | null;
+  /** The song after the change. Its `updatedAt` identifies the revision. */
+  song: Song;
+  previousSong: Song | null;
+}
+
+export interface EditorSong {
+  song: Song;
+  /** The recorded right to publish. */
+  permission: string | null;
+  /** The duplicates that were merged into the song, oldest first. */
+  mergedSongs: SongSummary[];
+}
+
+export interface SongChangeRequest {
+  baseUpdatedAt: string;
+}
+
+export interface SongEditRequest extends SongChangeRequest {
+  songDraft: SongDraftInput;
+}
+
+export interface SongRestoreRequest extends SongChangeRequest {
+  /** Required when the song's rights are unknown. */
+  permission?: string;
+}
+
+export interface SongRevertRequest extends SongChangeRequest {
+  revisionUpdatedAt: string;
+}
+
+export interface HiddenSongQuery {
+  q?: string;
+  page?: number;
+}
+
+export type HiddenSong = SongSummary & Pick<Song, 'rights'>;
+
+/** Why two similar songs were not merged automatically. */
+export type DoubtReason =
+  'partial_match' | 'language' | 'title' | 'chorus' | 'chords' | 'book' | 'edited' | 'size';
+
+export interface DuplicatePair {
+  id: string;
+  reason: DoubtReason;
+  /** The first song was in the catalog before the second. */
+  songs: [Song, Song];
+}
+
+export interface UploadedFile {
+  path: string;
+  bytes: Uint8Array;
+}
+
+export type ImportStatus = 'preview' | 'importing' | 'imported' | 'undoing' | 'undone';
+
+/** "undone" and "retained" replace "added", "merged" and "updated" when a batch is undone. */
+export type ImportEntryOutcome =
+  'added' | 'merged' | 'updated' | 'unchanged' | 'undone' | 'retained';
+
+/** The songs of a batch whose text fits the same languages. */
+export interface LanguageQuestion {
+  /** Sorted ISO 639-1 codes. Empty when the text suggests no language. */
+  candidates: string[];
+  songCount: number;
+  /** Null until every song of the group has the same language. */
+  language: string | null;
+  unansweredCount: number;
+}
+
+/** Names either a group, by its `candidates`, or one entry. */
+export interface LanguageAnswer {
+  language: string;
+  candidates?: string[];
+  entryIndex?: number;
+}
+
+export interface ImportBatch {
+  id: string;
+  name: string;
+  status: ImportStatus;
+  permission: string | null;
+  editorName: string | null;
+  createdAt: string;
+  fileCount: number;
+  songCount: number;
+}
+
+export interface ImportBatchDetail extends ImportBatch {
+  problemCount: number;
+  unknownRightsCount: number;
+  outcomeCounts: Partial<Record<ImportEntryOutcome, number>>;
+  languageQuestions: LanguageQuestion[];
+}
+
+/** One song or one problem of an uploaded file. */
+export interface ImportEntry {
+  /** The zero-based position in the batch. */
+  index: number;
+  path: string;
+  format: SongFormat | null;
+  title: string | null;
+  language: string | null;
+  /** Not null when the file leaves the song's language open. */
+  candidates: string[] | null;
+  problem: FileProblem | null;
+  outcome: ImportEntryOutcome | null;
+  songId: string | null;
+}
+
+export interface ImportEntryDetail extends ImportEntry {
+  /** The song as it was read. Null for a problem, and once the song is imported. */
+  record: Omit<SongRecord, 'language'> | null;
+}
+
+export const IMPORT_ENTRY_FILTERS = ['all', 'problems', 'ambiguous', 'merged', 'retained'] as const;
+export type ImportEntryFilter = (typeof IMPORT_ENTRY_FILTERS)[number];
+
+export interface ImportEntryQuery {
+  filter?: ImportEntryFilter;
+  page?: number;
+}
+
+export interface ExportPage {
+  songs: SongRecord[];
+  /** The cursor of the next page. Null on the last page. */
+  nextCursor: string | null;
+}

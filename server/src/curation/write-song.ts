@@ -1,0 +1,54 @@
+import { createFingerprint } from '@stuti/core/curation/fingerprint';
+import { SongProfile } from '@stuti/core/curation/song-profile';
+import type { RevisionOptions, Song } from '@stuti/types';
+import { lockCatalog, saveSongs, type SongWrite } from '../catalog/save-songs';
+import { findSong, SONG_COLUMNS } from '../catalog/song-queries';
+import type { Queryable } from '../database/pool';
+import { createCurationError } from './curation-error';
+import { saveFingerprints } from './fingerprint-queries';
+
+/** Stores the current version of each song, unless it is already a revision. */
+export async function recordRevisions(
+  client: Queryable,
+  songIds: string[],
+  { kind, editorId }: RevisionOptions,
+): Promise<void> {
+  await client.query(
+    `INSERT INTO song_revisions (song_id, song_updated_at, kind, editor_id, song)
+     SELECT id, date_trunc('milliseconds', updated_at), $2, $3,
+       (SELECT to_json(song) FROM (SELECT ${SONG_COLUMNS}) AS song)
+     FROM songs WHERE id = ANY ($1)
+     ON CONFLICT DO NOTHING`,
+    [songIds, kind, editorId],
+  );
+}
+
+export async function saveSongRevisions(
+  client: Queryable,
+  songs: SongWrite[],
+  options: RevisionOptions,
+): Promise<void> {
+  const songIds = songs.map(({ id }) => id);
+  // An import records no revision, so its version is recorded just before it is replaced.
+  await recordRevisions(client, songIds, { kind: 'import', editorId: null });
+  await saveSongs(client, songs);
+  await recordRevisions(client, songIds, options);
+}
+
+/** Inserts or replaces a song inside the caller's transaction, and records a revision. */
+export async function writeSong(
+  client: Queryable,
+  song: SongWrite,
+  options: RevisionOptions,
+): Promise<Song> {
+  const findStoredSong = (): Promise<Song | null> =>
+    findSong(client, song.id, { includeHidden: true });
+  await lockCatalog(client);
+  const storedSong = await findStoredSong();
+  const isMerged = storedSong !== null && storedSong.id !== song.id;
+  const isStale = options.baseUpdatedAt && options.baseUpdatedAt !== storedSong?.updatedAt;
+  if (isMerged || isStale) throw createCurationError('stale_song');
+  await saveSongRevisions(client, [song], options);
+  await saveFingerprints(client, new Map([[song.id, createFingerprint(new SongProfile(song))]]));
+  return (await findStoredSong())!;
+}
