@@ -45,6 +45,10 @@ describe('chords above lyrics', () => {
     );
   });
 
+  it('joins chords to their words across a blank line', () => {
+    expect(convertLines('G    C\n\nCome sing')).toEqual(['[G]Come [C]sing']);
+  });
+
   it('leaves out tablature', () => {
     expect(convertLines('G\ne|--3--2--|\nB|--0--3--|\nCome sing')).toEqual(['[G]Come sing']);
   });
@@ -62,6 +66,7 @@ describe('section labels', () => {
     'Final Chorus',
     'பல்லவி',
     'పల్లవి:',
+    'ప:',
     'कोरस',
   ])('%s opens a chorus', (label) => {
     expect(convertBody(`${label}\nSing along`)).toBe('{chorus}\nSing along');
@@ -71,6 +76,7 @@ describe('section labels', () => {
     'Verse 2',
     'V2',
     'Verse Two',
+    'Verse 2a',
     '2nd verse',
     '2.',
     '२.',
@@ -85,12 +91,16 @@ describe('section labels', () => {
     expect(convertBody('Chorus: Sing along')).toBe('{chorus}\nSing along');
   });
 
-  it.each(['Bridge over the water', 'End', '3:16 is the promise', 'Time: it passes', '(2)'])(
-    'keeps "%s" as a line of the song',
-    (line) => {
-      expect(convertLines(`Sing along\n${line}`)).toEqual(['Sing along', line]);
-    },
-  );
+  it.each([
+    'Bridge over the water',
+    'End',
+    '3:16 is the promise',
+    'Time: it passes',
+    'And 144000 voices',
+    '(2)',
+  ])('keeps "%s" as a line of the song', (line) => {
+    expect(convertLines(`Sing along\n${line}`)).toEqual(['Sing along', line]);
+  });
 
   it('numbers stanzas that have no label', () => {
     expect(listSectionNames('One a\nOne b\n\nTwo a\nTwo b')).toEqual(['verse 1', 'verse 2']);
@@ -114,6 +124,15 @@ describe('section labels', () => {
       'Chorus\nSing\n\nVerse 1\nOne\n\nChorus x2\n\nTwo a\nTwo b',
     );
     expect(order).toEqual(['chorus', 'verse 1', 'chorus', 'chorus', 'verse 2']);
+  });
+
+  it('reads verse numbers without a full stop', () => {
+    expect(convertBody('1 One\n\n2 Two')).toBe('{verse 1}\nOne\n\n{verse 2}\nTwo');
+  });
+
+  it('sees no repeat in text that has a blank line under every label', () => {
+    const text = 'Chorus\n\nSing\nnow\n\nVerse 1\n\nOne a\nOne b\n\nChorus\n\nSing\nagain';
+    expect(listSectionNames(text)).toEqual(['chorus', 'verse 1', 'chorus']);
   });
 
   it('joins a new label to the stanza under a blank line', () => {
@@ -154,6 +173,14 @@ describe('ChordPro', () => {
       timeSignature: '6/8',
       tempoBpm: 72,
       body: '{verse 1}\nSing',
+    });
+  });
+
+  it('reads directives that share a line', () => {
+    expect(convertPastedText('{title: Dawn} {key: G}\n{soc}Sing{eoc}')).toEqual({
+      title: 'Dawn',
+      originalKey: 'G',
+      body: '{chorus}\nSing',
     });
   });
 

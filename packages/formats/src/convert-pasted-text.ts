@@ -1,7 +1,7 @@
 import { buildSong, type ParsedSong } from './draft/build-song';
 import { assembleDraft } from './text/assemble-draft';
 import { splitLines } from './text/split-lines';
-import { readTokens } from './text/tokenize';
+import { readTokens } from './text/read-tokens';
 import { SongFileError } from './song-file-error';
 
 /**

@@ -85,6 +85,12 @@ describe('what comes through', () => {
     },
   );
 
+  it('keeps a section label that an OnSong user made up', async () => {
+    expect((await readOneSong('Dawn\n\nMen Only:\nSing', 'a.onsong')).body).toBe(
+      '{men only}\nSing',
+    );
+  });
+
   it('publishes a song only when its whole copyright line says "Public Domain"', async () => {
     const readRights = async (copyright) =>
       (await readOneSong(`{copyright: ${copyright}}\n[G]Sing`)).rights;

@@ -3,7 +3,7 @@ import type { DraftField, DraftSection } from '@stuti/formats/draft/song-draft';
 import { getFirstLineTitle } from '@stuti/formats/file-report';
 import { assembleDraft } from '@stuti/formats/text/assemble-draft';
 import { splitLines } from '@stuti/formats/text/split-lines';
-import { readTokens } from '@stuti/formats/text/tokenize';
+import { readTokens } from '@stuti/formats/text/read-tokens';
 
 /** Needless, since the chorus follows each verse by default. */
 const CHORUS_CUE_PATTERN = /(?<=\S)[ \t\u00a0]*[[(](?:chorus|refrain)[\])]/gi;

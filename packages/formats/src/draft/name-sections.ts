@@ -35,7 +35,8 @@ function getWords({ lines }: DraftSection): string {
 }
 
 function labelInstrumental(section: DraftSection, index: number): DraftSection {
-  if (section.name !== null || getWords(section) !== '') return section;
+  if (section.name !== null || section.lines.some((line) => getLyricLines(line).length > 0))
+    return section;
   return { ...section, name: index === 0 ? 'intro' : 'interlude' };
 }
 

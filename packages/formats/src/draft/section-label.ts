@@ -4,8 +4,14 @@ export const MAX_LABEL_LENGTH = 40;
 
 const OTHER_LABEL_PATTERN =
   /^(tag|solo|vamp|turnaround|break|breakdown|post-? ?chorus|descant|misc|other|response) ?(\d{0,2})$/;
-/** The Tamil and Telugu plurals, which head a list of numbered verses. */
-const VERSES_HEADING_PATTERN = /^(?:சரணங்கள்|చరణములు|చరణాలు)$/;
+/** The abbreviations of South Indian hymn books, and the plurals that head their verses. */
+const NAMES_BY_HYMNAL_LABEL = new Map(
+  Object.entries({
+    verse: 'சரணங்கள் చరణములు చరణాలు చ',
+    chorus: 'ప ಪ',
+    'pre-chorus': 'అ.ప ಅ.ಪ',
+  }).flatMap(([name, labels]) => labels.split(' ').map((label) => [label, name] as const)),
+);
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight'];
 /** The one-letter names of OpenLyrics, OpenLP and OpenSong that the chart format lacks. */
 const NAMES_BY_CODE: Record<string, string> = { o: 'other', t: 'tag', s: 'solo', m: 'interlude' };
@@ -15,13 +21,12 @@ const NAMES_BY_CODE: Record<string, string> = { o: 'other', t: 'tag', s: 'solo',
  * @example readSectionLabel('பல்லவி') // 'chorus'
  */
 export function readSectionLabel(label: string): string | null {
-  if (VERSES_HEADING_PATTERN.test(label)) return 'verse';
   if (label.length > MAX_LABEL_LENGTH) return null;
   const plainLabel = simplifyLabel(label);
   const { kind, number } = parseSectionName(plainLabel);
   if (kind !== 'other') return number === null ? kind : `${kind} ${number}`;
   const match = OTHER_LABEL_PATTERN.exec(plainLabel);
-  return match && `${match[1]} ${match[2]}`.trim();
+  return match ? `${match[1]} ${match[2]}`.trim() : (NAMES_BY_HYMNAL_LABEL.get(plainLabel) ?? null);
 }
 
 /**
@@ -42,6 +47,11 @@ function simplifyLabel(label: string): string {
     .replace(/ ?:$/, '')
     .replace(/^(?:final|last|guitar|piano) (?=.{4})/, '')
     .replace(/^([a-z-]{3,}(?: \d+)?) ?\([a-z ]+\)$/, '$1')
+    .replace(/^([a-z-]{3,} ?\d)[a-d]$/, '$1')
+    .replace(
+      /^([a-z-]{3,}) ([a-d])$/,
+      (_, name: string, letter: string) => `${name} ${'abcd'.indexOf(letter) + 1}`,
+    )
     .replace(/^(\d)(?:st|nd|rd|th) (.+)$/, '$2 $1')
     .replace(
       /^([a-z-]{3,}) ([a-z]+)$/,

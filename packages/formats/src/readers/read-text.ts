@@ -1,10 +1,12 @@
 import type { SongFormat } from '@stuti/types';
+import { readSectionCode } from '../draft/section-label';
 import type { SongDraft } from '../draft/song-draft';
 import { assembleDraft } from '../text/assemble-draft';
 import { readHeader } from '../text/header';
 import { isExportedChordPro, readExportedChordPro } from '../text/read-exported-chordpro';
 import { splitLines } from '../text/split-lines';
-import { readTokens, type Token } from '../text/tokenize';
+import { readTokens } from '../text/read-tokens';
+import { createLabelToken, type Token } from '../text/tokenize';
 import { markTranscriberNotes } from '../text/transcriber-notes';
 
 export interface FileContent {
@@ -18,6 +20,7 @@ interface TextSong {
 }
 
 const NEW_SONG_PATTERN = /^\s*\{(?:new_song|ns)\b[^{}]*\}\s*$/i;
+const ONSONG_LABEL_PATTERN = /^[\w-]+(?: \w+)?:$/;
 const ONSONG_STYLE_PATTERN = /^(?:[*/!]|[&>][#\w]+:)+/;
 /** ChordPro's plain text output writes its directives as "-- Title: …" and "-- Start of chorus". */
 const PRINTED_TITLE_PATTERN = /^-- title:/i;
@@ -47,7 +50,7 @@ function readSong(rawLines: string[], hasOnSongExtension: boolean): TextSong {
   const format = hasOnSongExtension ? 'onsong' : identifyFormat(tokens);
   const titledTokens = readHeader(tokens, hasOnSongExtension);
 
-  const songTokens = format === 'onsong' ? titledTokens.map(removeLineStyle) : titledTokens;
+  const songTokens = format === 'onsong' ? titledTokens.map(applyOnSongSyntax) : titledTokens;
   return { format, draft: assembleDraft(markTranscriberNotes(songTokens)) };
 }
 
@@ -71,8 +74,12 @@ function restorePrintedDirectives(lines: string[]): string[] {
   });
 }
 
-function removeLineStyle(token: Token): Token {
+/** OnSong takes any short line with a colon as a label, and styles a line by its prefix. */
+function applyOnSongSyntax(token: Token, index: number, tokens: Token[]): Token {
   if (token.type !== 'lyrics') return token;
+  if (tokens[index - 1]?.type === 'blank' && ONSONG_LABEL_PATTERN.test(token.text)) {
+    return createLabelToken(readSectionCode(token.text));
+  }
   return {
     ...token,
     text: token.text.replace(ONSONG_STYLE_PATTERN, (style) => ' '.repeat(style.length)),

@@ -10,7 +10,10 @@ const MAX_EXPANDED_LENGTH = 5000;
 
 /** Carries out the ChordPro instructions that change chords: "[^]" and "{transpose}". */
 export function applyChordInstructions(instructions: Instruction[]): Instruction[] {
-  const recalledInstructions = recallChords(instructions);
+  const hasRecalls = instructions.some(
+    (item) => item.type === 'lyrics' && item.text.includes(RECALLED_CHORD),
+  );
+  const recalledInstructions = hasRecalls ? recallChords(instructions) : instructions;
   if (!instructions.some(({ type }) => type === 'transpose')) return recalledInstructions;
   return applyTranspositions(expandChorusRepeats(recalledInstructions));
 }

@@ -1,7 +1,7 @@
 import { getFieldKind } from '../draft/draft-fields';
 import { readSectionCode, readSectionLabel } from '../draft/section-label';
 import { readLabelLine } from './label-line';
-import { readToken, type Directive, type Token } from './tokenize';
+import { createLabelToken, readToken, type Directive, type Token } from './tokenize';
 
 export type Instruction =
   | Token
@@ -40,8 +40,7 @@ export function interpretDirective({ name: fullName, value }: Directive): Instru
     return { type: 'transpose', semitones: value ? parseInt(value, 10) % 12 || 0 : null };
   }
   if (name === 'chorus') {
-    const chorusName = readLabelLine(readLabel(value))?.name ?? 'chorus';
-    return { type: 'label', name: chorusName, remainder: '', isRepeat: true, playCount: 1 };
+    return createLabelToken(readLabelLine(readLabel(value))?.name ?? 'chorus', { isRepeat: true });
   }
   return interpretEnvironment(name, readLabel(value));
 }

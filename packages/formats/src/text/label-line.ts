@@ -27,7 +27,7 @@ export function readLabelLine(line: string): LabelLine | null {
 function readWholeLine(text: string): LabelLine | null {
   if (text.length > MAX_LABEL_LENGTH) return null;
   const enclosedText = ENCLOSED_PATTERN.exec(text)?.slice(1).find(Boolean)?.trim();
-  const fullLabel = enclosedText ?? text;
+  const fullLabel = (enclosedText ?? text).replace(/\btwice\b/i, 'x2');
   const label = fullLabel.replace(PLAY_COUNT_PATTERN, '').replace(REPEAT_PATTERN, '');
   if ((enclosedText ? CHORD_LIKE_PATTERN : WEAK_LABEL_PATTERN).test(label)) return null;
   // "(2)" under a line means that the line is sung twice.

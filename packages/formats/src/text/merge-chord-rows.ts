@@ -3,7 +3,9 @@ import { readLyrics, type Token } from './tokenize';
 
 /** Replaces each row of chords, and the lyrics under it, with one line in the bracket format. */
 export function mergeChordRows(allTokens: Token[]): Token[] {
-  const tokens = splitLabels(allTokens.filter(({ type }) => type !== 'tablature'));
+  const tokens = splitLabels(
+    allTokens.filter(({ type }, index) => type !== 'tablature' && !isSpacer(allTokens, index)),
+  );
   return tokens.flatMap((token, index): Token | Token[] => {
     const tokenAbove = tokens[index - 1];
     if (token.type === 'lyrics' && tokenAbove?.type === 'chords' && canCarryChords(token)) {
@@ -13,6 +15,16 @@ export function mergeChordRows(allTokens: Token[]): Token[] {
     if (canCarryChords(tokens[index + 1])) return [];
     return { type: 'lyrics', text: formatChordRow(token.chords) };
   });
+}
+
+/** A blank line between a row of chords and its words. The chords of an intro have no words. */
+function isSpacer(tokens: Token[], index: number): boolean {
+  if (tokens[index].type !== 'blank' || tokens[index - 1]?.type !== 'chords') return false;
+  return canCarryChords(tokens[index + 1]) && !isInstrumentalLabel(tokens[index - 2]);
+}
+
+function isInstrumentalLabel(token: Token | undefined): boolean {
+  return token?.type === 'label' && /^(?:intro|interlude|solo|turnaround)/.test(token.name);
 }
 
 function canCarryChords(token: Token | undefined): boolean {
@@ -33,7 +45,7 @@ function splitLabels(tokens: Token[]): Token[] {
     const chordsAbove = hasChordsAbove ? splitTokens.splice(-1) : [];
     splitTokens.push({ ...token, remainder: '' }, ...chordsAbove, content);
     // "Intro: G C D" is a whole section.
-    if (content.type === 'chords' && /^(?:intro|interlude)/.test(token.name)) {
+    if (content.type === 'chords' && isInstrumentalLabel(token)) {
       splitTokens.push({ type: 'blank' });
     }
   }

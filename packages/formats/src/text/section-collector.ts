@@ -10,6 +10,8 @@ export class SectionCollector {
   private openSection: DraftSection | null = null;
   /** Whether the open section has more than chords. */
   private hasWords = false;
+  /** Whether the file puts a blank line under its labels, so that one marks no repeat. */
+  private spacesLabels = false;
   private isInEnvironment = false;
   /** Remarks that belong to the next section that has lines. */
   private remarks: string[] = [];
@@ -41,7 +43,8 @@ export class SectionCollector {
     const isRepeat =
       name !== 'verse' && (this.writtenNames.has(name) || this.writtenNames.has(`${name} 1`));
     const awaitsWords = /^(?:verse|chorus)/.test(name ?? '') && !this.hasWords;
-    if (isRepeat && lines.length === 0) this.openSection = null;
+    if (lines.length === 0 && !isRepeat) this.spacesLabels = true;
+    if (lines.length === 0 && !this.spacesLabels) this.openSection = null;
     if (lines.length > 0 && !awaitsWords) this.openSection = null;
   }
 

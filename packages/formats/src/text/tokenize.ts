@@ -1,7 +1,7 @@
 import { getFieldKind } from '../draft/draft-fields';
 import { readSectionLabel } from '../draft/section-label';
 import { readChordRow, type PositionedChord } from './chord-row';
-import { removeDoubleSpacing } from './double-spacing';
+
 import { readLabelLine, type LabelLine } from './label-line';
 
 export type Token =
@@ -26,7 +26,8 @@ const BARE_FIELD_PATTERNS = {
   author: /^(?:words and music|words|music|written) by (.*)$/i,
 };
 const STRING_ROW_PATTERN = /^[a-g-]?[#b]? {0,3}[|:]*[-\d][^ ]{0,12}--/i;
-const FINGERING_PATTERN = /(?:^|[ =|'])[x\d]{6}(?:[ |]|$)|^EADGBE\b|=[x\d]{5}\b/i;
+const FINGERING_PATTERN =
+  /^(?:\(?[A-G][^ =]{0,12}(?: alt)?[ :=|']+[xX\d]{5,6}\b(?! [A-Za-z]{3,}\b)|[xX\d]{6}(?: {2}|$)|EADGBE\b)/;
 /** Underlines, the slashes of a strumming pattern, carets under tablature, and code fences. */
 const RULE_PATTERN = /^[-=_*~|/ ]+$|^\^|^```/;
 /** The tags of Ultimate Guitar, which take no columns. */
@@ -42,15 +43,6 @@ export function readDirective(line: string): Directive | null {
   const [fieldName] = argument.split(/[ :]/, 1);
   const fieldValue = argument.slice(fieldName.length + 1).trim();
   return { type: 'directive', name: fieldName.toLowerCase(), value: fieldValue };
-}
-
-export function readTokens(lines: string[]): Token[] {
-  // After a ChordPro chorus, "{chorus}" repeats it. In the chart format it opens one.
-  const hasChorusEnvironment = lines.some((line) => /^ *\{(?:soc|start_of_chorus)\b/i.test(line));
-  const isRepeat = (line: string): boolean => hasChorusEnvironment && /^ *\{chorus\}$/i.test(line);
-  return removeDoubleSpacing(
-    lines.flatMap((line) => (isRepeat(line) ? readDirective(line) : readToken(line)) ?? []),
-  );
 }
 
 /** Classifies a line of ChordPro, OnSong or plain text. Returns null for one that means nothing. */
@@ -79,7 +71,11 @@ function readRemark(text: string): Token | null {
 function readMarker(text: string): Token | null {
   const content = /^\{([^:{}]{3,})\}$/.exec(text)?.[1];
   const name = content && readSectionLabel(content);
-  return name ? { type: 'label', name, remainder: '', isRepeat: false, playCount: 1 } : null;
+  return name ? createLabelToken(name) : null;
+}
+
+export function createLabelToken(name: string, { isRepeat = false } = {}): Token {
+  return { type: 'label', name, remainder: '', isRepeat, playCount: 1 };
 }
 
 function readField(text: string): Token | null {

@@ -109,10 +109,7 @@ function removeScoreMarks(lyrics: string): string {
       .replace(/^(Refrain:.*(?:\n.+)+)\n+Refrain:.*(?:\n.+)+/m, '$1')
       // The measure at which a stanza starts.
       .replace(/:\d*@.*$/gm, ':')
-      .replace(
-        /^Refrain ([A-D]):/gm,
-        (_, letter: string) => `Refrain ${'ABCD'.indexOf(letter) + 1}:`,
-      )
+
       .replace(/\\n/g, '\n')
       // Syllable breaks, held notes, rests and echoes. A backslash escapes a real hyphen.
       .replace(/\\(-)|\/:|:\/|\$\d|[-_=~*%|˜]/g, '$1')
