@@ -41,7 +41,7 @@ function OpenDialog({
     <Overlay title={title} onClose={onClose} progress={progress} isCentered>
       <Animated.View style={[FRAME_STYLE, style]}>
         <View className="shrink overflow-hidden rounded-sheet bg-card">
-          <ScrollArea contentContainerClassName="gap-4 px-6 pb-2 pt-6">
+          <ScrollArea className="rounded-t-sheet" contentContainerClassName="gap-4 px-6 pb-2 pt-6">
             {icon && (
               <View className="h-10 w-10 items-center justify-center rounded-full bg-tonal">
                 <Icon name={icon} color="on-tonal" />

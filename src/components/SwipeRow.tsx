@@ -1,5 +1,5 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { playHaptic } from '@/services/device/haptics';
 import type { Action } from './action';
@@ -13,18 +13,26 @@ interface SwipeRowProps {
   children: ReactNode;
 }
 
+/** The row moves with a mouse, so a browser would report the end of the drag as a click on it. */
+function suppressClickAfterDrag(): void {
+  if (Platform.OS !== 'web') return;
+  const controller = new AbortController();
+  const options = { capture: true, signal: controller.signal };
+  window.addEventListener('click', (event) => event.stopPropagation(), options);
+  for (const eventName of ['pointerup', 'pointercancel']) {
+    window.addEventListener(eventName, () => setTimeout(() => controller.abort()), options);
+  }
+}
+
 /** A card whose action runs on a swipe to the left, or from its button for those who cannot swipe. */
 export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
   const swipeableRef = useRef<SwipeableMethods>(null);
-  // The row moves with a mouse, so releasing the button would otherwise click its content.
-  const [isSwiping, setIsSwiping] = useState(false);
 
   function commitSwipe(): void {
     playHaptic('warning');
     action.onPress();
     // A list may recycle this row for another item.
     swipeableRef.current?.reset();
-    setIsSwiping(false);
   }
 
   return (
@@ -33,8 +41,7 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
         ref={swipeableRef}
         rightThreshold={COMMIT_DISTANCE}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-        onSwipeableClose={() => setIsSwiping(false)}
+        onSwipeableOpenStartDrag={suppressClickAfterDrag}
         onSwipeableOpen={commitSwipe}
         renderRightActions={() => (
           <View className="w-24 items-center justify-center">
@@ -44,10 +51,7 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
           </View>
         )}
       >
-        <View
-          pointerEvents={isSwiping ? 'none' : 'auto'}
-          className="flex-row items-center rounded-card bg-card pr-1"
-        >
+        <View className="flex-row items-center rounded-card bg-card pr-1">
           <View className="flex-1">{children}</View>
           <IconButton
             icon={action.icon}

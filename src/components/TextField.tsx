@@ -56,6 +56,8 @@ export function TextField(props: TextFieldProps): ReactElement {
         className={clsx(
           // A line height would misalign the text of an input on iOS.
           'w-full px-3.5 pb-2 text-[1rem] text-ink web:leading-relaxed',
+          // Overrides the low-contrast grey that Tailwind's reset gives an empty input.
+          'web:placeholder-shown:text-ink',
           // A single line extends over its label, so the whole field takes the touch.
           props.multiline ? 'pt-0 web:[field-sizing:content]' : '-mt-6 min-h-14 pt-6',
           props.className,

@@ -11,8 +11,12 @@ const SCRIPT_PATTERNS: [Script, RegExp][] = [
   ['devanagari', /[\u0900-\u097f]/],
 ];
 
+export function listIndicScripts(text: string): Script[] {
+  if (!INDIC_CHARACTER.test(text)) return [];
+  return SCRIPT_PATTERNS.filter(([, pattern]) => pattern.test(text)).map(([script]) => script);
+}
+
 /** An Indic script wins over Latin in mixed text, because the Indic fonts include Latin letters. */
 export function detectScript(text: string): Script {
-  if (!INDIC_CHARACTER.test(text)) return 'latin';
-  return SCRIPT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? 'latin';
+  return listIndicScripts(text)[0] ?? 'latin';
 }
