@@ -13,6 +13,14 @@ jest.mock('react-native-reanimated/mock', () => ({
   useReducedMotion: () => false,
   useFrameCallback: () => ({ setActive: jest.fn() }),
   useHandler: () => ({ context: {}, doDependenciesDiffer: false }),
+  makeMutable: (value) => ({
+    value,
+    modify(modifyValue) {
+      this.value = modifyValue?.(this.value) ?? this.value;
+    },
+  }),
+  useAnimatedRef: jest.requireActual('react').useRef,
+  LayoutAnimationConfig: ({ children }) => children,
   isSharedValue: () => false,
   isWorkletFunction: () => false,
 }));
@@ -61,3 +69,8 @@ jest.mock('expo-secure-store', () => ({
 }));
 
 afterEach(() => mockSecureItems.clear());
+
+// Metro bundles the source. In the CommonJS build, Babel cannot mark the gesture callbacks as worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);

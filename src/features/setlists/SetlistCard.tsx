@@ -2,7 +2,7 @@ import type { Setlist } from '@stuti/types';
 import { clsx } from 'clsx';
 import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -47,7 +47,12 @@ function DateTile({ setlist, isUpcoming }: Omit<SetlistCardProps, 'onDelete'>): 
   );
 }
 
-export function SetlistCard({ setlist, isUpcoming, onDelete }: SetlistCardProps): ReactElement {
+/** Memoized, because the list stays mounted behind the editor, which saves on every keystroke. */
+export const SetlistCard = memo(function SetlistCard({
+  setlist,
+  isUpcoming,
+  onDelete,
+}: SetlistCardProps): ReactElement {
   const { t } = useTranslation('setlists');
   const summary = useSetlistSummary(setlist);
   const isPublic = setlist.visibility === 'public';
@@ -86,4 +91,4 @@ export function SetlistCard({ setlist, isUpcoming, onDelete }: SetlistCardProps)
       </Touchable>
     </SwipeRow>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { formatOrder } from '@stuti/core/setlists/order-text';
 import type { SetlistItem } from '@stuti/types';
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
@@ -35,11 +35,7 @@ function DragHandle({ position }: { position: number }): ReactElement {
   );
 }
 
-export const ItemCard = memo(function ItemCard({
-  setlistId,
-  item,
-  onOpenSheet,
-}: ItemCardProps): ReactElement {
+export function ItemCard({ setlistId, item, onOpenSheet }: ItemCardProps): ReactElement {
   const { t } = useTranslation('setlists');
   const { song, title, keyLabel } = useItemSong(item);
   const openSong = (): void =>
@@ -54,7 +50,7 @@ export const ItemCard = memo(function ItemCard({
       >
         {song ? <SongTitle song={song} /> : <Text color="muted">{title}</Text>}
         {item.order.length > 0 && (
-          <Text variant="caption" face="sansBold" color="muted">
+          <Text variant="caption" face="sansBold" color="muted" className="tracking-widest">
             {formatOrder(item.order)}
           </Text>
         )}
@@ -85,4 +81,4 @@ export const ItemCard = memo(function ItemCard({
       />
     </View>
   );
-});
+}

@@ -1,5 +1,4 @@
-import type { Setlist, SetlistItem } from '@stuti/types';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -7,33 +6,51 @@ import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables
 import { EmptyState } from '@/components/EmptyState';
 import { playHaptic } from '@/services/device/haptics';
 import { useSetlistActions } from '@/services/sync/useSetlistActions';
+import { useSyncState } from '@/services/sync/useSyncEngine';
 import { ItemCard } from './ItemCard';
 import type { SheetOpener } from './sheet-props';
 
 const ROW_GAP = 8;
 
 interface ItemListProps {
-  setlist: Setlist;
+  setlistId: string;
   /** Scrolls when an item is dragged to its edge. */
   scrollRef: AnimatedRef<ScrollView>;
   onOpenSheet: SheetOpener;
 }
 
-export function ItemList({ setlist, scrollRef, onOpenSheet }: ItemListProps): ReactElement {
+type ItemRowProps = Omit<ItemListProps, 'scrollRef'> & { itemId: string };
+
+function ItemRow({ setlistId, itemId, onOpenSheet }: ItemRowProps): ReactElement | undefined {
+  const item = useSyncState(({ data }) =>
+    data.setlists.get(setlistId)?.items.find(({ id }) => id === itemId),
+  );
+  return item && <ItemCard setlistId={setlistId} item={item} onOpenSheet={onOpenSheet} />;
+}
+
+/** The grid is costly to render, so it holds only ids, and typing a note renders only that row. */
+export const ItemList = memo(function ItemList({
+  setlistId,
+  scrollRef,
+  onOpenSheet,
+}: ItemListProps): ReactElement {
   const { t } = useTranslation('setlists');
   const { moveItem } = useSetlistActions();
+  const itemIds = useSyncState(
+    ({ data }) => data.setlists.get(setlistId)?.items.map(({ id }) => id) ?? [],
+  );
   const renderItem = useCallback(
-    ({ item }: { item: SetlistItem }) => (
-      <ItemCard setlistId={setlist.id} item={item} onOpenSheet={onOpenSheet} />
+    ({ item: itemId }: { item: string }) => (
+      <ItemRow setlistId={setlistId} itemId={itemId} onOpenSheet={onOpenSheet} />
     ),
-    [setlist.id, onOpenSheet],
+    [setlistId, onOpenSheet],
   );
 
-  function finishDrag({ key, fromIndex, toIndex }: SortableGridDragEndParams<SetlistItem>): void {
-    if (toIndex !== fromIndex) moveItem(setlist.id, key, toIndex);
+  function finishDrag({ key, fromIndex, toIndex }: SortableGridDragEndParams<string>): void {
+    if (toIndex !== fromIndex) moveItem(setlistId, key, toIndex);
   }
 
-  if (setlist.items.length === 0) {
+  if (itemIds.length === 0) {
     return (
       <EmptyState
         icon="library-music"
@@ -44,7 +61,7 @@ export function ItemList({ setlist, scrollRef, onOpenSheet }: ItemListProps): Re
   }
   return (
     <Sortable.Grid
-      data={setlist.items}
+      data={itemIds}
       renderItem={renderItem}
       columns={1}
       rowGap={ROW_GAP}
@@ -61,4 +78,4 @@ export function ItemList({ setlist, scrollRef, onOpenSheet }: ItemListProps): Re
       onDragEnd={finishDrag}
     />
   );
-}
+});

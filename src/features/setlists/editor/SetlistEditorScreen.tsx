@@ -46,7 +46,7 @@ function SetlistEditor({ setlist }: { setlist: Setlist }): ReactElement {
     >
       <DetailsSummary setlist={setlist} onEdit={() => openSheet('details')} />
       <SyncNotice />
-      <ItemList setlist={setlist} scrollRef={scrollRef} onOpenSheet={openSheet} />
+      <ItemList setlistId={setlist.id} scrollRef={scrollRef} onOpenSheet={openSheet} />
       {sheet && (
         <EditorSheet
           {...sheet}
