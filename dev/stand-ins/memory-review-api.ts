@@ -16,6 +16,8 @@ import {
 } from './memory-community';
 import { createNotFoundError, type MemoryContext } from './memory-context';
 import { createMemoryId } from './memory-id';
+import { findMemoryLikelyDuplicates } from './memory-likely-duplicates';
+import { writeMemorySong } from './memory-song-revisions';
 import { findMemorySong } from './memory-songs';
 import { createSubmissionTable, getSubmissionPage, lookUpMemorySong } from './memory-submissions';
 import { parseInput } from './memory-validation';
@@ -45,9 +47,11 @@ export function createMemoryReviewApi({ database, requireEditor }: MemoryContext
     return findMemorySong(database, submission.targetSongId ?? '', { includeHidden: true });
   }
 
-  function findDuplicates(submission: Submission): SongSummary[] {
-    const { title } = submission.kind === 'suggestion' ? submission : submission.songDraft;
-    return lookUpMemorySong(database, { title }).matches;
+  async function findDuplicates(submission: Submission): Promise<SongSummary[]> {
+    if (submission.kind === 'contribution') {
+      return findMemoryLikelyDuplicates(database, submission.songDraft);
+    }
+    return lookUpMemorySong(database, { title: submission.title }).matches;
   }
 
   return {
@@ -66,11 +70,15 @@ export function createMemoryReviewApi({ database, requireEditor }: MemoryContext
       await requireEditor();
       const submission = getSubmission(id);
       const targetSong = findTargetSong(submission);
-      return { submission, targetSong, duplicates: targetSong ? [] : findDuplicates(submission) };
+      return {
+        submission,
+        targetSong,
+        duplicates: targetSong ? [] : await findDuplicates(submission),
+      };
     },
 
     async approveSubmission(id, body = {}) {
-      await requireEditor();
+      const { id: editorId } = await requireEditor();
       const approval = parseInput(approvalSchema, body);
       const submission = getOpenSubmission(id);
       if (approval.songId && !findMemorySong(database, approval.songId)) {
@@ -80,7 +88,8 @@ export function createMemoryReviewApi({ database, requireEditor }: MemoryContext
       const plan = planApproval({ submission, approval, targetSong, newSongId: createMemoryId() });
       if (!plan) throw new ApiError(...SUBMISSION_ERRORS.staleCorrection);
       const { song, ...decision } = plan;
-      if (song) database.songs.set(song.id, song);
+      const kind = targetSong ? 'correction' : 'contribution';
+      if (song) writeMemorySong(database, song, { kind, editorId });
       return saveDecision(submission, decision);
     },
 

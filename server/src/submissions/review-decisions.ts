@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { planApproval } from '@stuti/core/submissions/plan-approval';
 import { isOpenSubmission, SUBMISSION_ERRORS } from '@stuti/core/submissions/submission-rules';
 import type { Approval, Submission } from '@stuti/types';
-import { lockCatalog, saveSongs } from '../catalog/save-songs';
+import { lockCatalog } from '../catalog/save-songs';
 import { findSong } from '../catalog/song-queries';
+import { writeSong } from '../curation/write-song';
 import { runTransaction, type Database, type Queryable } from '../database/pool';
 import { createNotFoundError, HttpError } from '../http/http-error';
 import { findTargetSong } from './review-queue';
@@ -40,7 +41,7 @@ async function saveDecision(
 
 export function approveSubmission(
   database: Database,
-  { id, approval }: ApprovalRequest,
+  { id, approval, editorId }: ApprovalRequest,
 ): Promise<Submission> {
   return runTransaction(database, async (client) => {
     await lockCatalog(client);
@@ -51,7 +52,8 @@ export function approveSubmission(
     const targetSong = await findTargetSong(client, submission);
     const plan = planApproval({ submission, approval, targetSong, newSongId: randomUUID() });
     if (!plan) throw new HttpError(...SUBMISSION_ERRORS.staleCorrection);
-    if (plan.song) await saveSongs(client, [plan.song]);
+    const kind = targetSong ? 'correction' : 'contribution';
+    if (plan.song) await writeSong(client, plan.song, { kind, editorId });
     return saveDecision(client, submission, { ...plan, reason: null });
   });
 }

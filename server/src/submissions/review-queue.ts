@@ -1,5 +1,4 @@
 import { createReviewPage, getSubmissionFilter } from '@stuti/core/submissions/review-page';
-import { createLookupResult } from '@stuti/core/submissions/song-lookup';
 import type {
   Page,
   ReviewDetail,
@@ -9,11 +8,12 @@ import type {
   SongSummary,
   Submission,
 } from '@stuti/types';
-import { getServerCatalog } from '../catalog/server-catalog';
 import { findSong } from '../catalog/song-queries';
 import { listReportedSetlists } from '../community/report-review';
+import { findLikelyDuplicates } from '../curation/likely-duplicates';
 import type { Database, Queryable } from '../database/pool';
 import { createNotFoundError } from '../http/http-error';
+import { lookUpSong } from './look-up-song';
 import { findSubmission, listSubmissions } from './submission-queries';
 
 export async function listReviewItems(
@@ -38,9 +38,9 @@ export async function findTargetSong(
 }
 
 async function findDuplicates(database: Database, submission: Submission): Promise<SongSummary[]> {
-  const { title } = submission.kind === 'suggestion' ? submission : submission.songDraft;
-  const results = await getServerCatalog(database).listSongs({ q: title, scope: 'title' });
-  return createLookupResult({ title }, results.items).matches;
+  if (submission.kind === 'contribution')
+    return findLikelyDuplicates(database, submission.songDraft);
+  return (await lookUpSong(database, { title: submission.title })).matches;
 }
 
 export async function getReviewDetail(database: Database, id: string): Promise<ReviewDetail> {
