@@ -12,6 +12,7 @@ CREATE TABLE songs (
   time_signature text,
   tempo_bpm integer,
   body text NOT NULL,
+  variant_lines text[] NOT NULL DEFAULT '{}',
   has_chords boolean NOT NULL DEFAULT false,
   section_order text[] NOT NULL DEFAULT '{}',
   topics text[] NOT NULL DEFAULT '{}',

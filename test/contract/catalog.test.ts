@@ -40,6 +40,7 @@ describeContract('catalog', (getBackend) => {
       songwriters: [],
       books: [],
       order: [],
+      variantLines: [],
       tempoBpm: null,
       source: null,
       copyright: null,

@@ -42,6 +42,8 @@ export interface Song extends SongSummary {
   tempoBpm: number | null;
   /** Bracket chord format with section markers: "{verse 1}\n[G]Sing". */
   body: string;
+  /** Lines that a merged duplicate words differently. They are searched, and not drawn. */
+  variantLines: string[];
   /** Section names as sung. Empty when the song states no order. */
   order: string[];
   topics: string[];

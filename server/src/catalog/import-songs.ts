@@ -20,6 +20,8 @@ export interface ImportedSong {
 export interface ImportOptions {
   /** The recorded right to publish songs whose rights are unknown. */
   permission?: string;
+  /** Awaited inside each batch's transaction, after its songs are written. */
+  afterBatch?(client: Queryable, songs: ImportedSong[]): Promise<void>;
   /** Called after each committed batch, with the totals so far and that batch's songs. */
   onProgress?(counts: ImportCounts, songs: ImportedSong[]): void;
 }
@@ -101,14 +103,16 @@ async function* readBatches<Item>(
 export async function importSongs(
   database: Database,
   records: Iterable<SongRecord> | AsyncIterable<SongRecord>,
-  { permission, onProgress }: ImportOptions = {},
+  { permission, afterBatch, onProgress }: ImportOptions = {},
 ): Promise<ImportCounts> {
   const counts: ImportCounts = { added: 0, updated: 0, unchanged: 0, hidden: 0 };
   const seenIds = new Set<string>();
   for await (const batch of readBatches(records)) {
-    const songs = await runTransaction(database, (client) =>
-      importSongBatch(client, batch, permission, seenIds),
-    );
+    const songs = await runTransaction(database, async (client) => {
+      const importedSongs = await importSongBatch(client, batch, permission, seenIds);
+      await afterBatch?.(client, importedSongs);
+      return importedSongs;
+    });
     for (const { outcome, needsPermission } of songs) {
       counts[outcome]++;
       if (needsPermission) counts.hidden++;

@@ -19,6 +19,7 @@ const COLUMNS: [column: string, field: keyof SongWrite, type: string][] = [
   ['time_signature', 'timeSignature', 'text'],
   ['tempo_bpm', 'tempoBpm', 'integer'],
   ['body', 'body', 'text'],
+  ['variant_lines', 'variantLines', 'text[]'],
   ['has_chords', 'hasChords', 'boolean'],
   ['section_order', 'order', 'text[]'],
   ['topics', 'topics', 'text[]'],

@@ -8,13 +8,14 @@ import { SONG_SUMMARY_COLUMNS } from './song-queries';
 const CHANGE_BATCH_SIZE = 256;
 const INDEXED_COLUMNS = `
   songs.id, title, alt_titles AS "altTitles", language, artists, songwriters, year, body, facets,
-  books, original_key AS "originalKey", time_signature AS "timeSignature"`;
+  books, original_key AS "originalKey", time_signature AS "timeSignature",
+  variant_lines AS "variantLines"`;
 
 const RESULTS_STATEMENT = `
   SELECT ${LATEST_REVISION_EXPRESSION} AS revision, json_agg(song) AS songs
   FROM (
     SELECT ${SONG_SUMMARY_COLUMNS}, alt_titles AS "altTitles",
-      CASE WHEN id = ANY ($2) THEN body ELSE '' END AS body
+      variant_lines AS "variantLines", CASE WHEN id = ANY ($2) THEN body ELSE '' END AS body
     FROM songs WHERE id = ANY ($1) AND status <> 'hidden'
   ) AS song`;
 

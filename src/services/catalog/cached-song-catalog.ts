@@ -5,7 +5,7 @@ import type { FacetListing, Page, Song, SongFilters, SongQuery, SongResult } fro
 /** Leaves the lyrics out, which makes the index cheap enough to build for each query. */
 function indexTitles(songs: Song[]): CatalogIndex {
   const index = new CatalogIndex();
-  for (const song of songs) index.setSong({ ...song, body: '' });
+  for (const song of songs) index.setSong({ ...song, body: '', variantLines: [] });
   return index;
 }
 

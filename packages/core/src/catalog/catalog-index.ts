@@ -6,6 +6,7 @@ import {
   type SongFilters,
   type SongQuery,
 } from '@stuti/types';
+import { HymnNumberIndex } from '../search/hymn-number-index';
 import type { SearchableText, SearchFieldName } from '../search/search-fields';
 import type { MatchedWords } from '../search/snippet';
 import { SongTextIndex, type SongTextSnapshot } from '../search/song-text-index';
@@ -45,11 +46,13 @@ export class CatalogIndex {
     this.parts = {
       entries: snapshot?.entries ?? [],
       filters: new FilterIndex(snapshot?.filters),
+      numbers: new HymnNumberIndex(),
       texts: new SongTextIndex(snapshot?.texts),
     };
     this.parts.entries.forEach((entry, slot) => {
       if (entry) this.slotsById.set(entry.id, slot);
       else this.freeSlots.push(slot);
+      this.parts.numbers.addSong(slot, entry?.books ?? []);
     });
   }
 
@@ -86,6 +89,8 @@ export class CatalogIndex {
   }
 
   private writeSlot(slot: number, song: IndexableSong | null): void {
+    this.parts.numbers.removeSong(slot, this.parts.entries[slot]?.books ?? []);
+    this.parts.numbers.addSong(slot, song?.books ?? []);
     this.parts.entries[slot] = song && createCatalogEntry(song);
     this.parts.filters.setSong(slot, song);
     this.parts.texts.setSong(slot, song);

@@ -53,6 +53,7 @@ export function createSong(record: SongRecord, { permission }: CreateSongOptions
     timeSignature: normalizeTimeSignature(record.timeSignature ?? ''),
     tempoBpm: record.tempoBpm ?? null,
     body: record.body,
+    variantLines: record.variantLines ?? [],
     hasChords,
     order: record.order ?? [],
     topics,

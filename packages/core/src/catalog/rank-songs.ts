@@ -1,11 +1,7 @@
 import type { BookEntry, SongQuery } from '@stuti/types';
 import type { TypedFastBitSet } from 'typedfastbitset';
-import {
-  compareHymnNumbers,
-  createBookEntryFinder,
-  parseHymnNumberQuery,
-  type HymnNumberQuery,
-} from '../search/hymn-number';
+import { parseHymnNumberQuery, type HymnNumberQuery } from '../search/hymn-number';
+import type { HymnNumberIndex } from '../search/hymn-number-index';
 import { SEARCH_FIELD_NAMES, type SearchFieldName } from '../search/search-fields';
 import { parseSearchQuery } from '../search/search-query';
 import type { FieldMatch, SongTextIndex } from '../search/song-text-index';
@@ -20,6 +16,7 @@ export interface CatalogParts {
   /** By slot. Null marks a free slot. */
   entries: (CatalogEntry | null)[];
   filters: FilterIndex;
+  numbers: HymnNumberIndex;
   texts: SongTextIndex;
 }
 
@@ -54,21 +51,17 @@ function rankByText(
 }
 
 function rankByNumber(
-  { entries }: CatalogParts,
+  { entries, numbers }: CatalogParts,
   query: HymnNumberQuery,
   allowedSlots: TypedFastBitSet,
 ): RankedSong[] {
-  const findBookEntry = createBookEntryFinder(query);
-  const songs: { slot: number; book: BookEntry }[] = [];
-  allowedSlots.forEach((slot) => {
-    const book = findBookEntry(entries[slot]!.books);
-    if (book) songs.push({ slot, book });
-  });
-  return songs.sort(
-    (left, right) =>
-      compareHymnNumbers(left.book.number, right.book.number) ||
-      compareByTitle(entries[left.slot]!, entries[right.slot]!),
-  );
+  return numbers
+    .findSongGroups(query)
+    .flatMap((songs) =>
+      songs
+        .filter(({ slot }) => allowedSlots.has(slot))
+        .sort((left, right) => compareByTitle(entries[left.slot]!, entries[right.slot]!)),
+    );
 }
 
 function rankByYear(

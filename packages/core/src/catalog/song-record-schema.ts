@@ -8,6 +8,8 @@ import { integerSchema, languageCodeSchema, songYearSchema } from './catalog-fie
 export const MAX_BODY_LENGTH = 20_000;
 const MAX_NAME_LENGTH = 300;
 const MAX_CREDIT_LENGTH = 1000;
+const MAX_LINE_LENGTH = 1000;
+const MAX_VARIANT_LINE_COUNT = 500;
 const MAX_LIST_LENGTH = 100;
 
 /** A list of names. A single name is a list of one, and null is an absent list. */
@@ -36,6 +38,9 @@ export const songRecordSchema: ObjectSchema<SongRecord> = object({
       '${path} must contain lyrics',
       (body) => !body || getLyricLines(body).length > 0,
     ),
+  variantLines: array(createTextSchema({ max: MAX_LINE_LENGTH }).defined()).max(
+    MAX_VARIANT_LINE_COUNT,
+  ),
   altTitles: createNameListSchema(),
   artists: createNameListSchema(),
   songwriters: createNameListSchema(),

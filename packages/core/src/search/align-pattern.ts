@@ -1,6 +1,6 @@
 import type { TextRange } from '@stuti/types';
 import { SLIP_COST, SPELLING_SKIP_COSTS } from './edit-costs';
-import type { Pattern } from './search-query';
+import { MAX_PATTERN_LENGTH, type Pattern } from './search-query';
 import { isSeparator, PLAIN_LETTER_CODES } from './sound-codes';
 
 const UNFINISHED_WORD_COST = 3;
@@ -11,6 +11,7 @@ const INSIDE_WORD_COST = 30;
 // A cell packs a cost above the offset where its alignment starts, so one minimum selects both.
 const COST_SHIFT = 18;
 const START_MASK = (1 << COST_SHIFT) - 1;
+export const MAX_TEXT_SOUND_COUNT = START_MASK;
 
 export interface Alignment extends TextRange {
   cost: number;
@@ -23,10 +24,14 @@ function createStartCell(pattern: Pattern, text: Uint8Array, start: number): num
   return (cost << COST_SHIFT) | start;
 }
 
-function createFirstColumn(pattern: Pattern, startCell: number): number[] {
-  const column = [startCell];
-  pattern.querySkipCosts.forEach((cost, row) => column.push(column[row] + (cost << COST_SHIFT)));
-  return column;
+// The latest three columns of the matrix. They are reused, because a query aligns many windows.
+const COLUMNS = [0, 1, 2].map(() => new Int32Array(MAX_PATTERN_LENGTH + 1));
+
+function fillFirstColumn(column: Int32Array, querySkipCosts: number[], startCell: number): void {
+  column[0] = startCell;
+  for (let row = 0; row < querySkipCosts.length; row++) {
+    column[row + 1] = column[row] + (querySkipCosts[row] << COST_SHIFT);
+  }
 }
 
 /**
@@ -44,9 +49,8 @@ export function alignPattern(
   const swapCost = SLIP_COST << COST_SHIFT;
   const inactiveCell = (Math.floor(maxCost) + 1) << COST_SHIFT;
   const alignments: Alignment[] = [];
-  let previous = createFirstColumn(pattern, createStartCell(pattern, text, window.start));
-  let beforePrevious = previous.slice();
-  let current = previous.slice();
+  let [beforePrevious, previous, current] = COLUMNS;
+  fillFirstColumn(previous, querySkipCosts, createStartCell(pattern, text, window.start));
   let previousLetter = 0;
   // Ukkonen's cut-off: rows far past the last one within `maxCost` cannot be within it either.
   let lastActiveRow = rowCount;

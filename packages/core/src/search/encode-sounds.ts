@@ -1,4 +1,4 @@
-import { foldText } from './fold-text';
+import { applyRules, foldText } from './fold-text';
 import { findIndicLetter, isIndicCodePoint, RESPELLINGS, type IndicLetter } from './indic-letters';
 import {
   FINAL_SCHWA,
@@ -57,10 +57,7 @@ function removeTrailingSpace(sounds: number[]): void {
 
 /** Encodes text as sound codes, with one SPACE between words and every line break kept. */
 export function encodeSounds(text: string): Uint8Array {
-  const letters = RESPELLINGS.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    foldText(text).replace(UNSPACED_SCRIPT_PATTERN, ' $& '),
-  );
+  const letters = applyRules(foldText(text).replace(UNSPACED_SCRIPT_PATTERN, ' $& '), RESPELLINGS);
   const sounds: number[] = [];
   for (let index = 0; index < letters.length; index++) {
     const codePoint = letters.charCodeAt(index);

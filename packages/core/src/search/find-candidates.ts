@@ -1,6 +1,6 @@
 import { extractTerms, MAX_TERMS_PER_SOUND, type TermOptions } from './extract-terms';
 import { SEGMENT_SIZE, type IndexSegment } from './index-segment';
-import { MAX_QUERY_SOUND_COUNT, type SearchQuery } from './search-query';
+import { MAX_PATTERN_LENGTH, type SearchQuery } from './search-query';
 
 /** Terms vote from the rarest on, until this many postings per text have been read. */
 const POSTINGS_PER_TEXT = 1;
@@ -13,7 +13,7 @@ export interface CandidateOptions {
 }
 
 // Both buffers are reused, because allocating them takes a large share of a query's time.
-const termBuffer = new Int32Array(MAX_TERMS_PER_SOUND * 2 * MAX_QUERY_SOUND_COUNT);
+const termBuffer = new Int32Array(MAX_TERMS_PER_SOUND * MAX_PATTERN_LENGTH);
 let scoreBuffer = new Uint16Array(0);
 
 function listQueryTerms(query: SearchQuery, options: TermOptions): number[] {

@@ -35,3 +35,10 @@ export function foldText(text: string): string {
     .replace(SPECIAL_LETTER_PATTERN, (letter) => PLAIN_LETTERS[letter])
     .normalize('NFC');
 }
+
+export function applyRules(text: string, rules: [pattern: RegExp, replacement: string][]): string {
+  return rules.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}

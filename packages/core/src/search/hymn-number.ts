@@ -1,4 +1,3 @@
-import type { BookEntry } from '@stuti/types';
 import { encodeSounds } from './encode-sounds';
 import { foldText } from './fold-text';
 import { matchText } from './match-text';
@@ -30,7 +29,7 @@ export function parseHymnNumberQuery(text: string): HymnNumberQuery | null {
 }
 
 /** Matches a book by words of its name, in any script, or by its initials. */
-function createBookNameMatcher(bookText: string): (name: string) => boolean {
+export function createBookNameMatcher(bookText: string): (name: string) => boolean {
   const query = parseSearchQuery(bookText);
   if (!query) return () => true;
   const compactText = bookText.replace(/ /g, '');
@@ -44,22 +43,6 @@ function createBookNameMatcher(bookText: string): (name: string) => boolean {
       results.set(name, isAbbreviation || matchText(query, encodeSounds(name)) !== null);
     }
     return results.get(name)!;
-  };
-}
-
-/** Returns a function that finds a song's entry with the shortest number that starts as queried. */
-export function createBookEntryFinder(
-  query: HymnNumberQuery,
-): (books: BookEntry[]) => BookEntry | undefined {
-  const isNamedBook = createBookNameMatcher(query.bookText);
-  return (books) => {
-    let bestEntry: BookEntry | undefined;
-    for (const entry of books) {
-      if (!entry.number.toLowerCase().startsWith(query.number) || !isNamedBook(entry.name))
-        continue;
-      if (!bestEntry || entry.number.length < bestEntry.number.length) bestEntry = entry;
-    }
-    return bestEntry;
   };
 }
 

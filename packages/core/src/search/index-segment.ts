@@ -38,16 +38,21 @@ export function getSegmentText(segment: IndexSegment, textIndex: number): Uint8A
   );
 }
 
+// Every build reuses this buffer, so the result of `listDistinctTerms` lasts until the next call.
+let termBuffer = new Int32Array(0);
+
 /** Lists the distinct terms of each text, and adds one to `textCounts` for each. */
 function listDistinctTerms(
   texts: Uint8Array[],
   options: TermOptions,
   textCounts: Uint32Array,
-): Uint16Array[] {
-  const maxLength = texts.reduce((length, text) => Math.max(length, text.length), 0);
-  const terms = new Int32Array(MAX_TERMS_PER_SOUND * (maxLength + 1));
+): Int32Array[] {
+  let usedCount = 0;
   const lastTextIndexes = new Int16Array(textCounts.length).fill(-1);
   return texts.map((text, textIndex) => {
+    const requiredLength = usedCount + MAX_TERMS_PER_SOUND * (text.length + 1);
+    if (termBuffer.length < requiredLength) termBuffer = new Int32Array(2 * requiredLength);
+    const terms = termBuffer.subarray(usedCount);
     const termCount = extractTerms(text, options, terms);
     let distinctCount = 0;
     for (let index = 0; index < termCount; index++) {
@@ -57,7 +62,8 @@ function listDistinctTerms(
       textCounts[term]++;
       terms[distinctCount++] = term;
     }
-    return new Uint16Array(terms.subarray(0, distinctCount));
+    usedCount += distinctCount;
+    return terms.subarray(0, distinctCount);
   });
 }
 

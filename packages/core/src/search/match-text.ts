@@ -7,6 +7,10 @@ import { createSoundTable, FIRST_INDIC_CODE, isSeparator } from './sound-codes';
 
 const MAX_KEY_EDIT_SHARE = 0.35;
 const WORD_ERROR_SHARE = 0.6;
+// These limits bound the time of a query that repeats common words.
+const MAX_REORDERED_WORD_COUNT = 8;
+const MAX_WORD_OCCURRENCE_COUNT = 20;
+const MAX_ANCHOR_COUNT = 4;
 const REORDERED_WORDS_COST = 4;
 const MAX_GAP_COST_PER_WORD = 8;
 const SOUNDS_PER_GAP_COST = 3;
@@ -33,8 +37,13 @@ function listReadings(text: Uint8Array): (keyof Phrase)[] {
   return flags & LATIN_FLAG ? ['forIndicText', 'forLatinText'] : ['forIndicText'];
 }
 
-/** Finds every occurrence that has the lowest cost. */
-function findOccurrences(pattern: Pattern, text: Uint8Array, costLimit: number): Alignment[] {
+/** Finds the occurrences that have the lowest cost, and stops after `maxCount` exact ones. */
+function findOccurrences(
+  pattern: Pattern,
+  text: Uint8Array,
+  costLimit: number,
+  maxCount: number,
+): Alignment[] {
   if (costLimit < 0) return [];
   let maxCost = Math.min(pattern.maxCost, costLimit);
   const maxKeyDistance = Math.min(
@@ -48,9 +57,10 @@ function findOccurrences(pattern: Pattern, text: Uint8Array, costLimit: number):
       if (alignment.cost < maxCost) occurrences = [];
       maxCost = alignment.cost;
       occurrences.push(alignment);
+      if (maxCost === 0 && occurrences.length === maxCount) return occurrences;
     }
   }
-  return occurrences;
+  return occurrences.slice(0, maxCount);
 }
 
 function isOverlapping(left: TextRange, right: TextRange): boolean {
@@ -84,7 +94,7 @@ function matchWords(words: Pattern[], text: Uint8Array, maxErrorCost: number): T
   const occurrencesByWord: Alignment[][] = [];
   let remainingCost = maxErrorCost;
   for (const word of words) {
-    const occurrences = findOccurrences(word, text, remainingCost);
+    const occurrences = findOccurrences(word, text, remainingCost, MAX_WORD_OCCURRENCE_COUNT);
     if (occurrences.length === 0) return null;
     remainingCost -= occurrences[0].cost;
     occurrencesByWord.push(occurrences);
@@ -92,7 +102,9 @@ function matchWords(words: Pattern[], text: Uint8Array, maxErrorCost: number): T
   const [anchors, ...otherWords] = occurrencesByWord.sort(
     (left, right) => left.length - right.length,
   );
-  const matches = anchors.flatMap((anchor) => groupOccurrences(anchor, otherWords) ?? []);
+  const matches = anchors
+    .slice(0, MAX_ANCHOR_COUNT)
+    .flatMap((anchor) => groupOccurrences(anchor, otherWords) ?? []);
   return matches.sort((left, right) => left.cost - right.cost)[0] ?? null;
 }
 
@@ -104,9 +116,9 @@ function matchReading(
   costLimit: number,
 ): TextMatch | null {
   const pattern = query.phrase[reading];
-  const [occurrence] = findOccurrences(pattern, text, costLimit);
+  const [occurrence] = findOccurrences(pattern, text, costLimit, 1);
   const phraseMatch = occurrence ? { cost: occurrence.cost, spans: [occurrence] } : null;
-  if (query.words.length === 1) return phraseMatch;
+  if (query.words.length === 1 || query.words.length > MAX_REORDERED_WORD_COUNT) return phraseMatch;
   const wordCostLimit = phraseMatch ? phraseMatch.cost - 1 : costLimit;
   // Words that may be anywhere match by chance more often, so they are allowed fewer errors.
   const maxErrorCost = Math.min(

@@ -1,3 +1,4 @@
+import { applyRules } from './fold-text';
 import { getSoundCode, PROTHETIC_I } from './sound-codes';
 
 function spellSound(letter: string): string {
@@ -28,9 +29,6 @@ const DIGRAPH_RULES: [RegExp, string][] = [
 
 /** Reads the Latin letters among `sounds` as the romanization of an Indian language. */
 export function readAsRomanized(sounds: Uint8Array): Uint8Array {
-  const spelling = DIGRAPH_RULES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    String.fromCharCode(...sounds),
-  );
+  const spelling = applyRules(String.fromCharCode(...sounds), DIGRAPH_RULES);
   return new Uint8Array(spelling.split('').map((character) => character.charCodeAt(0)));
 }

@@ -15,7 +15,9 @@ import { FINAL_SCHWA, FIRST_INDIC_CODE, getPlainLetter, SPACE } from './sound-co
 import { getKeySymbols, SYMBOL_COUNT } from './sound-key';
 
 /** A longer query, such as a pasted verse, is searched by its beginning. */
-export const MAX_QUERY_SOUND_COUNT = 80;
+const MAX_QUERY_SOUND_COUNT = 80;
+/** Reading a query as romanized can make two sounds of a letter. */
+export const MAX_PATTERN_LENGTH = 2 * MAX_QUERY_SOUND_COUNT;
 /** The key is matched in the bits of one integer. */
 const MAX_KEY_LENGTH = 31;
 const LETTER_A = 'a'.charCodeAt(0);

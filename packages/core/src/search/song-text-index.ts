@@ -25,6 +25,13 @@ export interface FieldMatch extends TextMatch {
   rank: number;
 }
 
+interface FieldMatchOptions {
+  allowedSlots: AllowedSlots;
+  /** The lowest cost in the fields that were searched before. */
+  bestCost: number;
+  maxCount: number;
+}
+
 export type SongTextSnapshot = Record<SearchFieldName, Uint8Array[]>;
 
 /** Matches that cost this much more than the best one are noise beside it. */
@@ -72,8 +79,11 @@ export class SongTextIndex {
     const matches: FieldMatch[] = [];
     // Titles come first, so a misspelling in some lyrics never hides a correctly spelled title.
     for (const field of fields) {
+      const { rankPenalty, maxResultCount } = SEARCH_FIELDS[field];
       const bestCost = Math.min(...matches.map((match) => match.cost));
-      matches.push(...this.matchField(query, field, allowedSlots, bestCost));
+      const maxCount = maxResultCount - matches.filter((match) => match.rank < rankPenalty).length;
+      if (maxCount > 0)
+        matches.push(...this.matchField(query, field, { allowedSlots, bestCost, maxCount }));
     }
     return matches;
   }
@@ -107,8 +117,7 @@ export class SongTextIndex {
   private matchField(
     query: SearchQuery,
     field: SearchFieldName,
-    allowedSlots: AllowedSlots,
-    bestCost: number,
+    { allowedSlots, bestCost, maxCount }: FieldMatchOptions,
   ): FieldMatch[] {
     const index = this.indexes[field];
     const limit = SEARCH_FIELDS[field].candidateLimit;
@@ -125,6 +134,7 @@ export class SongTextIndex {
       if (!match) continue;
       matches.push({ ...match, slot, field, rank: getRank(field, match, text) });
       costLimit = Math.min(costLimit, match.cost + getCostMargin(query));
+      if (matches.length === maxCount) break;
     }
     return matches.filter((match) => match.cost <= costLimit);
   }

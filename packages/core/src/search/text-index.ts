@@ -1,3 +1,5 @@
+import type { TextRange } from '@stuti/types';
+import { MAX_TEXT_SOUND_COUNT } from './align-pattern';
 import { encodeSounds } from './encode-sounds';
 import type { TermOptions } from './extract-terms';
 import { findCandidates, type CandidateOptions } from './find-candidates';
@@ -15,7 +17,10 @@ const EMPTY_TEXT = new Uint8Array(0);
 /** The sound codes and the inverted index of one field of every song, addressed by slot. */
 export class TextIndex {
   private readonly segments: IndexSegment[];
-  private readonly pendingTexts = new Map<number, Uint8Array>();
+  // Pending texts share one buffer, because a buffer for each fragments the process's memory.
+  private pendingSounds = new Uint8Array(0);
+  private pendingLength = 0;
+  private readonly pendingRanges = new Map<number, TextRange>();
 
   /** @param segmentBytes The result of `serialize`. */
   constructor(
@@ -27,13 +32,22 @@ export class TextIndex {
 
   /** `slot` is one that was set before, or the next after those. */
   setText(slot: number, text: string): void {
-    this.pendingTexts.set(slot, text ? encodeSounds(text) : EMPTY_TEXT);
-    if (this.pendingTexts.size >= SEGMENT_SIZE) this.flush();
+    const sounds = text ? encodeSounds(text).subarray(0, MAX_TEXT_SOUND_COUNT) : EMPTY_TEXT;
+    const range = { start: this.pendingLength, end: this.pendingLength + sounds.length };
+    if (range.end > this.pendingSounds.length) {
+      const largerBuffer = new Uint8Array(2 * range.end);
+      largerBuffer.set(this.pendingSounds);
+      this.pendingSounds = largerBuffer;
+    }
+    this.pendingSounds.set(sounds, range.start);
+    this.pendingLength = range.end;
+    this.pendingRanges.set(slot, range);
+    if (this.pendingRanges.size >= SEGMENT_SIZE) this.flush();
   }
 
   getSounds(slot: number): Uint8Array {
-    const pendingText = this.pendingTexts.get(slot);
-    if (pendingText) return pendingText;
+    const range = this.pendingRanges.get(slot);
+    if (range) return this.pendingSounds.subarray(range.start, range.end);
     const segment = this.segments[Math.floor(slot / SEGMENT_SIZE)];
     return segment ? getSegmentText(segment, slot % SEGMENT_SIZE) : EMPTY_TEXT;
   }
@@ -50,13 +64,14 @@ export class TextIndex {
 
   /** Rebuilds the segments that have pending texts. */
   private flush(): void {
-    const slots = [...this.pendingTexts.keys()];
+    const slots = [...this.pendingRanges.keys()];
     for (const segmentIndex of new Set(slots.map((slot) => Math.floor(slot / SEGMENT_SIZE)))) {
       const texts = Array.from({ length: SEGMENT_SIZE }, (_, textIndex) =>
         this.getSounds(segmentIndex * SEGMENT_SIZE + textIndex),
       );
       this.segments[segmentIndex] = buildSegment(texts, this.options);
     }
-    this.pendingTexts.clear();
+    this.pendingRanges.clear();
+    this.pendingLength = 0;
   }
 }
