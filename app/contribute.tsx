@@ -1,1 +1,5 @@
-export { ContributeScreen as default } from '@/features/submissions/contribute/ContributeScreen';
+import { createLazyRoute } from '@/features/shell/create-lazy-route';
+
+export default createLazyRoute(
+  async () => (await import('@/features/shell/lazy-screens')).ContributeScreen,
+);

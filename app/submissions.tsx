@@ -1,1 +1,5 @@
-export { SubmissionsScreen as default } from '@/features/submissions/SubmissionsScreen';
+import { createLazyRoute } from '@/features/shell/create-lazy-route';
+
+export default createLazyRoute(
+  async () => (await import('@/features/shell/lazy-screens')).SubmissionsScreen,
+);

@@ -1,1 +1,5 @@
-export { SuggestScreen as default } from '@/features/submissions/suggest/SuggestScreen';
+import { createLazyRoute } from '@/features/shell/create-lazy-route';
+
+export default createLazyRoute(
+  async () => (await import('@/features/shell/lazy-screens')).SuggestScreen,
+);

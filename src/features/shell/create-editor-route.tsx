@@ -1,56 +1,16 @@
-import { lazy, Suspense, useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
-import { Screen } from '@/components/Screen';
-import { Skeleton } from '@/components/Skeleton';
+import type { ReactElement } from 'react';
 import { useSession } from '@/services/session/useSession';
+import { createLazyRoute } from './create-lazy-route';
 import { NotFoundScreen } from './NotFoundScreen';
 
-interface RetryProps {
-  onRetry: () => void;
-}
-
-function LoadingScreen(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('loading')}>
-      <Skeleton />
-    </Screen>
-  );
-}
-
-function LoadFailureScreen({ onRetry }: RetryProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('appName')}>
-      <Banner
-        tone="error"
-        message={t('errors.network')}
-        action={{ label: t('actions.retry'), onPress: onRetry }}
-      />
-    </Screen>
-  );
-}
-
-/** A route that only editors can open. Browsers download its code when an editor first does. */
+/** A lazy route that only editors can open. */
 export function createEditorRoute(
   importScreen: () => Promise<() => ReactElement | null>,
-): () => ReactElement {
-  // `lazy` keeps its first result, so a retry needs a new component.
-  const createLazyScreen = (): ComponentType<RetryProps> =>
-    lazy(async () => ({ default: await importScreen().catch(() => LoadFailureScreen) }));
-  let latestScreen = createLazyScreen();
-  const renewScreen = (): ComponentType<RetryProps> => (latestScreen = createLazyScreen());
-
-  return function EditorRoute(): ReactElement {
+): () => ReactElement | null {
+  const LazyRoute = createLazyRoute(importScreen);
+  return function EditorRoute(): ReactElement | null {
     const { user, isRestored } = useSession();
-    const [LazyScreen, setLazyScreen] = useState(() => latestScreen);
-    if (!isRestored) return <LoadingScreen />;
-    if (user?.role !== 'editor') return <NotFoundScreen />;
-    return (
-      <Suspense fallback={<LoadingScreen />}>
-        <LazyScreen onRetry={() => setLazyScreen(renewScreen)} />
-      </Suspense>
-    );
+    if (!isRestored) return null;
+    return user?.role === 'editor' ? <LazyRoute /> : <NotFoundScreen />;
   };
 }
