@@ -25,7 +25,9 @@ function createSuggestedDraft({ title, artist, year, language, lyrics }: Suggest
 
 export function createMergedValues(base: SongDraft, edited: SongDraft, current: Song): EditValues {
   const { draft, conflictingFields } = mergeSongDrafts({ base, edited, current });
-  const conflict = conflictingFields.length > 0 ? { before: base, after: edited } : null;
+  // With the sides swapped `edited` wins, so the two results differ only in the conflicts.
+  const { draft: after } = mergeSongDrafts({ base, edited: current, current: edited });
+  const conflict = conflictingFields.length > 0 ? { before: draft, after } : null;
   return { ...toSongFormValues(draft), targetSong: current, conflict };
 }
 

@@ -56,7 +56,7 @@ export function ChordPlacer({ form }: { form: SongForm }): ReactElement {
           />
         ))}
       </ChipRow>
-      <Card className="gap-5" accessibilityLabel={t('chart.chords')}>
+      <Card className="gap-5 px-3" accessibilityLabel={t('chart.chords')}>
         {shownSection.lines.map((line, index) => (
           <SyllableLine
             key={index}

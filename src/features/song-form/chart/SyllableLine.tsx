@@ -34,7 +34,7 @@ function SyllableButton({ slot, onPress }: { slot: ChordSlot; onPress: () => voi
 
 export function SyllableLine({ words, onSelect }: SyllableLineProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-1.5 border-l-2 border-accent pl-2">
       {words.map((word, wordIndex) => (
         <View
           key={wordIndex}
