@@ -21,7 +21,8 @@ CREATE TABLE import_entries (
   index integer NOT NULL,
   path text NOT NULL,
   format text,
-  is_export boolean NOT NULL,
+  -- The id of a song that comes from an export of a catalog.
+  exported_id uuid,
   title text,
   language text,
   candidates text[],
@@ -38,3 +39,5 @@ CREATE TABLE import_entries (
   PRIMARY KEY (batch_id, index)
 )
 WITH (toast_tuple_target = 8160);
+
+CREATE INDEX import_entries_song_index ON import_entries (song_id) WHERE song_id IS NOT NULL;

@@ -70,6 +70,7 @@ export function addDraft(report: FileReport, draft: SongDraft, options: ReadOpti
       title,
       language: language ?? PLACEHOLDER_LANGUAGE,
     });
+    if (record.id && groupFields(draft.fields).formatVersion) report.isExport = true;
     const { language: _language, ...song } = record;
     if (language) report.songs.push(record);
     else report.ambiguousSongs.push({ song, candidates, line: draft.line });

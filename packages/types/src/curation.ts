@@ -1,6 +1,6 @@
 import type { Song, SongRecord, SongSummary } from './song';
 import type { FileProblem, SongFormat } from './song-file';
-import type { SongDraftInput } from './submissions';
+import type { SongDraft } from './submissions';
 
 export type RevisionKind =
   | 'import'
@@ -42,7 +42,7 @@ export interface SongChangeRequest {
 }
 
 export interface SongEditRequest extends SongChangeRequest {
-  songDraft: SongDraftInput;
+  songDraft: Partial<SongDraft>;
 }
 
 export interface SongRestoreRequest extends SongChangeRequest {
@@ -74,7 +74,9 @@ export interface DuplicatePair {
 
 export interface UploadedFile {
   path: string;
-  bytes: Uint8Array;
+  bytes?: Uint8Array;
+  /** Why the device sends no bytes. */
+  problemCode?: 'file_too_large' | 'unreadable_file';
 }
 
 export type ImportStatus = 'preview' | 'importing' | 'imported' | 'undoing' | 'undone';
@@ -148,6 +150,8 @@ export interface ImportEntryQuery {
 
 export interface ExportPage {
   songs: SongRecord[];
+  /** An estimate, from 0 to 1. */
+  progress: number;
   /** The cursor of the next page. Null on the last page. */
   nextCursor: string | null;
 }

@@ -15,6 +15,12 @@ export type SongFormat =
 export const EXPORT_FORMATS = ['jsonl', 'chordpro', 'openlyrics'] as const;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
+export const EXPORT_FORMAT_NAMES: Record<ExportFormat, string> = {
+  chordpro: 'ChordPro',
+  openlyrics: 'OpenLyrics',
+  jsonl: 'JSON Lines',
+};
+
 /** The input holds no song, so nothing is lost by skipping it. */
 export const FILE_SKIP_CODES = ['no_lyrics', 'unsupported_format'] as const;
 
@@ -49,6 +55,8 @@ export interface FileReport {
   /** The file's name, or "archive.zip/entry.cho" for an entry of an archive. */
   path: string;
   format: SongFormat | null;
+  /** The file was written by this app. */
+  isExport?: boolean;
   songs: SongRecord[];
   ambiguousSongs: AmbiguousSong[];
   skips: FileProblem[];

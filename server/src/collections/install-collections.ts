@@ -1,4 +1,5 @@
-import { importSongs, type ImportCounts, type ImportOptions } from '../catalog/import-songs';
+import type { ImportCounts, ImportOptions } from '../catalog/import-songs';
+import { importAndMergeSongs, type MergeCounts } from '../curation/duplicates/import-and-merge';
 import type { Database } from '../database/pool';
 import { formatCount } from '../song-files/report-messages';
 import type { Collection } from './collection';
@@ -6,7 +7,7 @@ import { selectCollections } from './collections';
 import { downloadCollection, type DownloadedCollection } from './download-collection';
 import type { DownloadOptions } from './github-repository';
 
-export type InstallResult = ImportCounts & Pick<DownloadedCollection, 'exclusions'>;
+export type InstallResult = ImportCounts & MergeCounts & Pick<DownloadedCollection, 'exclusions'>;
 
 /** Nothing is imported unless every file was downloaded. Repeating an install adds no songs. */
 export async function installCollection(
@@ -15,7 +16,7 @@ export async function installCollection(
   options: DownloadOptions & ImportOptions = {},
 ): Promise<InstallResult> {
   const { songs, exclusions } = await downloadCollection(collection, options);
-  const counts = await importSongs(database, songs, options);
+  const counts = await importAndMergeSongs(database, songs, options);
   await database.query(
     `INSERT INTO installed_collections (name, commit) VALUES ($1, $2)
      ON CONFLICT (name) DO UPDATE SET commit = excluded.commit`,

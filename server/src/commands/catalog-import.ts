@@ -6,6 +6,7 @@ import {
   formatImportCounts,
   formatReadSummary,
   getExitCode,
+  printMergeCounts,
   printProblems,
   printProgress,
   resolveTypedPath,
@@ -24,6 +25,7 @@ export function runImport(
     clearProgress();
     console.log(formatReadSummary(summary));
     console.log(`Catalog: ${formatImportCounts(summary)}.`);
+    printMergeCounts(summary);
     if (summary.hidden > 0) {
       console.log(
         `${formatCount(summary.hidden, 'song')} hidden from the app, because the rights are unknown.`,

@@ -3,7 +3,12 @@ import { selectCollections } from '../collections/collections';
 import { installCollection } from '../collections/install-collections';
 import type { Database } from '../database/pool';
 import { runWithDatabase } from './catalog-database';
-import { clearProgress, formatImportCounts, printProgress } from './catalog-terminal';
+import {
+  clearProgress,
+  formatImportCounts,
+  printMergeCounts,
+  printProgress,
+} from './catalog-terminal';
 
 export function runInstall(
   names: string[],
@@ -35,4 +40,5 @@ async function installAndReport(
   clearProgress();
   for (const { path, reason } of exclusions) console.error(`${name}: left out ${path}: ${reason}`);
   console.log(`${name}: ${formatImportCounts(counts)}, ${exclusions.length} left out.`);
+  printMergeCounts(counts);
 }

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { FileReport } from '@stuti/types';
 import type { ImportCounts } from '../catalog/import-songs';
+import type { MergeCounts } from '../curation/duplicates/import-and-merge';
 import type { ReadSummary } from '../song-files/read-summary';
 import { formatCount, formatProblems } from '../song-files/report-messages';
 
@@ -47,6 +48,17 @@ export function formatImportCounts({ added, updated, unchanged }: ImportCounts):
   return Object.entries({ added, updated, unchanged })
     .map(([outcome, count]) => `${count.toLocaleString('en')} ${outcome}`)
     .join(', ');
+}
+
+export function printMergeCounts({ mergedCount, pendingPairCount }: MergeCounts): void {
+  if (mergedCount > 0) {
+    console.log(`Merged ${formatCount(mergedCount, 'duplicate')}. Their ids open the kept songs.`);
+  }
+  if (pendingPairCount > 0) {
+    console.log(
+      `Editors have ${formatCount(pendingPairCount, 'doubtful pair')} to review at /editor/duplicates.`,
+    );
+  }
 }
 
 export function getExitCode({ songCount, errorCount, ambiguousCount }: ReadSummary): number {

@@ -1,14 +1,12 @@
-import { createFingerprint } from '@stuti/core/curation/fingerprint';
-import { SongProfile } from '@stuti/core/curation/song-profile';
 import type { RevisionOptions, Song } from '@stuti/types';
 import { lockCatalog, saveSongs, type SongWrite } from '../catalog/save-songs';
 import { findSong, SONG_COLUMNS } from '../catalog/song-queries';
 import type { Queryable } from '../database/pool';
 import { createCurationError } from './curation-error';
-import { saveFingerprints } from './fingerprint-queries';
+import { getFingerprint, saveFingerprints } from './fingerprint-queries';
 
 /** Stores the current version of each song, unless it is already a revision. */
-export async function recordRevisions(
+async function recordRevisions(
   client: Queryable,
   songIds: string[],
   { kind, editorId }: RevisionOptions,
@@ -49,6 +47,6 @@ export async function writeSong(
   const isStale = options.baseUpdatedAt && options.baseUpdatedAt !== storedSong?.updatedAt;
   if (isMerged || isStale) throw createCurationError('stale_song');
   await saveSongRevisions(client, [song], options);
-  await saveFingerprints(client, new Map([[song.id, createFingerprint(new SongProfile(song))]]));
+  await saveFingerprints(client, [getFingerprint(song)]);
   return (await findStoredSong())!;
 }

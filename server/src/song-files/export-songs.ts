@@ -1,5 +1,5 @@
 import { mapTopicsToFacets } from '@stuti/core/catalog/facets';
-import type { Song, SongRecord } from '@stuti/types';
+import type { ExportPage, Song, SongRecord } from '@stuti/types';
 import { SONG_COLUMNS } from '../catalog/song-queries';
 import type { Queryable } from '../database/pool';
 
@@ -14,6 +14,14 @@ export async function* streamCatalog(database: Queryable): AsyncGenerator<SongRe
     yield songs.map(toExportRecord);
     lastId = songs[songs.length - 1].id;
   }
+}
+
+export async function getExportPage(database: Queryable, cursor?: string): Promise<ExportPage> {
+  const songs = await listSongsAfter(database, cursor ?? null);
+  const nextCursor = songs.length === PAGE_SIZE ? songs[PAGE_SIZE - 1].id : null;
+  // Ids are spread evenly and exported in order, which spares a count of the whole table.
+  const progress = nextCursor ? parseInt(nextCursor.slice(0, 4), 16) / 0x10000 : 1;
+  return { songs: songs.map(toExportRecord), nextCursor, progress };
 }
 
 async function listSongsAfter(database: Queryable, id: string | null): Promise<Song[]> {

@@ -1,7 +1,8 @@
 import type { ReadOptions } from '@stuti/formats/file-report';
 import { readSongPaths } from '@stuti/formats/read-song-paths';
 import type { FileReport } from '@stuti/types';
-import { importSongs, type ImportCounts, type ImportOptions } from '../catalog/import-songs';
+import type { ImportCounts, ImportOptions } from '../catalog/import-songs';
+import { importAndMergeSongs, type MergeCounts } from '../curation/duplicates/import-and-merge';
 import type { Database } from '../database/pool';
 import { streamSongs, type ReadSummary } from './read-summary';
 
@@ -14,8 +15,12 @@ export async function importSongPaths(
   database: Database,
   paths: string[],
   options: ImportPathOptions = {},
-): Promise<ImportCounts & ReadSummary> {
-  const { songs, summary } = streamSongs(readSongPaths(paths, options), options.onReport);
-  const counts = await importSongs(database, songs, options);
+): Promise<ImportCounts & MergeCounts & ReadSummary> {
+  const exportedIds = new Set<string>();
+  const { songs, summary } = streamSongs(readSongPaths(paths, options), (report) => {
+    for (const { id } of report.songs) if (id && report.isExport) exportedIds.add(id);
+    options.onReport?.(report);
+  });
+  const counts = await importAndMergeSongs(database, songs, options, exportedIds);
   return { ...counts, ...summary };
 }

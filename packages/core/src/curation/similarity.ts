@@ -2,7 +2,6 @@ import { countSharedShingles } from './shingles';
 import type { SongProfile, SongText } from './song-profile';
 
 export const MIN_DOUBTFUL_SIMILARITY = 0.4;
-export const MIN_CERTAIN_SIMILARITY = 0.65;
 
 /** The fraction of the shorter song's words that the longer song has too, from 0 to 1. */
 export function getSimilarity(left: SongProfile<SongText>, right: SongProfile<SongText>): number {

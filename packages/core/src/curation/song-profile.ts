@@ -4,18 +4,20 @@ import { createShingles, getTextSymbols, type Shingles } from './shingles';
 
 export type SongText = Pick<Song, 'title' | 'altTitles' | 'language' | 'body'>;
 
-/** A song with the derived values that comparisons need, each computed once. */
+/** A song with the derived values that comparisons need, each computed on first use. */
 export class SongProfile<Source extends SongText = Song> {
   readonly lyrics: string;
-  readonly symbols: number[];
+  private cachedSymbols?: number[];
   private cachedShingles?: Shingles;
 
   constructor(readonly song: Source) {
     this.lyrics = getLyricLines(song.body).join('\n');
-    this.symbols = getTextSymbols(this.lyrics);
   }
 
-  /** Lazy, because most imported songs have no candidate to be compared with. */
+  get symbols(): number[] {
+    return (this.cachedSymbols ??= getTextSymbols(this.lyrics));
+  }
+
   get shingles(): Shingles {
     return (this.cachedShingles ??= createShingles(this.symbols));
   }

@@ -79,6 +79,7 @@ function addRow(report: FileReport, parseRow: () => unknown, line?: number): voi
     }
     if ('title' in row && typeof row.title === 'string') title = row.title;
     if ('formatVersion' in row) assertFormatVersion(row.formatVersion);
+    if ('formatVersion' in row && 'id' in row) report.isExport = true;
     report.songs.push(validateSong(row));
   } catch (error) {
     addProblem(report, error, { line, title });

@@ -21,6 +21,7 @@ const KEYS = [
   'copyright',
   'order',
   'body',
+  'variantLines',
   'name',
   'number',
 ];

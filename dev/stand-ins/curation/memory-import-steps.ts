@@ -1,0 +1,80 @@
+import { createSong } from '@stuti/core/catalog/create-song';
+import { UNDOABLE_OUTCOMES } from '@stuti/core/curation/import-entries';
+import { listChangedFields } from '@stuti/core/submissions/song-draft';
+import type { ImportEntryDetail, Song } from '@stuti/types';
+import type { MemoryDatabase } from '../memory-database';
+import { getRevisionTables } from '../memory-song-revisions';
+import { listMemorySetlists } from '../memory-user-data';
+import {
+  isMemorySongEdited,
+  listMemoryMerges,
+  mergeImportedMemorySongs,
+  undoMemoryMerge,
+} from './memory-merges';
+
+export type MemoryEntry = ImportEntryDetail & { previousSong?: Song };
+
+function importEntry(database: MemoryDatabase, entry: MemoryEntry, batchPermission?: string): void {
+  const record = { ...entry.record!, language: entry.language! };
+  const { permissionsBySongId } = getRevisionTables(database);
+  const { id } = createSong(record);
+  const permission = permissionsBySongId.get(id) ?? batchPermission;
+  const song = createSong(record, { permission });
+  const storedSong = database.songs.get(id);
+  const isCurated =
+    isMemorySongEdited(database, id) ||
+    database.mergedSongIds.has(id) ||
+    listMemoryMerges(database, id).length > 0;
+  const isSame =
+    storedSong?.rights === song.rights && listChangedFields(storedSong, song).length === 0;
+  Object.assign(entry, { songId: id, record: null, outcome: 'unchanged' });
+  if (isCurated || isSame) return;
+  Object.assign(entry, { outcome: storedSong ? 'updated' : 'added', previousSong: storedSong });
+  database.songs.set(id, song);
+  if (permission && song.rights === 'permission') permissionsBySongId.set(id, permission);
+}
+
+export function importMemoryEntries(
+  database: MemoryDatabase,
+  entries: MemoryEntry[],
+  permission?: string,
+): void {
+  const pendingEntries = entries.filter(({ record }) => record);
+  for (const entry of pendingEntries) importEntry(database, entry, permission);
+  const writtenEntries = pendingEntries.filter(({ outcome }) => outcome !== 'unchanged');
+  mergeImportedMemorySongs(
+    database,
+    writtenEntries.map(({ songId }) => songId!),
+  );
+  for (const entry of writtenEntries) {
+    if (database.mergedSongIds.has(entry.songId!)) entry.outcome = 'merged';
+  }
+}
+
+function isSongNeeded(database: MemoryDatabase, songId: string): boolean {
+  const isInSetlist = listMemorySetlists(database).some(({ items }) =>
+    items.some((item) => item.songId === songId),
+  );
+  return (
+    isInSetlist ||
+    isMemorySongEdited(database, songId) ||
+    listMemoryMerges(database, songId).length > 0
+  );
+}
+
+export function undoMemoryEntries(database: MemoryDatabase, entries: MemoryEntry[]): void {
+  for (const entry of [...entries].reverse()) {
+    const { songId, outcome, previousSong } = entry;
+    if (!songId || !outcome || !UNDOABLE_OUTCOMES.includes(outcome)) continue;
+    if (isSongNeeded(database, songId)) {
+      entry.outcome = 'retained';
+      continue;
+    }
+    if (database.mergedSongIds.has(songId)) undoMemoryMerge(database, songId, null);
+    if (previousSong) database.songs.set(songId, previousSong);
+    else database.songs.delete(songId);
+    if (previousSong?.rights !== 'permission')
+      getRevisionTables(database).permissionsBySongId.delete(songId);
+    Object.assign(entry, { outcome: 'undone', songId: null });
+  }
+}

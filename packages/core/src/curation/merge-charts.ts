@@ -1,0 +1,107 @@
+import type { Chart, ChartLine, ChartSection, SectionKind } from '@stuti/types';
+import { hasChord } from '../chart/chart-chords';
+import { nameAddedSections } from './name-sections';
+import {
+  createSectionProfile,
+  findMatchingSection,
+  getLineShingles,
+  MIN_SECTION_COVERAGE,
+  type SectionProfile,
+} from './section-matching';
+import { getCoverage, type Shingles } from './shingles';
+
+const MIN_LINE_COVERAGE = 0.3;
+/** A stanza that is shorter than this fraction of its other version has lost lines. */
+const TRUNCATED_LENGTH_RATIO = 0.85;
+const KINDS_BEFORE_VERSE: SectionKind[] = ['intro', 'pre-chorus', 'chorus'];
+
+export interface MergedChart {
+  chart: Chart;
+  /** The new name of each section of the base chart. */
+  baseSectionNames: string[];
+  addedSectionNames: string[];
+}
+
+function findMissingLines(lines: ChartLine[], knownShingles: Shingles): ChartLine[] {
+  return lines.filter((line) => {
+    const shingles = getLineShingles([line]);
+    return shingles.size > 0 && getCoverage(shingles, knownShingles) < MIN_LINE_COVERAGE;
+  });
+}
+
+function isTruncated(stanza: SectionProfile, otherVersion: SectionProfile): boolean {
+  return stanza.shingles.size < TRUNCATED_LENGTH_RATIO * otherVersion.shingles.size;
+}
+
+/** Inserts each missing line after the last line of `base` that `other` has before it. */
+function insertLines(base: ChartLine[], other: ChartLine[], missing: ChartLine[]): ChartLine[] {
+  const lines = [...base];
+  let insertionIndex = 0;
+  for (const line of other) {
+    if (missing.includes(line)) {
+      lines.splice(insertionIndex++, 0, line);
+      continue;
+    }
+    const shingles = getLineShingles([line]);
+    const overlapsLine = (baseLine: ChartLine): boolean => {
+      const baseShingles = getLineShingles([baseLine]);
+      return baseShingles.size === 0 || getCoverage(baseShingles, shingles) >= MIN_LINE_COVERAGE;
+    };
+    while (insertionIndex < lines.length && overlapsLine(lines[insertionIndex])) insertionIndex++;
+  }
+  return lines;
+}
+
+/** Chooses between two versions of a stanza: the one with chords, completed by the other. */
+function mergeStanzas(
+  base: SectionProfile,
+  other: SectionProfile,
+  missing: ChartLine[],
+): ChartLine[] {
+  const [baseLines, otherLines] = [base.section.lines, other.section.lines];
+  if (isTruncated(base, other)) return insertLines(baseLines, otherLines, missing);
+  const gainsChords = !baseLines.some(hasChord) && otherLines.some(hasChord);
+  return gainsChords && !isTruncated(other, base) ? otherLines : baseLines;
+}
+
+/** Adds to `base` the sections, lines and chords that only `other` has. Both are in one key. */
+export function mergeCharts(base: Chart, other: Chart): MergedChart {
+  const sections = base.sections.map((section) => ({ ...section }));
+  const baseProfiles = sections.map(createSectionProfile);
+  const knownShingles = new Set(baseProfiles.flatMap(({ shingles }) => [...shingles]));
+  const matchedProfiles = new Set<SectionProfile>();
+  const added = new Set<ChartSection>();
+  let insertionIndex = 0;
+
+  for (const profile of other.sections.map(createSectionProfile)) {
+    const { section, shingles } = profile;
+    const match = findMatchingSection(profile, baseProfiles);
+    const missingLines = findMissingLines(section.lines, knownShingles);
+    const hasNewWords = match
+      ? missingLines.length > 0
+      : getCoverage(shingles, knownShingles) < MIN_SECTION_COVERAGE || missingLines.length > 1;
+    if (match && !matchedProfiles.has(match)) {
+      matchedProfiles.add(match);
+      match.section.lines = mergeStanzas(match, profile, missingLines);
+      insertionIndex = sections.indexOf(match.section) + 1;
+    } else if (hasNewWords && section.lines.length > 0) {
+      while (
+        section.kind === 'verse' &&
+        KINDS_BEFORE_VERSE.includes(sections[insertionIndex]?.kind)
+      ) {
+        insertionIndex++;
+      }
+      sections.splice(insertionIndex++, 0, section);
+      added.add(section);
+    }
+    for (const shingle of shingles) knownShingles.add(shingle);
+  }
+
+  const namedSections = nameAddedSections(sections, added);
+  const names = namedSections.map(({ name }) => name);
+  return {
+    chart: { sections: namedSections },
+    baseSectionNames: names.filter((_name, index) => !added.has(sections[index])),
+    addedSectionNames: names.filter((_name, index) => added.has(sections[index])),
+  };
+}

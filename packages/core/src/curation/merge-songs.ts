@@ -1,0 +1,105 @@
+import type { BookEntry, Song } from '@stuti/types';
+import { createSong } from '../catalog/create-song';
+import { songRecordSchema } from '../catalog/song-record-schema';
+import { hasChord } from '../chart/chart-chords';
+import { formatChart } from '../chart/format-chart';
+import { getLyricLines } from '../chart/lyrics';
+import { parseChart } from '../chart/parse-chart';
+import { resolveSectionOrder } from '../chart/section-order';
+import { getSemitoneOffset, transposeChart } from '../music/transpose';
+import { convertToMode } from './adjust-setlist-item';
+import { mergeCharts } from './merge-charts';
+import { getLineShingles } from './section-matching';
+import { listTitles } from './titles';
+import { compactText, findVariantLines } from './variant-lines';
+
+/** The kept song's wording stays unless the duplicate is fuller by more than this ratio. */
+const FULLER_RATIO = 1.1;
+const CREDIT_SEPARATOR = '; ';
+
+function removeDuplicatesBy<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
+  const keys = items.map(getKey);
+  return items.filter((_item, index) => keys.indexOf(keys[index]) === index);
+}
+
+/** The version with more words under chords or, when neither has chords, with more words. */
+function sortByFullness(kept: Song, duplicate: Song): [base: Song, other: Song] {
+  const hasChords = kept.hasChords || duplicate.hasChords;
+  const measureWords = ({ body }: Song): number => {
+    const lines = parseChart(body).sections.flatMap((section) => section.lines);
+    return getLineShingles(hasChords ? lines.filter(hasChord) : lines).size;
+  };
+  const isDuplicateFuller =
+    kept.hasChords === duplicate.hasChords
+      ? measureWords(duplicate) > FULLER_RATIO * measureWords(kept)
+      : duplicate.hasChords;
+  return isDuplicateFuller ? [duplicate, kept] : [kept, duplicate];
+}
+
+function mergeBodies(base: Song, other: Song): Pick<Song, 'body' | 'order'> {
+  const baseChart = parseChart(base.body);
+  let otherChart = parseChart(other.body);
+  if (other.hasChords && other.originalKey && base.originalKey) {
+    const targetKey = convertToMode(base.originalKey, other.originalKey);
+    const offset = getSemitoneOffset(other.originalKey, targetKey);
+    otherChart = transposeChart(otherChart, other.originalKey, offset);
+  }
+  const { chart, baseSectionNames, addedSectionNames } = mergeCharts(baseChart, otherChart);
+  const mergedBody = formatChart(chart);
+  const body = mergedBody === formatChart(baseChart) ? base.body : mergedBody;
+  if (base.order.length === 0 || addedSectionNames.length === 0) return { body, order: base.order };
+  // A stated order hides the sections that it does not name.
+  const baseOrder = resolveSectionOrder(baseChart, base.order).map(
+    (index) => baseSectionNames[index],
+  );
+  return { body, order: [...baseOrder, ...addedSectionNames] };
+}
+
+function joinCredits(credits: (string | null)[]): string {
+  const parts = credits.flatMap((credit) => credit?.split(CREDIT_SEPARATOR) ?? []);
+  return [...new Set(parts)].join(CREDIT_SEPARATOR);
+}
+
+/** Sources spell one person's name in many ways, so lists of names are not joined. */
+function chooseLongerList(kept: string[], duplicate: string[]): string[] {
+  return duplicate.length > kept.length ? duplicate : kept;
+}
+
+function getBookKey({ name, number }: BookEntry): string {
+  return `${name}\n${number}`;
+}
+
+/** Combines two published versions of a song under the id and the title of `kept`. */
+export function mergeSongs(kept: Song, duplicate: Song): Song {
+  const [base, other] = sortByFullness(kept, duplicate);
+  const { body, order } = mergeBodies(base, other);
+  const titles = removeDuplicatesBy([kept, duplicate].flatMap(listTitles), compactText);
+  const lines = [kept, duplicate].flatMap((song) => [
+    ...getLyricLines(song.body),
+    ...song.variantLines,
+  ]);
+  const song = createSong({
+    ...kept,
+    altTitles: titles.slice(1),
+    artists: removeDuplicatesBy([...kept.artists, ...duplicate.artists], compactText),
+    songwriters: chooseLongerList(kept.songwriters, duplicate.songwriters),
+    year: kept.year ?? duplicate.year,
+    originalKey: base.originalKey ?? other.originalKey,
+    timeSignature: base.timeSignature ?? other.timeSignature,
+    tempoBpm: base.tempoBpm ?? other.tempoBpm,
+    body,
+    order,
+    variantLines: findVariantLines(lines, body),
+    topics: [...kept.topics, ...duplicate.topics],
+    books: removeDuplicatesBy([...kept.books, ...duplicate.books], getBookKey),
+    source: joinCredits([kept.source, duplicate.source]),
+    copyright: joinCredits([kept.copyright, duplicate.copyright]),
+    rights: kept.rights === 'public-domain' ? duplicate.rights : kept.rights,
+  });
+  return { ...song, updatedAt: kept.updatedAt };
+}
+
+/** A merged song must still be editable, exportable and importable. */
+export function isWithinSongLimits(song: Song): boolean {
+  return songRecordSchema.isValidSync(song);
+}

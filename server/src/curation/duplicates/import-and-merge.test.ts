@@ -1,0 +1,110 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { writeSongFile } from '@stuti/formats/write-song-file';
+import { EXPORT_FORMATS } from '@stuti/types';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+import { createTemporaryDirectory } from '../../../../test/support/temporary-directory';
+import { createTestHymn, findPendingPair } from '../../../../test/support/test-hymn';
+import { createTestMember } from '../../../../test/support/test-member';
+import { startTestServer } from '../../../../test/support/test-server';
+import { importSongPaths } from '../../song-files/import-song-paths';
+import { importAndMergeSongs } from './import-and-merge';
+
+let server, api, hymn;
+beforeAll(async () => {
+  server = await startTestServer();
+  ({ api } = await createTestMember(server, 'editor'));
+});
+afterAll(() => server.close());
+beforeEach(() => {
+  hymn = createTestHymn();
+});
+
+const importVersions = (...records) => importAndMergeSongs(server.database, records);
+
+async function createSetlistItem(item) {
+  const { id } = await api.userData.createSetlist({ name: 'Sunday', items: [item] });
+  return async () => (await api.userData.getSetlist(id)).items[0];
+}
+
+test('a merged song is found under both book numbers', async () => {
+  await importVersions(hymn.lyricVersion, hymn.chordVersion);
+  for (const q of ['12', '340']) {
+    expect((await api.catalog.listSongs({ q })).items).toMatchObject([
+      { id: hymn.lyricVersion.id },
+    ]);
+  }
+});
+
+test('a setlist item keeps its stanzas when a merge renumbers them', async () => {
+  await importVersions(hymn.chordVersion);
+  const getItem = await createSetlistItem({
+    songId: hymn.chordVersion.id,
+    order: ['verse 2', 'verse 1'],
+  });
+  await importVersions(hymn.lyricVersion);
+  expect(await getItem()).toMatchObject({ order: ['verse 3', 'verse 1'], keyOverride: null });
+});
+
+test('a setlist item keeps its stanzas when a merge is undone', async () => {
+  await importVersions(hymn.lyricVersion, hymn.chordVersion);
+  const getItem = await createSetlistItem({ songId: hymn.chordVersion.id, order: ['verse 3'] });
+  await api.curation.separateSong(hymn.lyricVersion.id, hymn.chordVersion.id);
+  expect((await getItem()).order).toEqual(['verse 2']);
+});
+
+test('a setlist item keeps its key when a merge brings a fuller chart in another key', async () => {
+  await importVersions(hymn.chordVersion);
+  const getItem = await createSetlistItem({ songId: hymn.chordVersion.id });
+  await importVersions(hymn.createVersion([0, 1, 2], { chords: ['A', 'D', 'E', 'A'] }));
+  expect((await getItem()).keyOverride).toBe('G');
+});
+
+test('a kept song follows its updated file, and keeps what its duplicate added', async () => {
+  await importVersions(hymn.lyricVersion, hymn.chordVersion);
+  await importVersions({ ...hymn.lyricVersion, year: 1901 });
+  expect(await api.catalog.getSong(hymn.chordVersion.id)).toMatchObject({
+    id: hymn.lyricVersion.id,
+    year: 1901,
+    hasChords: true,
+  });
+});
+
+test('separating one of two duplicates keeps what the other added', async () => {
+  const longVersion = hymn.createVersion([0, 1, 2, 3]);
+  await importVersions(hymn.lyricVersion, hymn.chordVersion);
+  await importVersions(longVersion);
+  const { song } = await api.curation.separateSong(hymn.lyricVersion.id, hymn.chordVersion.id);
+  expect(song).toMatchObject({ body: longVersion.body, books: hymn.lyricVersion.books });
+});
+
+test('the kept song takes over the doubtful pairs of its duplicate', async () => {
+  const [first, second, third] = [
+    [0, 1],
+    [0, 3],
+    [4, 3],
+  ].map((indexes) => hymn.createVersion(indexes));
+  await importVersions(first, second, third);
+  await api.curation.mergePair((await findPendingPair(api.curation, first.id)).id, first.id);
+  expect((await findPendingPair(api.curation, third.id)).songs[0].id).toBe(first.id);
+});
+
+test('two imports at once make one song', async () => {
+  const counts = await Promise.all([
+    importVersions(hymn.lyricVersion),
+    importVersions(hymn.chordVersion),
+  ]);
+  expect(counts[0].mergedCount + counts[1].mergedCount).toBe(1);
+});
+
+test.each(EXPORT_FORMATS)('songs that were exported apart as %s stay apart', async (format) => {
+  const directory = createTemporaryDirectory();
+  for (const record of [hymn.lyricVersion, hymn.chordVersion]) {
+    const { name, content } = writeSongFile(record, format);
+    writeFileSync(path.join(directory, name), content);
+  }
+  expect(await importSongPaths(server.database, [directory])).toMatchObject({
+    added: 2,
+    mergedCount: 0,
+  });
+});

@@ -1,0 +1,32 @@
+import type { SongRecord } from '@stuti/types';
+import { importSongs, type ImportCounts, type ImportOptions } from '../../catalog/import-songs';
+import type { Database } from '../../database/pool';
+import { mergeImportedSongs } from './merge-imported-songs';
+import { countPendingPairs } from './pair-queries';
+
+export interface MergeCounts {
+  /** The added and updated songs that became part of another song. */
+  mergedCount: number;
+  /** The pairs of the whole catalog that await an editor. */
+  pendingPairCount: number;
+}
+
+/** Imports records, and merges the duplicates of each batch in that batch's transaction. */
+export async function importAndMergeSongs(
+  database: Database,
+  records: Iterable<SongRecord> | AsyncIterable<SongRecord>,
+  options: ImportOptions = {},
+  exportedIds = new Set<string>(),
+): Promise<ImportCounts & MergeCounts> {
+  let mergedCount = 0;
+  const counts = await importSongs(database, records, {
+    ...options,
+    async afterBatch(client, songs) {
+      const keptIds = await mergeImportedSongs(client, songs, exportedIds);
+      mergedCount += songs.filter(
+        ({ id, outcome }) => outcome !== 'unchanged' && keptIds.has(id),
+      ).length;
+    },
+  });
+  return { ...counts, mergedCount, pendingPairCount: await countPendingPairs(database) };
+}

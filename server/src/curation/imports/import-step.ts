@@ -1,0 +1,78 @@
+import { getSongId } from '@stuti/core/catalog/create-song';
+import { IMPORT_STEP_SIZE, IMPORTABLE_STATUSES } from '@stuti/core/curation/import-entries';
+import type { SongRecord } from '@stuti/types';
+import { importSongBatch } from '../../catalog/import-songs';
+import { lockCatalog } from '../../catalog/save-songs';
+import type { Queryable } from '../../database/pool';
+import { createCurationError } from '../curation-error';
+import { mergeImportedSongs } from '../duplicates/merge-imported-songs';
+import { findStoredSongs } from '../editor-song-queries';
+import { getBatch, lockBatch, updateBatch } from './batch-queries';
+
+interface PendingEntry {
+  index: number;
+  language: string;
+  record: Omit<SongRecord, 'language'>;
+}
+
+async function assertLanguagesKnown(client: Queryable, batchId: string): Promise<void> {
+  const { languageQuestions } = await getBatch(client, batchId);
+  if (languageQuestions.some(({ unansweredCount }) => unansweredCount > 0)) {
+    throw createCurationError('language_required');
+  }
+}
+
+async function listExportedIds(client: Queryable, batchId: string): Promise<Set<string>> {
+  const { rows } = await client.query<{ id: string }>(
+    'SELECT exported_id AS id FROM import_entries WHERE batch_id = $1 AND exported_id IS NOT NULL',
+    [batchId],
+  );
+  return new Set(rows.map(({ id }) => id));
+}
+
+async function importEntries(
+  client: Queryable,
+  batchId: string,
+  entries: PendingEntry[],
+  permission: string | null,
+): Promise<void> {
+  const records = entries.map(({ record, language }) => ({ ...record, language }));
+  const previousSongs = await findStoredSongs(client, records.map(getSongId));
+  const songs = await importSongBatch(client, records, permission ?? undefined);
+  const keptIds = await mergeImportedSongs(client, songs, await listExportedIds(client, batchId));
+  const results = songs.map(({ id, outcome }, position) => ({
+    index: entries[position].index,
+    id,
+    outcome: outcome !== 'unchanged' && keptIds.has(id) ? 'merged' : outcome,
+    previous: outcome === 'updated' ? previousSongs.get(id) : null,
+  }));
+  await client.query(
+    `UPDATE import_entries SET record = NULL, outcome = result.outcome, song_id = result.id,
+       previous_song = result.previous,
+       import_hash = (SELECT import_hash FROM songs WHERE id = result.id)
+     FROM json_to_recordset($2) AS result (index integer, id uuid, outcome text, previous json)
+     WHERE batch_id = $1 AND import_entries.index = result.index`,
+    [batchId, JSON.stringify(results)],
+  );
+}
+
+/** Imports the next songs of a batch. The first step fixes the permission for all of them. */
+export async function runImportStep(
+  client: Queryable,
+  batchId: string,
+  newPermission?: string,
+): Promise<void> {
+  await lockCatalog(client);
+  const batch = await lockBatch(client, batchId, IMPORTABLE_STATUSES);
+  const isFirstStep = batch.status === 'preview';
+  if (isFirstStep) await assertLanguagesKnown(client, batchId);
+  const permission = isFirstStep ? newPermission || null : batch.permission;
+  const { rows } = await client.query<PendingEntry>(
+    `SELECT index, language, record FROM import_entries
+     WHERE batch_id = $1 AND record IS NOT NULL ORDER BY index LIMIT $2`,
+    [batchId, IMPORT_STEP_SIZE],
+  );
+  await importEntries(client, batchId, rows, permission);
+  const status = rows.length < IMPORT_STEP_SIZE ? 'imported' : 'importing';
+  await updateBatch(client, batchId, { status, permission });
+}

@@ -1,0 +1,121 @@
+import {
+  IMPORT_STEP_SIZE,
+  UNDOABLE_OUTCOMES,
+  UNDOABLE_STATUSES,
+} from '@stuti/core/curation/import-entries';
+import type { ImportEntryOutcome } from '@stuti/types';
+import { lockCatalog } from '../../catalog/save-songs';
+import type { Queryable } from '../../database/pool';
+import { undoMerge } from '../duplicates/undo-merge';
+import { findStoredSong, type StoredSong } from '../editor-song-queries';
+import { deleteFingerprint, getFingerprint } from '../fingerprint-queries';
+import { saveSongRevisions } from '../write-song';
+import { lockBatch, updateBatch } from './batch-queries';
+
+interface ImportedEntry {
+  batchId: string;
+  index: number;
+  outcome: ImportEntryOutcome;
+  songId: string;
+  importHash: string;
+  previous: StoredSong | null;
+}
+
+async function isSongUsed(client: Queryable, songId: string): Promise<boolean> {
+  const { rows } = await client.query<{ isUsed: boolean }>(
+    `SELECT EXISTS (SELECT FROM setlist_items WHERE song_id = $1)
+       OR EXISTS (SELECT FROM favorites WHERE song_id = $1 AND is_favorite)
+       OR EXISTS (SELECT FROM submissions WHERE song_id = $1) AS "isUsed"`,
+    [songId],
+  );
+  return rows[0].isUsed;
+}
+
+/** Removed favorites are tombstones that devices still need, and they reference the song's row. */
+async function isSongReferenced(client: Queryable, songId: string): Promise<boolean> {
+  const { rows } = await client.query<{ isReferenced: boolean }>(
+    `SELECT EXISTS (SELECT FROM song_merges WHERE kept_id = $1)
+       OR EXISTS (SELECT FROM favorites WHERE song_id = $1) AS "isReferenced"`,
+    [songId],
+  );
+  return rows[0].isReferenced;
+}
+
+/** A merge stays when an editor has built on it, or when people use the song that the batch made. */
+async function isMergeNeeded(
+  client: Queryable,
+  entry: ImportedEntry,
+  keptId: string,
+): Promise<boolean> {
+  const { rows } = await client.query<{ isEdited: boolean; isFromBatch: boolean }>(
+    `SELECT EXISTS (
+         SELECT FROM song_revisions
+         WHERE song_id = kept_id AND song_updated_at > base_updated_at
+           AND kind IN ('edit', 'correction', 'revert')
+       ) AS "isEdited",
+       EXISTS (
+         SELECT FROM import_entries WHERE batch_id = $2 AND song_id = kept_id AND outcome = 'added'
+       ) AS "isFromBatch"
+     FROM song_merges WHERE duplicate_id = $1`,
+    [entry.songId, entry.batchId],
+  );
+  return rows[0].isEdited || (rows[0].isFromBatch && (await isSongUsed(client, keptId)));
+}
+
+async function canUndoEntry(
+  client: Queryable,
+  entry: ImportedEntry,
+  stored: StoredSong,
+): Promise<boolean> {
+  const { songId, previous } = entry;
+  const isMerged = stored.mergedIntoId !== null;
+  if (stored.importHash !== entry.importHash || isMerged !== (entry.outcome === 'merged'))
+    return false;
+  if (stored.mergedIntoId && (await isMergeNeeded(client, entry, stored.mergedIntoId)))
+    return false;
+  if (previous?.song.status === 'published') return true;
+  return !(await isSongUsed(client, songId)) && !(await isSongReferenced(client, songId));
+}
+
+async function undoEntry(
+  client: Queryable,
+  entry: ImportedEntry,
+  stored: StoredSong,
+): Promise<void> {
+  const { songId, previous } = entry;
+  if (stored.mergedIntoId) await undoMerge(client, stored.mergedIntoId, songId, null);
+  if (previous) {
+    const write = { ...previous.song, importHash: previous.importHash ?? undefined };
+    await saveSongRevisions(client, [write], { kind: 'revert', editorId: null });
+    await client.query('UPDATE songs SET permission = $2 WHERE id = $1', [
+      songId,
+      previous.permission,
+    ]);
+  } else {
+    await deleteFingerprint(client, getFingerprint(stored.song));
+    await client.query('DELETE FROM songs WHERE id = $1', [songId]);
+  }
+}
+
+/** Undoes the latest songs of a batch. A song that has since been changed or used is retained. */
+export async function runUndoStep(client: Queryable, batchId: string): Promise<void> {
+  await lockCatalog(client);
+  const { permission } = await lockBatch(client, batchId, UNDOABLE_STATUSES);
+  const { rows: entries } = await client.query<ImportedEntry>(
+    `SELECT batch_id AS "batchId", index, outcome, song_id AS "songId", import_hash AS "importHash",
+       previous_song AS previous
+     FROM import_entries WHERE batch_id = $1 AND outcome = ANY ($2) ORDER BY index DESC LIMIT $3`,
+    [batchId, UNDOABLE_OUTCOMES, IMPORT_STEP_SIZE],
+  );
+  for (const entry of entries) {
+    const stored = await findStoredSong(client, entry.songId);
+    const isRetained = stored && !(await canUndoEntry(client, entry, stored));
+    if (stored && !isRetained) await undoEntry(client, entry, stored);
+    await client.query(
+      'UPDATE import_entries SET outcome = $3, song_id = $4 WHERE batch_id = $1 AND index = $2',
+      [batchId, entry.index, isRetained ? 'retained' : 'undone', isRetained ? entry.songId : null],
+    );
+  }
+  const status = entries.length < IMPORT_STEP_SIZE ? 'undone' : 'undoing';
+  await updateBatch(client, batchId, { status, permission });
+}
