@@ -42,7 +42,10 @@ export const LIBRARY_GROUPS: LibraryGroup[] = [
     isForEditors: true,
     links: [
       { name: 'review', href: '/review', icon: 'rule' },
+      { name: 'duplicates', href: '/editor/duplicates', icon: 'call-merge' },
+      { name: 'hidden', href: '/editor/hidden', icon: 'visibility-off' },
       { name: 'import', href: '/editor/import', icon: 'upload' },
+      { name: 'export', href: '/editor/export', icon: 'download' },
     ],
   },
 ];

@@ -1,4 +1,4 @@
-import { EXPORT_FORMATS, type ExportFormat, type Song } from '@stuti/types';
+import { EXPORT_FORMAT_NAMES, EXPORT_FORMATS, type ExportFormat, type Song } from '@stuti/types';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +7,6 @@ import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { showSnackbar } from '@/components/snackbar-store';
 import { saveFile } from '@/services/device/sharing';
-
-const FORMAT_NAMES: Record<ExportFormat, string> = {
-  chordpro: 'ChordPro',
-  openlyrics: 'OpenLyrics',
-  jsonl: 'JSON Lines',
-};
 
 interface ExportSheetProps {
   song: Song;
@@ -36,7 +30,7 @@ export function ExportSheet({ song, onClose }: ExportSheetProps): ReactElement {
           <ListRow
             key={format}
             icon="description"
-            title={FORMAT_NAMES[format]}
+            title={EXPORT_FORMAT_NAMES[format]}
             onPress={() => exportSong(format)}
           />
         ))}

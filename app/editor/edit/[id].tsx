@@ -1,0 +1,5 @@
+import { createEditorRoute } from '@/features/shell/create-editor-route';
+
+export default createEditorRoute(
+  async () => (await import('@/features/shell/lazy-screens')).EditSongScreen,
+);

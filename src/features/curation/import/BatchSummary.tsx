@@ -1,0 +1,68 @@
+import type { ImportBatchDetail, ImportEntryOutcome } from '@stuti/types';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Tag } from '@/components/Tag';
+import { Text } from '@/components/Text';
+
+const OUTCOMES: ImportEntryOutcome[] = [
+  'added',
+  'merged',
+  'updated',
+  'unchanged',
+  'undone',
+  'retained',
+];
+
+function Figure({ label, count = 0 }: { label: string; count?: number }): ReactElement | null {
+  const { t } = useTranslation('curation');
+  if (count === 0) return null;
+  return (
+    <View accessible role="group" aria-label={`${label}: ${count}`} className="max-w-full">
+      <Text variant="title">{t('batch.number', { value: count })}</Text>
+      <Text variant="caption" color="muted">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+function useBatchNote(batch: ImportBatchDetail): string | null {
+  const { t } = useTranslation('curation');
+  if (batch.status === 'preview') return t('batch.previewNote');
+  if (batch.outcomeCounts.retained) return t('batch.retainedNote');
+  if (batch.permission) return `${t('permission.label')}: ${batch.permission}`;
+  const hasHiddenSongs = batch.unknownRightsCount > 0 && batch.outcomeCounts.added;
+  return hasHiddenSongs ? t('batch.hiddenNote') : null;
+}
+
+export function BatchSummary({ batch }: { batch: ImportBatchDetail }): ReactElement {
+  const { t } = useTranslation('curation');
+  const note = useBatchNote(batch);
+  return (
+    <Card className="gap-3">
+      <Tag
+        label={t(`batch.statuses.${batch.status}`)}
+        tone={batch.status === 'imported' ? 'success' : 'neutral'}
+      />
+      <View className="flex-row flex-wrap gap-x-8 gap-y-3">
+        <Figure label={t('batch.files')} count={batch.fileCount} />
+        {batch.status === 'preview' && <Figure label={t('batch.songs')} count={batch.songCount} />}
+        {OUTCOMES.map((outcome) => (
+          <Figure
+            key={outcome}
+            label={t(`outcomes.${outcome}`)}
+            count={batch.outcomeCounts[outcome]}
+          />
+        ))}
+        <Figure label={t('filters.problems')} count={batch.problemCount} />
+      </View>
+      {note ? (
+        <Text variant="small" color="muted">
+          {note}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,68 @@
+import { MAX_TITLE_QUERY_LENGTH } from '@stuti/core/curation/curation-schemas';
+import type { HiddenSong } from '@stuti/types';
+import { useRouter } from 'expo-router';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import { useLanguageName } from '@/i18n/useLanguageName';
+import { useCurationPages } from '../useCurationQueries';
+
+function HiddenSongRow({ song }: { song: HiddenSong }): ReactElement {
+  const { t } = useTranslation('curation');
+  const router = useRouter();
+  const getLanguageName = useLanguageName();
+  const cause = t(song.rights === 'unknown' ? 'rights.unknown' : 'hidden.byEditor');
+  return (
+    <ListGroup>
+      <ListRow
+        icon={song.rights === 'unknown' ? 'copyright' : 'visibility-off'}
+        title={song.title}
+        subtitle={`${getLanguageName(song.language)} · ${cause}`}
+        onPress={() => router.push(`/editor/song/${song.id}`)}
+      />
+    </ListGroup>
+  );
+}
+
+export function HiddenSongsScreen(): ReactElement {
+  const { t } = useTranslation(['curation', 'library']);
+  const [text, setText] = useState('');
+  const q = useDeferredValue(text.trim());
+  const songs = useCurationPages(['hidden', q], (api, page) => api.listHiddenSongs({ q, page }));
+  const empty = q ? (
+    <EmptyState icon="search-off" title={t('hidden.noMatch')} />
+  ) : (
+    <EmptyState
+      icon="visibility"
+      title={t('hidden.emptyTitle')}
+      message={t('hidden.emptyMessage')}
+    />
+  );
+  return (
+    <Screen title={t('library:links.hidden')} backHref="/library" isScrollable={false}>
+      <View className="px-gutter pb-3 pt-1">
+        <TextField
+          label={t('hidden.search')}
+          value={text}
+          onChangeText={setText}
+          maxLength={MAX_TITLE_QUERY_LENGTH}
+          autoCorrect={false}
+          enterKeyHint="search"
+        />
+      </View>
+      <PagedList
+        query={songs}
+        gap={8}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <HiddenSongRow song={item} />}
+        empty={empty}
+      />
+    </Screen>
+  );
+}
