@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { HardwareKeyboard } from '@/components/keyboard/HardwareKeyboard';
 import { SyncManager } from '@/features/sync/SyncManager';
 import { useDownloadUpdates } from '@/services/downloads/useDownloadUpdates';
 import { useProfileSync } from '@/services/session/useProfileSync';
@@ -7,5 +8,10 @@ import { useProfileSync } from '@/services/session/useProfileSync';
 export function BackgroundTasks(): ReactElement {
   useProfileSync();
   useDownloadUpdates();
-  return <SyncManager />;
+  return (
+    <>
+      <SyncManager />
+      <HardwareKeyboard />
+    </>
+  );
 }

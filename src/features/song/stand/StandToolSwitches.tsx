@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { canReceiveKeys } from '@/components/keyboard/HardwareKeyboard';
 import { ListGroup } from '@/components/ListGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
@@ -29,7 +29,7 @@ export function StandToolSwitches({ tools, onChange }: StandToolSwitchesProps): 
           onChange={(hasTempoPulse) => onChange({ ...tools, hasTempoPulse })}
         />
       </ListGroup>
-      {Platform.OS === 'web' && (
+      {canReceiveKeys() && (
         <Text variant="small" color="muted">
           {t('stand.pedalHint')}
         </Text>

@@ -14,7 +14,7 @@ type ScrollHandlers = Required<
 
 export interface ScrollController {
   attachView(view: ScrollView | null): void;
-  scrollProps: ScrollHandlers;
+  scrollProps: ScrollHandlers & ScrollViewProps;
   /** Accumulates fractions of a pixel, and yields while the user drags. */
   scrollBy(distance: number): void;
   /** Returns false when there is no further page in `direction`. */
@@ -43,6 +43,8 @@ export function createScrollController(): ScrollController {
       view = scrollView;
     },
     scrollProps: {
+      // On Android a pedal's arrow key also moves the focus, which must not scroll the song.
+      scrollsChildToFocus: false,
       onScroll({ nativeEvent: { contentOffset } }) {
         if (Math.abs(contentOffset.y - offset) > OFFSET_TOLERANCE) offset = contentOffset.y;
       },

@@ -1,0 +1,2 @@
+/** Maps a `KeyboardEvent.key` to its handler. */
+export type Shortcuts = Record<string, (() => void) | undefined>;
