@@ -1,13 +1,23 @@
-import type { ReactElement, Ref } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { Platform, ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollViewContext } from './keyboard/useRevealField';
 
 /** A ScrollView whose buttons work while the keyboard is open, and that arrow keys can scroll. */
-export function ScrollArea(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+export function ScrollArea({
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => scrollViewRef.current!, []);
+
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      tabIndex={Platform.select({ web: 0 })}
-      {...props}
-    />
+    <ScrollViewContext value={scrollViewRef}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={Platform.select({ web: 0 })}
+        {...props}
+      />
+    </ScrollViewContext>
   );
 }

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
+import { shareText } from '@/services/device/sharing';
+import { testOnIos } from '../../test/native/platform-tests';
 import { renderScreen } from '../../test/native/render-screen';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -27,6 +29,13 @@ test("Android's back button or VoiceOver's escape gesture closes a sheet", async
     screen.getByText('G major'),
     Platform.OS === 'ios' ? 'accessibilityEscape' : 'requestClose',
   );
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+testOnIos("a sheet closes instead of covering the system's share sheet", async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const onClose = await renderSheet();
+  await act(() => shareText('https://stuti.test/song/1'));
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });
 

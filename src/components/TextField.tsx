@@ -5,6 +5,7 @@ import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/theme/theme-context';
 import { useScriptFont } from '@/theme/useScriptFont';
 import { FieldFrame } from './FieldFrame';
+import { useRevealField } from './keyboard/useRevealField';
 import { Text } from './Text';
 
 const MONOSPACE_FAMILY = Platform.select({ ios: 'Menlo', default: 'monospace' });
@@ -24,6 +25,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { fontFamily, script } = useScriptFont(props.value || props.placeholder || '', 'sans');
   const [isFocused, setIsFocused] = useState(false);
   const messageId = useId();
+  useRevealField(isFocused);
 
   return (
     <FieldFrame
@@ -40,6 +42,8 @@ export function TextField(props: TextFieldProps): ReactElement {
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? messageId : undefined}
+        // Phones ignore `aria-describedby`.
+        accessibilityHint={error || hint}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}

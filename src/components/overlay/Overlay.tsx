@@ -13,6 +13,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme-context';
 import { ThemeScope } from '@/theme/ThemeScope';
+import { ScrollViewContext } from '../keyboard/useRevealField';
 import { SnackbarHost } from '../SnackbarHost';
 import type { OverlayWindowProps } from './overlay-props';
 import { registerOverlay } from './overlay-store';
@@ -59,9 +60,14 @@ export function Overlay({
                 'flex-1 items-center',
                 isCentered ? 'justify-center p-6' : 'justify-end pt-10',
               )}
-              style={{ marginTop: insets.top, marginBottom: isCentered ? insets.bottom : 0 }}
+              style={{
+                marginTop: insets.top,
+                marginRight: insets.right,
+                marginBottom: isCentered ? insets.bottom : 0,
+                marginLeft: insets.left,
+              }}
             >
-              {children}
+              <ScrollViewContext value={null}>{children}</ScrollViewContext>
               <View pointerEvents="box-none" className="absolute inset-x-0 top-0 px-gutter pt-2">
                 <SnackbarHost overlayId={overlayId} />
               </View>

@@ -65,7 +65,9 @@ export function SearchField({ form, onSubmit }: SearchFieldProps): ReactElement 
         maxLength={MAX_QUERY_LENGTH}
         className={clsx(
           'min-h-target min-w-0 flex-1 bg-card pl-3 text-ink web:outline-none web:placeholder-shown:text-ink',
-          script === 'latin' ? 'text-body' : 'text-body-indic',
+          // A line height would misalign the text of an input on iOS.
+          'text-[1rem]',
+          script === 'latin' ? 'web:text-body' : 'web:text-body-indic',
         )}
         style={{ fontFamily }}
       />

@@ -2,9 +2,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { registerAccountCleanup } from '../session/account-cleanup';
+import { sanitizeFileName } from './file-name';
 import type { ExportedFile, ShareOutcome } from './sharing-types';
-
-const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%]/g;
+import { notifySystemDialogOpening } from './system-dialog';
 
 function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
@@ -17,14 +17,16 @@ registerAccountCleanup(() => {
 });
 
 export async function shareText(text: string): Promise<ShareOutcome> {
+  notifySystemDialogOpening();
   await Share.share({ message: text });
   return 'shared';
 }
 
 /** Opens the share sheet, from which the user saves or sends the file. */
 export async function saveFile({ name, mimeType, content }: ExportedFile): Promise<void> {
-  const file = new File(getExportDirectory(), name.replace(RESERVED_FILE_NAME_CHARACTERS, '-'));
+  const file = new File(getExportDirectory(), sanitizeFileName(name));
   file.create({ intermediates: true, overwrite: true });
   file.write(content);
+  notifySystemDialogOpening();
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
