@@ -1,9 +1,10 @@
 import { useRouter } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { useHardwareBack } from '@/components/useHardwareBack';
 import { updatePreferences } from '@/services/preferences/preferences-store';
 import { InterfaceLanguageStep } from './InterfaceLanguageStep';
 import { SongLanguagesStep } from './SongLanguagesStep';
@@ -12,15 +13,8 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('welcome');
   const router = useRouter();
   const [isLastStep, setIsLastStep] = useState(false);
-
-  useEffect(() => {
-    if (!isLastStep || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setIsLastStep(false);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isLastStep]);
+  const showPreviousStep = isLastStep ? () => setIsLastStep(false) : undefined;
+  useHardwareBack(showPreviousStep);
 
   function finishWelcome(): void {
     updatePreferences({ hasSeenWelcome: true });
@@ -34,7 +28,7 @@ export function WelcomeScreen(): ReactElement {
       title=""
       width="form"
       hasBackButton={isLastStep}
-      onBack={() => setIsLastStep(false)}
+      onBack={showPreviousStep}
       actions={<Button variant="text" label={t('skip')} onPress={finishWelcome} />}
       footer={
         <Button

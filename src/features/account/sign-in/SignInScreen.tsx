@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Screen } from '@/components/Screen';
 import { useGoBack } from '@/components/useGoBack';
+import { useHardwareBack } from '@/components/useHardwareBack';
 import { useSession } from '@/services/session/useSession';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
@@ -15,6 +16,8 @@ export function SignInScreen(): ReactElement {
   const [step, setStep] = useState<'email' | 'code'>('email');
   const leaveScreen = useEffectEvent(useGoBack());
   const shouldLeave = useIsFocused() && user !== null && !isExpired;
+  const showPreviousStep = step === 'code' ? () => setStep('email') : undefined;
+  useHardwareBack(showPreviousStep);
 
   useEffect(() => {
     if (shouldLeave) leaveScreen();
@@ -26,11 +29,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen
-      title={t('signIn.title')}
-      width="form"
-      onBack={step === 'code' ? () => setStep('email') : undefined}
-    >
+    <Screen title={t('signIn.title')} width="form" onBack={showPreviousStep}>
       <OfflineNotice message={t('common:offline.message')} />
       {step === 'email' ? (
         <EmailStep initialEmail={email} onContinue={showCodeStep} />
