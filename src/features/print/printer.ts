@@ -4,8 +4,15 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { saveFile } from '@/services/device/sharing';
 import type { Printer } from './print-types';
 
-/** A4 in points. Only iOS reads `margins`; Android takes them from the page's CSS. */
-const PAGE = { width: 595, height: 842, margins: { top: 42, right: 42, bottom: 42, left: 42 } };
+/** A4 in points. */
+const PAGE = {
+  width: 595,
+  height: 842,
+  // Only iOS reads these. Android takes the margins from the page's CSS.
+  margins: { top: 42, right: 42, bottom: 42, left: 42 },
+  // Android's web view would otherwise apply the system's text size to the paper.
+  textZoom: 100,
+};
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const CANCELLATION_CODE = 'ERR_PRINT_INCOMPLETE';

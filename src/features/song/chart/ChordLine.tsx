@@ -28,18 +28,18 @@ function Segment({
 }: SharedProps & { segment: ChartSegment }): ReactElement {
   const { chord, annotation, text } = segment;
   const lyric = (
-    <Text className="max-w-full text-ink" style={typography.lyric}>
+    <Text className="max-w-full text-ink" allowFontScaling={false} style={typography.lyric}>
       {text || ZERO_WIDTH_SPACE}
     </Text>
   );
   if (chord === undefined && annotation === undefined) return lyric;
 
   const label = chord ? (
-    <Text testID="chord" className="text-chord" style={typography.chord}>
+    <Text testID="chord" className="text-chord" allowFontScaling={false} style={typography.chord}>
       <ChordLabel symbol={chord} />
     </Text>
   ) : (
-    <Text className="text-muted" style={typography.annotation}>
+    <Text className="text-muted" allowFontScaling={false} style={typography.annotation}>
       {annotation}
     </Text>
   );

@@ -40,12 +40,12 @@ export const SectionView = memo(function SectionView(props: SectionViewProps): R
           {words ? (
             <ChordLine words={words} typography={typography} onChordPress={onChordPress} />
           ) : (
-            <NativeText className="text-ink" style={typography.lyric}>
+            <NativeText className="text-ink" allowFontScaling={false} style={typography.lyric}>
               {text}
             </NativeText>
           )}
           {latinText !== null && (
-            <NativeText className="text-muted" style={typography.latin}>
+            <NativeText className="text-muted" allowFontScaling={false} style={typography.latin}>
               {latinText}
             </NativeText>
           )}

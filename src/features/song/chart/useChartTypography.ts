@@ -4,7 +4,7 @@ import { LINE_HEIGHT_RATIOS } from '@stuti/tokens';
 import type { Chart, LyricScript } from '@stuti/types';
 import { rem } from 'nativewind';
 import { useMemo } from 'react';
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, useWindowDimensions, type TextStyle } from 'react-native';
 import { useLayout } from '@/theme/useLayout';
 import { useScriptFont } from '@/theme/useScriptFont';
 import { useReaderSettings } from '../reader-settings-store';
@@ -35,9 +35,13 @@ export interface ChartTypography {
   sectionGap: number;
 }
 
-/** Phones apply the system's text size themselves. A browser applies its own only to rem lengths. */
-function getBrowserTextScale(): number {
-  return Platform.OS === 'web' ? rem.get() / DEFAULT_BROWSER_FONT_SIZE : 1;
+/**
+ * Chart text sets `allowFontScaling={false}` and is scaled here. The system would leave the gaps
+ * between words unscaled, and Android 14 enlarges line heights less than glyphs.
+ */
+function useSystemTextScale(): number {
+  const { fontScale } = useWindowDimensions();
+  return Platform.OS === 'web' ? rem.get() / DEFAULT_BROWSER_FONT_SIZE : fontScale;
 }
 
 function createTextStyle(
@@ -64,7 +68,7 @@ export function useChartTypography(
   const textScale = useReaderSettings((settings) => settings.textScale);
   const spacingScale = useReaderSettings((settings) => settings.spacingScale);
   const fontSize =
-    (useLayout().isTablet ? TABLET_FONT_SIZE : PHONE_FONT_SIZE) * textScale * getBrowserTextScale();
+    (useLayout().isTablet ? TABLET_FONT_SIZE : PHONE_FONT_SIZE) * textScale * useSystemTextScale();
 
   return useMemo(() => {
     const chordSize = fontSize * RATIOS.chord;
