@@ -1,3 +1,4 @@
+import { getRandomValues } from 'expo-crypto';
 import { showSnackbar } from '@/components/snackbar-store';
 import type { Services } from '@/services/services';
 import { createSessionManager } from '@/services/session/session-manager';
@@ -7,6 +8,9 @@ import { MemoryDatabase } from './memory-database';
 import { createMemoryRealtime } from './memory-realtime';
 import { addMemorySongs } from './memory-songs';
 import { seedMemoryAccounts } from './seed-memory-accounts';
+
+// Session codes come from `crypto.getRandomValues`, which Hermes lacks.
+globalThis.crypto ??= { getRandomValues } as Crypto;
 
 function showSignInCode(email: string, code: string): void {
   const message = `Sign-in code for ${email}: ${code}`;
