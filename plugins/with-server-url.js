@@ -2,6 +2,8 @@ const { withAndroidManifest, withInfoPlist } = require('expo/config-plugins');
 const { withBuildProperties } = require('expo-build-properties');
 const { parseServerUrl } = require('./server-url');
 
+/** The Expo commands that build a phone app. Xcode and Gradle run the first. */
+const PHONE_BUILD_COMMANDS = ['export:embed', 'run:android', 'run:ios'];
 const LINK_PATH_PREFIXES = ['/song/', '/shared/', '/community/', '/display/', '/band/', '/join'];
 const LOCAL_NETWORK_PURPOSE = 'Stuti gets its songs from a server on your local network.';
 
@@ -42,12 +44,13 @@ function withPlainHttp(config) {
  */
 module.exports = function withServerUrl(config) {
   const text = process.env.EXPO_PUBLIC_SERVER_URL;
-  // Xcode and Gradle run this Expo command, which inlines the variable in the release bundle.
-  const isEmbeddingBundle = process.argv.includes('export:embed');
-  if (!text && !isEmbeddingBundle) {
+  const isPhoneBuild = PHONE_BUILD_COMMANDS.some((command) => process.argv.includes(command));
+  if (!text && !isPhoneBuild) {
     // The web build needs no address. These callbacks run only in `expo prebuild`.
     return withInfoPlist(withAndroidManifest(config, requireServerUrl), requireServerUrl);
   }
-  const { protocol, hostname } = parseServerUrl(text);
-  return protocol === 'https:' ? withAppLinks(config, hostname) : withPlainHttp(config);
+  const { protocol, hostname, origin } = parseServerUrl(text);
+  // The app reads `extra`, because Metro's cache can keep an earlier value of `process.env`.
+  const appConfig = { ...config, extra: { ...config.extra, serverUrl: origin } };
+  return protocol === 'https:' ? withAppLinks(appConfig, hostname) : withPlainHttp(appConfig);
 };

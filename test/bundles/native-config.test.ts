@@ -11,15 +11,20 @@ async function introspectConfig(serverUrl: string) {
     ['expo', 'config', '--type', 'introspect', '--json'],
     { env: { ...process.env, EXPO_NO_DOTENV: '1', EXPO_PUBLIC_SERVER_URL: serverUrl } },
   );
-  const { android, ios } = JSON.parse(stdout)._internal.modResults;
+  const { extra, _internal } = JSON.parse(stdout);
+  const { android, ios } = _internal.modResults;
   const [application] = android.manifest.manifest.application;
-  return { android, ios, application, activity: application.activity[0] };
+  return { extra, android, ios, application, activity: application.activity[0] };
 }
 
 describe('a build for an HTTPS server', () => {
   let config;
   beforeAll(async () => {
     config = await introspectConfig('https://songs.stuti.test');
+  });
+
+  test("the app receives the server's address", () => {
+    expect(config.extra.serverUrl).toBe('https://songs.stuti.test');
   });
 
   test('Android refuses plain HTTP', () => {
@@ -62,6 +67,13 @@ describe('a build for an HTTPS server', () => {
       key: 'AsyncStorage_db_size_in_MB',
       value: '1024',
     });
+  });
+
+  test('a right-to-left system language does not reverse the words of a chord line', () => {
+    const setting = config.android.strings.resources.string.find(
+      ({ $ }) => $.name === 'ExpoLocalization_supportsRTL',
+    );
+    expect(setting._).toBe('false');
   });
 
   test('connecting a pedal does not recreate the Android activity', () => {
