@@ -11,12 +11,13 @@ const INDEXED_COLUMNS = `
   books, original_key AS "originalKey", time_signature AS "timeSignature",
   variant_lines AS "variantLines"`;
 
+// The subquery hides the number of ids from the planner, which then reuses one plan.
 const RESULTS_STATEMENT = `
   SELECT ${LATEST_REVISION_EXPRESSION} AS revision, json_agg(song) AS songs
   FROM (
     SELECT ${SONG_SUMMARY_COLUMNS}, alt_titles AS "altTitles",
       variant_lines AS "variantLines", CASE WHEN id = ANY ($2) THEN body ELSE '' END AS body
-    FROM songs WHERE id = ANY ($1) AND status <> 'hidden'
+    FROM songs WHERE id = ANY (ARRAY(SELECT unnest($1::uuid[]))) AND status <> 'hidden'
   ) AS song`;
 
 /** Answers from an index in this process, which catches up with the database before each answer. */

@@ -1,7 +1,7 @@
 import type { Page, Song, SongFilters, SongQuery, SongResult } from '@stuti/types';
 import type { DownloadManager } from '../downloads/download-manager';
 import type { DownloadStore } from '../downloads/download-store';
-import { getCachedFacets, listCachedSongs } from './cached-song-catalog';
+import { CachedSongCatalog } from './cached-song-catalog';
 import type { Catalog } from './catalog';
 
 /** Puts cached songs, which match by title, before the first result that matches by lyrics. */
@@ -17,6 +17,8 @@ export function createDeviceCatalog(
   downloads: Pick<DownloadManager, 'listLanguages' | 'getStore'>,
   loadCachedSongs: () => Promise<Song[]>,
 ): Catalog {
+  const cache = new CachedSongCatalog();
+
   /** Returns null when no language of `filters` is downloaded, or the store cannot be read. */
   async function readDownloads<Answer>(
     { lang }: SongFilters,
@@ -39,19 +41,19 @@ export function createDeviceCatalog(
     const otherSongs = (await loadCachedSongs()).filter(
       (song) => !languages.includes(song.language),
     );
-    return otherSongs.length > 0 ? mergePages(page, listCachedSongs(otherSongs, query)) : page;
+    return otherSongs.length > 0 ? mergePages(page, cache.listSongs(otherSongs, query)) : page;
   }
 
   return {
     async listSongs(query) {
       const page = await readDownloads(query, (store) => store.listSongs(query));
       if (page) return { ...(await addCachedMatches(page, query)), source: 'download' };
-      return { ...listCachedSongs(await loadCachedSongs(), query), source: 'cache' };
+      return { ...cache.listSongs(await loadCachedSongs(), query), source: 'cache' };
     },
     async getFacets(filters = {}) {
       const listing = await readDownloads(filters, (store) => store.getFacets(filters));
       if (listing) return { ...listing, source: 'download' };
-      return { ...getCachedFacets(await loadCachedSongs(), filters), source: 'cache' };
+      return { ...cache.getFacets(await loadCachedSongs(), filters), source: 'cache' };
     },
   };
 }

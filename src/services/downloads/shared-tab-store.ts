@@ -7,6 +7,8 @@ import { openSqliteStore } from './open-sqlite-store';
  * the store, every tab calls that one, and another takes over when it closes.
  */
 export function createSharedTabStore(): DownloadStore {
+  // Without this request, a browser that is short of space may delete the downloads.
+  navigator.storage.persist().catch(console.warn);
   const tab = new Tab('stuti-downloads');
   // Leadership lasts as long as the tab, so this settles only when the store fails to open.
   const openFailure = new Promise<never>((_resolve, reject) => {

@@ -22,8 +22,19 @@ import {
 import type { DownloadStore } from './download-store';
 import { deleteSnapshot, readSnapshot, writeSnapshot } from './index-snapshot';
 
-// Small batches let the interface respond while every song is indexed again.
 const INDEXING_BATCH_SIZE = 100;
+const MAX_BLOCKING_MS = 40;
+
+/** Yields to the event loop between songs, because a phone takes milliseconds over each. */
+async function indexSongs(index: CatalogIndex, songs: Song[]): Promise<void> {
+  let startTime = Date.now();
+  for (const song of songs) {
+    index.setSong(song);
+    if (Date.now() - startTime < MAX_BLOCKING_MS) continue;
+    await new Promise((resolve) => setTimeout(resolve));
+    startTime = Date.now();
+  }
+}
 
 export class SqliteDownloadStore implements DownloadStore {
   private index: CatalogIndex | null = null;
@@ -47,7 +58,7 @@ export class SqliteDownloadStore implements DownloadStore {
       await this.changeSongs(() => writeChanges(this.database, language, changes));
       const movedSongs = await findSongs(this.database, changes.removedIds);
       for (const id of changes.removedIds) index.removeSong(id);
-      for (const song of [...movedSongs, ...changes.songs]) index.setSong(song);
+      await indexSongs(index, [...movedSongs, ...changes.songs]);
     });
   }
 
@@ -117,7 +128,7 @@ export class SqliteDownloadStore implements DownloadStore {
     let songs: Song[] = [];
     do {
       songs = await listSongsAfter(this.database, songs.at(-1)?.id ?? '', INDEXING_BATCH_SIZE);
-      for (const song of songs) index.setSong(song);
+      await indexSongs(index, songs);
     } while (songs.length === INDEXING_BATCH_SIZE);
     return index;
   }

@@ -3,7 +3,7 @@ import { foldDigits } from '../search/fold-text';
 
 export const MIN_SONG_YEAR = 1500;
 
-export function isSongYear(year: number): boolean {
+function isSongYear(year: number): boolean {
   return Number.isInteger(year) && year >= MIN_SONG_YEAR && year <= new Date().getFullYear();
 }
 

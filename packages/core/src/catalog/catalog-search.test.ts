@@ -217,6 +217,11 @@ describe('changes', () => {
     expect(catalog.findIndexes('silver')).toEqual([SEGMENT_SIZE + 1]);
   });
 
+  it('finds a field that only a later segment has', () => {
+    const catalog = createCatalog(...Array(SEGMENT_SIZE).fill('Filler'), { artists: ['Asha'] });
+    expect(catalog.findIndexes('asha')).toEqual([SEGMENT_SIZE]);
+  });
+
   it('answers the same after a snapshot is restored', () => {
     const { index } = createCatalog(
       'Amber river',

@@ -14,6 +14,10 @@ import type { SearchQuery } from './search-query';
 
 const EMPTY_TEXT = new Uint8Array(0);
 
+function areEqual(left: Uint8Array, right: Uint8Array): boolean {
+  return left.length === right.length && left.every((code, index) => code === right[index]);
+}
+
 /** The sound codes and the inverted index of one field of every song, addressed by slot. */
 export class TextIndex {
   private readonly segments: IndexSegment[];
@@ -30,9 +34,10 @@ export class TextIndex {
     this.segments = segmentBytes.map((bytes) => readSegment(bytes, options));
   }
 
-  /** `slot` is one that was set before, or the next after those. */
   setText(slot: number, text: string): void {
     const sounds = text ? encodeSounds(text).subarray(0, MAX_TEXT_SOUND_COUNT) : EMPTY_TEXT;
+    // An edit to a song's key or topics leaves its texts, and so their segments, as they are.
+    if (areEqual(sounds, this.getSounds(slot))) return;
     const range = { start: this.pendingLength, end: this.pendingLength + sounds.length };
     if (range.end > this.pendingSounds.length) {
       const largerBuffer = new Uint8Array(2 * range.end);
@@ -42,7 +47,9 @@ export class TextIndex {
     this.pendingSounds.set(sounds, range.start);
     this.pendingLength = range.end;
     this.pendingRanges.set(slot, range);
-    if (this.pendingRanges.size >= SEGMENT_SIZE) this.flush();
+    // Flushing at the end of a segment builds each segment once during a bulk load.
+    const isSegmentEnd = (slot + 1) % SEGMENT_SIZE === 0;
+    if (isSegmentEnd || this.pendingRanges.size >= SEGMENT_SIZE) this.flush();
   }
 
   getSounds(slot: number): Uint8Array {
@@ -62,10 +69,13 @@ export class TextIndex {
     return this.segments.map((segment) => segment.bytes);
   }
 
-  /** Rebuilds the segments that have pending texts. */
+  /** Builds the segments that have pending texts, and any missing ones before them. */
   private flush(): void {
     const slots = [...this.pendingRanges.keys()];
-    for (const segmentIndex of new Set(slots.map((slot) => Math.floor(slot / SEGMENT_SIZE)))) {
+    const changedIndexes = new Set(slots.map((slot) => Math.floor(slot / SEGMENT_SIZE)));
+    const lastChangedIndex = Math.max(...changedIndexes);
+    for (let segmentIndex = 0; segmentIndex <= lastChangedIndex; segmentIndex++) {
+      if (this.segments[segmentIndex] && !changedIndexes.has(segmentIndex)) continue;
       const texts = Array.from({ length: SEGMENT_SIZE }, (_, textIndex) =>
         this.getSounds(segmentIndex * SEGMENT_SIZE + textIndex),
       );
