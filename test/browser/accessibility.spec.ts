@@ -13,6 +13,7 @@ const PATHS = [
   '/browse/songs?facet=christmas',
   '/community',
   '/contribute',
+  `/contribute?song=${songId}&mode=chords`,
   '/credits',
   '/downloads',
   '/editor/import',

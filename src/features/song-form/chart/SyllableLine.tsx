@@ -20,7 +20,7 @@ function SyllableButton({ slot, onPress }: { slot: ChordSlot; onPress: () => voi
       aria-label={[slot.text, chordText].filter(Boolean).join(', ')}
       onPress={onPress}
       className={clsx(
-        'min-h-target min-w-[44px] max-w-full items-center px-1.5 py-1',
+        'min-h-target min-w-target max-w-full items-center px-1.5 py-1',
         chordText ? 'bg-tonal' : 'bg-page',
       )}
     >
