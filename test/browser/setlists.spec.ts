@@ -119,6 +119,20 @@ test("the editor's address opens the read-only page for someone else", async ({ 
   await expect(page).toHaveURL(`/community/${id}`);
 });
 
+test('a long list draws only its visible rows, also behind the editor', async ({ page, stack }) => {
+  const { api } = await signInBrowser(page, stack);
+  for (let week = 1; week <= 60; week += 1)
+    await api.userData.createSetlist({ name: `Week ${week}` });
+  const cards = page.getByTestId('setlist-card');
+  await page.goto('/setlists');
+  await cards.filter({ hasText: 'Week 60' }).click();
+  await expect.poll(api.userData.listHistory).toMatchObject({ total: 1 });
+  expect(await cards.count()).toBeLessThan(30);
+  await getButton(page, 'Back').click();
+  await expect(cards.filter({ hasText: 'Week 60' })).toBeInViewport();
+  expect(await cards.count()).toBeLessThan(30);
+});
+
 test.describe('west of UTC', () => {
   test.use({ timezoneId: 'Pacific/Honolulu' });
 

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { LAYOUT } from '@stuti/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Skeleton } from '@/components/Skeleton';
+import { VirtualList } from '@/components/VirtualList';
 import { useSession } from '@/services/session/useSession';
 import { useIsUserDataLoaded } from '@/services/sync/useSyncEngine';
 import { useSyncStatus } from '@/services/sync/useSyncStatus';
@@ -36,11 +36,10 @@ export function UserDataList<Row>({
   empty,
 }: UserDataListProps<Row>): ReactElement {
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={getRowKey}
       renderItem={({ item }) => <View className="pt-3">{renderRow(item)}</View>}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: BOTTOM_PADDING }}
       ListHeaderComponent={<View className="gap-3">{header}</View>}
       ListEmptyComponent={
