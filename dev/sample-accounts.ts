@@ -9,7 +9,7 @@ interface SampleSetlist {
   copiers: SampleAccount[];
 }
 
-const MEMBER: SampleAccount = {
+export const MEMBER: SampleAccount = {
   email: 'member@stuti.test',
   displayName: 'Anita Thomas',
   role: 'member',
@@ -19,12 +19,12 @@ const EDITOR: SampleAccount = {
   displayName: 'Daniel Raj',
   role: 'editor',
 };
-const PRIYA: SampleAccount = {
+export const PRIYA: SampleAccount = {
   email: 'priya@stuti.test',
   displayName: 'Priya Selvam',
   role: 'member',
 };
-const KIRAN: SampleAccount = {
+export const KIRAN: SampleAccount = {
   email: 'kiran@stuti.test',
   displayName: 'Kiran Babu',
   role: 'member',

@@ -1,8 +1,10 @@
 import { findOrCreateUser, setUserRole } from '@stuti/server/accounts/user-queries';
 import { copySetlist } from '@stuti/server/community/copy-setlist';
 import { runTransaction, type Database } from '@stuti/server/database/pool';
+import { createSubmission } from '@stuti/server/submissions/create-submission';
 import { createSetlist } from '@stuti/server/user-data/setlist-writes';
 import { DEV_LOGINS, SAMPLE_SETLISTS, type SampleAccount } from './sample-accounts';
+import { SAMPLE_SUBMISSIONS } from './sample-submissions';
 
 export { DEV_LOGINS };
 
@@ -33,11 +35,21 @@ async function seedSetlists(database: Database): Promise<void> {
   }
 }
 
+async function seedSubmissions(database: Database): Promise<void> {
+  for (const { submitter, kind, content } of SAMPLE_SUBMISSIONS) {
+    const userId = await seedAccount(database, submitter);
+    await createSubmission(database, { userId, kind, content });
+  }
+}
+
 /**
- * Needs the sample songs. The logins are restored on every run, and the setlists are added on the
- * first only, so a developer's edits and deletions last.
+ * Needs the sample songs. The logins are restored on every run. Setlists and submissions are added
+ * on the first only, so a developer's edits and deletions last.
  */
 export async function seedAccounts(database: Database): Promise<void> {
-  if (!(await hasSampleAccounts(database))) await seedSetlists(database);
+  if (!(await hasSampleAccounts(database))) {
+    await seedSetlists(database);
+    await seedSubmissions(database);
+  }
   for (const login of DEV_LOGINS) await seedAccount(database, login);
 }

@@ -15,6 +15,7 @@ import { createNotFoundError, type MemoryContext } from './memory-context';
 import { createMemoryId } from './memory-id';
 import { findMemorySong } from './memory-songs';
 import {
+  createPendingSubmission,
   createSubmissionTable,
   getSubmissionPage,
   listOwnSubmissions,
@@ -39,16 +40,7 @@ export function createMemorySubmissionApi(context: MemoryContext): SubmissionApi
     user: User,
     { id = createMemoryId(), ...content }: { id?: string; kind: Result['kind'] },
   ): Result {
-    const submission = submissions.get(id) ?? {
-      ...content,
-      id,
-      userId: user.id,
-      submitterName: user.displayName,
-      status: 'pending',
-      reason: null,
-      songId: null,
-      createdAt: new Date().toISOString(),
-    };
+    const submission = submissions.get(id) ?? createPendingSubmission(user, { ...content, id });
     if (submission.userId !== user.id || submission.kind !== content.kind) {
       throw new ApiError(...SUBMISSION_ERRORS.idInUse);
     }

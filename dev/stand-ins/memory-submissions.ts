@@ -1,6 +1,6 @@
 import { createLookupResult } from '@stuti/core/submissions/song-lookup';
 import { SUBMISSION_PAGE_SIZE } from '@stuti/core/submissions/submission-rules';
-import type { LookupQuery, LookupResult, Page, Submission } from '@stuti/types';
+import type { LookupQuery, LookupResult, Page, Submission, User } from '@stuti/types';
 import { getMemoryCatalog } from './memory-catalog';
 import type { MemoryContext } from './memory-context';
 import type { MemoryDatabase } from './memory-database';
@@ -14,6 +14,21 @@ export function createSubmissionTable(database: MemoryDatabase): Map<string, Sub
     }
   });
   return submissions;
+}
+
+export function createPendingSubmission(
+  user: User,
+  fields: Pick<Submission, 'id' | 'kind'>,
+): Submission {
+  return {
+    ...fields,
+    userId: user.id,
+    submitterName: user.displayName,
+    status: 'pending',
+    reason: null,
+    songId: null,
+    createdAt: new Date().toISOString(),
+  } as Submission;
 }
 
 export function getSubmissionPage<Item>(items: Item[], page: number): Page<Item> {
