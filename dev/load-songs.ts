@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import { importSongs } from '@stuti/server/catalog/import-songs';
 import { installDefaultCollections } from '@stuti/server/collections/install-collections';
+import { importAndMergeSongs } from '@stuti/server/curation/duplicates/import-and-merge';
 import type { Database } from '@stuti/server/database/pool';
 import { OperatorError } from '@stuti/server/operations/operator-error';
 import { importSongPaths } from '@stuti/server/song-files/import-song-paths';
@@ -29,7 +29,7 @@ async function importSongsDirectory(database: Database, songsDirectory: string):
 
 /** Loads the samples, then SONGS_DIR or else the public-domain collections. */
 export async function loadSongs(database: Database): Promise<void> {
-  await importSongs(database, SAMPLE_SONGS);
+  await importAndMergeSongs(database, SAMPLE_SONGS);
   const songsDirectory = findSongsDirectory();
   if (songsDirectory) return importSongsDirectory(database, songsDirectory);
   if (/^(false|0|no|off)$/i.test(process.env.INSTALL_COLLECTIONS ?? '')) return;

@@ -1,3 +1,4 @@
+import { pruneVariantLines } from '@stuti/core/curation/variant-lines';
 import type { RevisionKind, RevisionOptions, Song } from '@stuti/types';
 import { createCurationError } from './memory-curation-error';
 import type { MemoryDatabase } from './memory-database';
@@ -36,7 +37,8 @@ export function writeMemorySong(
     revisions.push({ kind: 'import', editorId: null, song: storedSong });
   }
   const updateTime = Math.max(Date.now(), storedSong ? Date.parse(storedSong.updatedAt) + 1 : 0);
-  const savedSong = { ...song, updatedAt: new Date(updateTime).toISOString() };
+  const variantLines = pruneVariantLines(song, storedSong?.body);
+  const savedSong = { ...song, variantLines, updatedAt: new Date(updateTime).toISOString() };
   database.songs.set(song.id, savedSong);
   revisions.push({ kind, editorId, song: savedSong });
   if (permission) permissionsBySongId.set(song.id, permission);

@@ -67,6 +67,16 @@ describeContract('duplicates', (getBackend) => {
     ]);
   });
 
+  test('removing a verse removes its other wordings too', async () => {
+    const line = hymn.stanzas[2][1];
+    const body = lyricVersion.body.replace(line, `${line} evermore`);
+    await importRecords(curation, [chordVersion, { ...lyricVersion, body }]);
+    const { id, updatedAt } = await catalog.getSong(chordVersion.id);
+    const songDraft = { body: hymn.createVersion([0, 1]).body };
+    const { song } = await curation.editSong(id, { baseUpdatedAt: updatedAt, songDraft });
+    expect(song.variantLines).toEqual([]);
+  });
+
   describe('one song from two sources', () => {
     beforeEach(async () => {
       await importRecords(curation, [lyricVersion]);

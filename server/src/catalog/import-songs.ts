@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createSong, getSongId } from '@stuti/core/catalog/create-song';
-import type { SongRecord } from '@stuti/types';
+import type { Song, SongRecord } from '@stuti/types';
 import { runTransaction, type Database, type Queryable } from '../database/pool';
 import { lockCatalog, saveSongs, type SongWrite } from './save-songs';
 
@@ -15,6 +15,8 @@ export interface ImportedSong {
   id: string;
   outcome: ImportOutcome;
   needsPermission: boolean;
+  /** The song as it was written. Absent when the outcome is "unchanged". */
+  song?: Song;
 }
 
 export interface ImportOptions {
@@ -81,7 +83,7 @@ export async function importSongBatch(
       return { id, outcome: 'unchanged', needsPermission };
     }
     writes.push(write);
-    return { id, outcome: stored ? 'updated' : 'added', needsPermission };
+    return { id, outcome: stored ? 'updated' : 'added', needsPermission, song: write };
   });
   await saveSongs(client, writes);
   return results;

@@ -1,3 +1,4 @@
+import { pruneVariantLines } from '@stuti/core/curation/variant-lines';
 import type { RevisionOptions, Song } from '@stuti/types';
 import { lockCatalog, saveSongs, type SongWrite } from '../catalog/save-songs';
 import { findSong, SONG_COLUMNS } from '../catalog/song-queries';
@@ -46,7 +47,8 @@ export async function writeSong(
   const isMerged = storedSong !== null && storedSong.id !== song.id;
   const isStale = options.baseUpdatedAt && options.baseUpdatedAt !== storedSong?.updatedAt;
   if (isMerged || isStale) throw createCurationError('stale_song');
-  await saveSongRevisions(client, [song], options);
+  const variantLines = pruneVariantLines(song, storedSong?.body);
+  await saveSongRevisions(client, [{ ...song, variantLines }], options);
   await saveFingerprints(client, [getFingerprint(song)]);
   return (await findStoredSong())!;
 }

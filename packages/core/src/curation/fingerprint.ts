@@ -5,8 +5,8 @@ import type { SongProfile, SongText } from './song-profile';
 const WINDOW_LENGTH = 16;
 /** About one verse. */
 const OPENING_LENGTH = 80;
-const OPENING_HASH_COUNT = 4;
-const BODY_HASH_COUNT = 8;
+const OPENING_HASH_COUNT = 3;
+const BODY_HASH_COUNT = 6;
 const FNV_OFFSET = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 

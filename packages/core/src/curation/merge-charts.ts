@@ -13,6 +13,7 @@ import { getCoverage, type Shingles } from './shingles';
 const MIN_LINE_COVERAGE = 0.3;
 /** A stanza that is shorter than this fraction of its other version has lost lines. */
 const TRUNCATED_LENGTH_RATIO = 0.85;
+const MIN_OWN_SHINGLE_COUNT = 5;
 const KINDS_BEFORE_VERSE: SectionKind[] = ['intro', 'pre-chorus', 'chorus'];
 
 export interface MergedChart {
@@ -22,8 +23,9 @@ export interface MergedChart {
   addedSectionNames: string[];
 }
 
-function findMissingLines(lines: ChartLine[], knownShingles: Shingles): ChartLine[] {
-  return lines.filter((line) => {
+function findMissingLines(profile: SectionProfile, knownShingles: Shingles): ChartLine[] {
+  if (getCoverage(profile.shingles, knownShingles) === 1) return [];
+  return profile.section.lines.filter((line) => {
     const shingles = getLineShingles([line]);
     return shingles.size > 0 && getCoverage(shingles, knownShingles) < MIN_LINE_COVERAGE;
   });
@@ -64,37 +66,49 @@ function mergeStanzas(
   return gainsChords && !isTruncated(other, base) ? otherLines : baseLines;
 }
 
+/** Stanzas of one song can differ in a few words only, so the words of `sibling` do not count. */
+function hasOwnWords(
+  { shingles }: SectionProfile,
+  sibling: SectionProfile | undefined,
+  knownShingles: Shingles,
+): boolean {
+  const ownShingles = new Set([...shingles].filter((shingle) => !sibling?.shingles.has(shingle)));
+  return (
+    ownShingles.size >= MIN_OWN_SHINGLE_COUNT &&
+    getCoverage(ownShingles, knownShingles) < MIN_SECTION_COVERAGE
+  );
+}
+
+function findVerseIndex(sections: ChartSection[], startIndex: number): number {
+  let index = startIndex;
+  while (KINDS_BEFORE_VERSE.includes(sections[index]?.kind)) index++;
+  return index;
+}
+
 /** Adds to `base` the sections, lines and chords that only `other` has. Both are in one key. */
 export function mergeCharts(base: Chart, other: Chart): MergedChart {
   const sections = base.sections.map((section) => ({ ...section }));
   const baseProfiles = sections.map(createSectionProfile);
+  const otherProfiles = other.sections.map(createSectionProfile);
   const knownShingles = new Set(baseProfiles.flatMap(({ shingles }) => [...shingles]));
-  const matchedProfiles = new Set<SectionProfile>();
   const added = new Set<ChartSection>();
   let insertionIndex = 0;
 
-  for (const profile of other.sections.map(createSectionProfile)) {
+  for (const profile of otherProfiles) {
     const { section, shingles } = profile;
     const match = findMatchingSection(profile, baseProfiles);
-    const missingLines = findMissingLines(section.lines, knownShingles);
-    const hasNewWords = match
-      ? missingLines.length > 0
-      : getCoverage(shingles, knownShingles) < MIN_SECTION_COVERAGE || missingLines.length > 1;
-    if (match && !matchedProfiles.has(match)) {
-      matchedProfiles.add(match);
+    const reverseMatch = match && findMatchingSection(match, otherProfiles);
+    const missingLines = findMissingLines(profile, knownShingles);
+    const hasNewLines = missingLines.length > 1;
+    if (match && reverseMatch === profile && (!hasNewLines || isTruncated(match, profile))) {
       match.section.lines = mergeStanzas(match, profile, missingLines);
       insertionIndex = sections.indexOf(match.section) + 1;
-    } else if (hasNewWords && section.lines.length > 0) {
-      while (
-        section.kind === 'verse' &&
-        KINDS_BEFORE_VERSE.includes(sections[insertionIndex]?.kind)
-      ) {
-        insertionIndex++;
-      }
+    } else if (hasNewLines || hasOwnWords(profile, reverseMatch, knownShingles)) {
+      if (section.kind === 'verse') insertionIndex = findVerseIndex(sections, insertionIndex);
       sections.splice(insertionIndex++, 0, section);
       added.add(section);
+      for (const shingle of shingles) knownShingles.add(shingle);
     }
-    for (const shingle of shingles) knownShingles.add(shingle);
   }
 
   const namedSections = nameAddedSections(sections, added);

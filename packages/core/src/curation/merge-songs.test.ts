@@ -38,6 +38,20 @@ test('a line that a verse lacks goes between its neighbours', () => {
   );
 });
 
+test('a verse that differs from the others in one phrase is kept', () => {
+  const [first, second] = ['in the morning', 'at the table'].map((phrase) =>
+    [`We will praise him ${phrase}`, ...stanzas[0]].join('\n'),
+  );
+  const kept = createSong({ ...chordVersion, body: `[G]${first}` });
+  const duplicate = createSong({ ...lyricVersion, body: `${first}\n\n${second}` });
+  expect(mergeSongs(kept, duplicate).body).toContain(`{verse 2}\n${second}`);
+});
+
+test('verses that the chart runs together are not added again', () => {
+  const kept = createSong({ ...chordVersion, body: `[G]${stanzas.slice(0, 3).flat().join('\n')}` });
+  expect(mergeSongs(kept, lyricSong).body).toBe(kept.body);
+});
+
 test('chords from the other version are moved to the merged key', () => {
   const otherKeySong = createSong(
     createVersion([0, 3], { chords: ['A', 'D', 'E', 'A'], originalKey: 'A' }),

@@ -3,13 +3,12 @@ import { createSong } from '../catalog/create-song';
 import { songRecordSchema } from '../catalog/song-record-schema';
 import { hasChord } from '../chart/chart-chords';
 import { formatChart } from '../chart/format-chart';
-import { getLyricLines } from '../chart/lyrics';
+import { getLineText, getLyricLines } from '../chart/lyrics';
 import { parseChart } from '../chart/parse-chart';
 import { resolveSectionOrder } from '../chart/section-order';
 import { getSemitoneOffset, transposeChart } from '../music/transpose';
 import { convertToMode } from './adjust-setlist-item';
 import { mergeCharts } from './merge-charts';
-import { getLineShingles } from './section-matching';
 import { listTitles } from './titles';
 import { compactText, findVariantLines } from './variant-lines';
 
@@ -27,7 +26,8 @@ function sortByFullness(kept: Song, duplicate: Song): [base: Song, other: Song] 
   const hasChords = kept.hasChords || duplicate.hasChords;
   const measureWords = ({ body }: Song): number => {
     const lines = parseChart(body).sections.flatMap((section) => section.lines);
-    return getLineShingles(hasChords ? lines.filter(hasChord) : lines).size;
+    const texts = new Set((hasChords ? lines.filter(hasChord) : lines).map(getLineText));
+    return compactText([...texts].join('')).length;
   };
   const isDuplicateFuller =
     kept.hasChords === duplicate.hasChords

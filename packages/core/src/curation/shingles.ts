@@ -1,5 +1,4 @@
 import { encodeSounds } from '../search/encode-sounds';
-import { readAsRomanized } from '../search/romanized-sounds';
 import { getKeySymbols } from '../search/sound-key';
 
 const BITS_PER_SYMBOL = 4;
@@ -11,7 +10,7 @@ export type Shingles = ReadonlySet<number>;
 
 /** The sound key of a text, which ignores script, spelling, spacing and line breaks. */
 export function getTextSymbols(text: string): number[] {
-  return getKeySymbols(readAsRomanized(encodeSounds(text)));
+  return getKeySymbols(encodeSounds(text));
 }
 
 /** `length` is at most 7, so that a shingle is a small integer. */

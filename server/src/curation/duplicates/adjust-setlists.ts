@@ -21,6 +21,7 @@ export async function adjustSetlists(
   client: Queryable,
   replacements: SongReplacement[],
 ): Promise<void> {
+  if (replacements.length === 0) return;
   const replacementsBySongId = new Map(
     replacements.map((replacement) => [replacement.songId, replacement]),
   );

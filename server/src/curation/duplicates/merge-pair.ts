@@ -23,6 +23,6 @@ export async function mergePair(
   const merge = { kept, duplicates: [duplicate], merged: mergeSongs(kept, duplicate) };
   if (!isWithinSongLimits(merge.merged)) throw createCurationError('merge_too_large');
   await adjustSetlists(client, listReplacements(merge));
-  await saveMerges(client, [merge], storedSongs, editorId);
+  await saveMerges(client, [merge], editorId);
   await saveFingerprints(client, [{ ...getFingerprint(duplicate), songId: keptSongId }]);
 }

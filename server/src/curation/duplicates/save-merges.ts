@@ -2,7 +2,7 @@ import type { SongMerge } from '@stuti/core/curation/plan-merges';
 import type { Song } from '@stuti/types';
 import type { SongWrite } from '../../catalog/save-songs';
 import type { Queryable } from '../../database/pool';
-import type { StoredSong } from '../editor-song-queries';
+import { findStoredSongs, type StoredSong } from '../editor-song-queries';
 import { saveSongRevisions } from '../write-song';
 import { inheritPairs } from './pair-queries';
 
@@ -11,9 +11,17 @@ export function getImportHash(stored: StoredSong, editorId: string | null): stri
   return editorId ? undefined : (stored.importHash ?? undefined);
 }
 
-async function linkDuplicates(client: Queryable, merges: SongMerge[]): Promise<void> {
+async function linkDuplicates(
+  client: Queryable,
+  merges: SongMerge[],
+  storedSongs: Map<string, StoredSong>,
+): Promise<void> {
   const links = merges.flatMap(({ kept, duplicates }) =>
-    duplicates.map(({ id }) => ({ id, keptId: kept.id, updatedAt: kept.updatedAt })),
+    duplicates.map(({ id }) => ({
+      id,
+      keptId: kept.id,
+      updatedAt: storedSongs.get(kept.id)!.song.updatedAt,
+    })),
   );
   await client.query(
     `INSERT INTO song_merges (duplicate_id, kept_id, base_updated_at, original_updated_at)
@@ -42,13 +50,18 @@ export async function unlinkDuplicates(client: Queryable, duplicateIds: string[]
   );
 }
 
-/** `storedSongs` holds every song of `merges`. `editorId` is null for automatic merges. */
+/** `editorId` is null for automatic merges. */
 export async function saveMerges(
   client: Queryable,
   merges: SongMerge[],
-  storedSongs: Map<string, StoredSong>,
   editorId: string | null,
 ): Promise<void> {
+  if (merges.length === 0) return;
+  const songs = merges.flatMap(({ kept, duplicates }) => [kept, ...duplicates]);
+  const storedSongs = await findStoredSongs(
+    client,
+    songs.map(({ id }) => id),
+  );
   const getPermission = ({ id }: Song): string | null => storedSongs.get(id)!.permission;
   const writes = merges.map(({ kept, duplicates, merged }): SongWrite => ({
     ...merged,
@@ -56,5 +69,5 @@ export async function saveMerges(
     importHash: getImportHash(storedSongs.get(kept.id)!, editorId),
   }));
   await saveSongRevisions(client, writes, { kind: 'merge', editorId });
-  await linkDuplicates(client, merges);
+  await linkDuplicates(client, merges, storedSongs);
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_SONGS } from '../../../../dev/samples/sample-songs';
 import { renderScreen } from '../../../../test/native/render-screen';
 import { createTestHymn, importRecords } from '../../../../test/support/test-hymn';
@@ -71,7 +71,7 @@ test('the edit form saves the song', async () => {
 test("the edit form shows another editor's change, and then saves both", async () => {
   const backend = await renderForEditor(<EditSongScreen />);
   fireEvent.changeText(await screen.findByLabelText('Title'), 'Renamed');
-  await editSong(backend, { year: 1901 });
+  await act(() => editSong(backend, { year: 1901 }));
   await pressButton('Save');
   await screen.findByText(/Someone else has just changed this song/);
   await pressButton('Save');
