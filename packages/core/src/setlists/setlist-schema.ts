@@ -15,7 +15,7 @@ import {
 
 const PLAIN_DATE_PATTERN = /^[1-9]\d{3}-\d{2}-\d{2}$/;
 
-export function isPlainDate(text: string): boolean {
+function isPlainDate(text: string): boolean {
   // Date rolls February 30 over into March, so the result is compared with the input.
   return PLAIN_DATE_PATTERN.test(text) && new Date(text).toJSON()?.startsWith(text) === true;
 }
