@@ -1,9 +1,10 @@
 import { execFileSync } from 'node:child_process';
 import { THEMES } from '@stuti/tokens';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform, processColor, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, processColor, StyleSheet } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { ThemeSheet } from '@/components/ThemeSheet';
 import { renderScreen } from '../../test/native/render-screen';
@@ -29,6 +30,12 @@ test('a chosen theme reaches the class names inside a sheet', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Midnight' }));
   const { color } = getStyle(screen.getByText('Theme'));
   expect(processColor(color)).toBe(processColor(THEMES.midnight.colors.ink));
+});
+
+test('a screen fills the window', async () => {
+  await renderScreen(<Screen title="Library" />);
+  const frame = screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View');
+  expect(frame).toHaveStyle({ flexGrow: 1 });
 });
 
 test('Indic text has taller lines', async () => {
