@@ -1,9 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Instrument } from '@stuti/types';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
 import { registerAccountCleanup } from '@/services/session/account-cleanup';
 import { GUEST_ACCOUNT_ID } from '@/services/storage/account-storage';
+import { createPersistedStore } from '@/services/storage/persisted-store';
 
 /** How every song is drawn on this device. */
 export interface ReaderSettings {
@@ -27,12 +25,9 @@ const DEFAULT_SETTINGS: ReaderSettings = {
   autoscrollSpeed: 3,
 };
 
-export const useReaderSettings = create<ReaderSettings>()(
-  persist(() => DEFAULT_SETTINGS, {
-    name: 'stuti:device:reader',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const useReaderSettings = createPersistedStore<ReaderSettings>(
+  'stuti:device:reader',
+  DEFAULT_SETTINGS,
 );
 
 export function updateReaderSettings(changes: Partial<ReaderSettings>): void {

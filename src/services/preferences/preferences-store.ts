@@ -1,7 +1,5 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AccidentalPreference, LyricScript, UiLanguage } from '@stuti/types';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from '../storage/persisted-store';
 
 /** Settings of this device. */
 export interface Preferences {
@@ -27,12 +25,9 @@ export const DEFAULT_PREFERENCES: Preferences = {
   hasSeenWelcome: false,
 };
 
-export const usePreferences = create<Preferences>()(
-  persist(() => DEFAULT_PREFERENCES, {
-    name: 'stuti:device:preferences',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
+export const usePreferences = createPersistedStore<Preferences>(
+  'stuti:device:preferences',
+  DEFAULT_PREFERENCES,
 );
 
 export function updatePreferences(changes: Partial<Preferences>): void {

@@ -9,6 +9,3 @@ export const secureStorage = {
     SecureStore.setItemAsync(key, value, OPTIONS),
   removeItem: (key: string): Promise<void> => SecureStore.deleteItemAsync(key, OPTIONS),
 };
-
-/** A phone runs one instance of the app, so nothing else writes its storage. */
-export function subscribeToExternalWrites(_keys: string[], _listener: () => void): void {}

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Profile, User } from '@stuti/types';
-import { secureStorage, subscribeToExternalWrites } from './secure-storage';
+import { subscribeToExternalWrites } from '../storage/external-writes';
+import { secureStorage } from './secure-storage';
 
 const FORMAT_VERSION = 1;
 const IDENTITY_KEY = 'stuti:device:identity';

@@ -1,17 +1,11 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { LyricScript } from '@stuti/types';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createPersistedStore } from '@/services/storage/persisted-store';
 
 interface DisplaySettings {
   /** Null follows the host's choice. */
   script: LyricScript | null;
 }
 
-export const useDisplaySettings = create<DisplaySettings>()(
-  persist((): DisplaySettings => ({ script: null }), {
-    name: 'stuti:device:display',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-  }),
-);
+export const useDisplaySettings = createPersistedStore<DisplaySettings>('stuti:device:display', {
+  script: null,
+});

@@ -1,0 +1,2 @@
+/** A phone runs one instance of the app, so nothing else writes its storage. */
+export function subscribeToExternalWrites(_keys: string[], _listener: () => void): void {}
