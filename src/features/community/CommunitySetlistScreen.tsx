@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen';
 import { useSession } from '@/services/session/useSession';
 import { useHistoryActions } from '@/services/sync/useHistory';
 import { CopySetlistButton } from './CopySetlistButton';
+import { PrintSetlistButton } from './PrintSetlistButton';
 import { ReportSetlistButton } from './ReportSetlistButton';
 import { SharedSetlistView } from './SharedSetlistView';
 import { useSharedSetlist } from './useSharedSetlist';
@@ -13,7 +14,7 @@ export function CommunitySetlistScreen(): ReactElement {
   const { t } = useTranslation('community');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { accountId } = useSession();
-  const query = useSharedSetlist({ id });
+  const query = useSharedSetlist({ community: id });
   const setlist = query.data;
   const loadedId = setlist?.id;
   const recordSetlist = useEffectEvent(useHistoryActions().recordSetlist);
@@ -28,11 +29,20 @@ export function CommunitySetlistScreen(): ReactElement {
       hasLargeTitle
       backHref="/community"
       actions={
-        setlist && setlist.ownerId !== accountId && <ReportSetlistButton setlistId={setlist.id} />
+        setlist && (
+          <>
+            <PrintSetlistButton setlist={setlist} />
+            {setlist.ownerId !== accountId && <ReportSetlistButton setlistId={setlist.id} />}
+          </>
+        )
       }
       footer={setlist && <CopySetlistButton setlist={setlist} />}
     >
-      <SharedSetlistView query={query} missingMessage={t('setlist.missingMessage')} />
+      <SharedSetlistView
+        query={query}
+        params={{ community: id }}
+        missingMessage={t('setlist.missingMessage')}
+      />
     </Screen>
   );
 }

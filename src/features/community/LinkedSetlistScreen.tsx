@@ -2,16 +2,26 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
+import { PrintSetlistButton } from './PrintSetlistButton';
 import { SharedSetlistView } from './SharedSetlistView';
 import { useSharedSetlist } from './useSharedSetlist';
 
 export function LinkedSetlistScreen(): ReactElement {
   const { t } = useTranslation('community');
   const { token } = useLocalSearchParams<{ token: string }>();
-  const query = useSharedSetlist({ token });
+  const query = useSharedSetlist({ link: token });
   return (
-    <Screen title={query.data?.name ?? t('setlist.title')} hasLargeTitle>
-      <SharedSetlistView query={query} missingMessage={t('setlist.revokedMessage')} />
+    <Screen
+      title={query.data?.name ?? t('setlist.title')}
+      hasLargeTitle
+      backHref="/setlists"
+      actions={query.data && <PrintSetlistButton setlist={query.data} />}
+    >
+      <SharedSetlistView
+        query={query}
+        params={{ link: token }}
+        missingMessage={t('setlist.revokedMessage')}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { SetlistHeading } from '@stuti/types';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag } from '@/components/Tag';
@@ -8,9 +8,11 @@ import { useLanguageName } from '@/i18n/useLanguageName';
 interface SetlistTagsProps {
   setlist: SetlistHeading;
   itemCount: number;
+  /** Further tags. */
+  children?: ReactNode;
 }
 
-export function SetlistTags({ setlist, itemCount }: SetlistTagsProps): ReactElement {
+export function SetlistTags({ setlist, itemCount, children }: SetlistTagsProps): ReactElement {
   const { t } = useTranslation('community');
   const getLanguageName = useLanguageName();
   return (
@@ -20,6 +22,7 @@ export function SetlistTags({ setlist, itemCount }: SetlistTagsProps): ReactElem
       {setlist.copyCount > 0 && (
         <Tag icon="content-copy" label={t('copyCount', { count: setlist.copyCount })} />
       )}
+      {children}
     </View>
   );
 }

@@ -9,7 +9,14 @@ import { Touchable } from '@/components/Touchable';
 import { SongTitle } from '@/features/search/SongTitle';
 import { formatOrder } from '@/features/song/song-labels';
 import { useKeyLabel } from '@/features/song/useKeyLabel';
-import { getItemKey } from './item-key';
+import { getItemKey } from './shared-items';
+import type { SharedSetlistParams } from './useSharedSetlist';
+
+interface SharedItemRowProps {
+  item: SharedSetlistItem;
+  /** Lets the song screen step through the setlist. Without them, the song opens alone. */
+  setlistParams?: SharedSetlistParams;
+}
 
 function ItemKey({ songKey }: { songKey: string }): ReactElement {
   const { t } = useTranslation('song');
@@ -28,14 +35,19 @@ function ItemKey({ songKey }: { songKey: string }): ReactElement {
   );
 }
 
-function SongItemRow({ item, song }: { item: SharedSetlistItem; song: SongSummary }): ReactElement {
+function SongItemRow({
+  item,
+  song,
+  setlistParams,
+}: SharedItemRowProps & { song: SongSummary }): ReactElement {
   const { t } = useTranslation('song');
   const router = useRouter();
   const key = getItemKey(item);
   const details = [formatOrder(item.order, t), item.note].filter(Boolean).join('\n');
 
   function openSong(): void {
-    router.push({ pathname: `/song/${song.id}`, params: key ? { key } : {} });
+    const params = setlistParams ? { ...setlistParams, item: item.id } : { key: key ?? undefined };
+    router.push({ pathname: `/song/${song.id}`, params });
   }
 
   return (
@@ -59,8 +71,8 @@ function SongItemRow({ item, song }: { item: SharedSetlistItem; song: SongSummar
   );
 }
 
-export function SharedItemRow({ item }: { item: SharedSetlistItem }): ReactElement {
+export function SharedItemRow({ item, setlistParams }: SharedItemRowProps): ReactElement {
   const { t } = useTranslation('community');
   if (!item.song) return <ListRow icon="music-off" title={t('setlist.unavailableSong')} />;
-  return <SongItemRow item={item} song={item.song} />;
+  return <SongItemRow item={item} song={item.song} setlistParams={setlistParams} />;
 }

@@ -1,5 +1,4 @@
 import type { SharedSetlist } from '@stuti/types';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,13 +7,31 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { QueryBoundary } from '@/components/QueryBoundary';
+import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { joinDetails } from '@/features/song/song-labels';
 import { useDateFormat } from '@/i18n/useDateFormat';
+import { useSongs } from '@/services/songs/useSong';
 import { SetlistTags } from './SetlistTags';
+import { listAvailableSongIds } from './shared-items';
 import { SharedItemRow } from './SharedItemRow';
+import type { SharedSetlistParams, SharedSetlistQuery } from './useSharedSetlist';
 
-function SetlistContent({ setlist }: { setlist: SharedSetlist }): ReactElement {
+interface SetlistContentProps {
+  setlist: SharedSetlist;
+  params: SharedSetlistParams;
+}
+
+/** Appears once every song of a private link has reached the device. */
+function SavedTag({ setlist }: { setlist: SharedSetlist }): ReactElement | null {
+  const { t } = useTranslation('community');
+  const songIds = listAvailableSongIds(setlist);
+  const songs = useSongs(songIds);
+  if (!songIds.every((id) => songs.has(id))) return null;
+  return <Tag tone="success" icon="offline-pin" label={t('links.saved')} />;
+}
+
+function SetlistContent({ setlist, params }: SetlistContentProps): ReactElement {
   const { t } = useTranslation('community');
   const { formatServiceDate, formatRelativeDate } = useDateFormat();
   const { ownerName, serviceDate, notes, items } = setlist;
@@ -27,7 +44,9 @@ function SetlistContent({ setlist }: { setlist: SharedSetlist }): ReactElement {
             serviceDate && formatServiceDate(serviceDate),
           ])}
         </Text>
-        <SetlistTags setlist={setlist} itemCount={items.length} />
+        <SetlistTags setlist={setlist} itemCount={items.length}>
+          {params.link ? <SavedTag setlist={setlist} /> : null}
+        </SetlistTags>
       </View>
       <OfflineNotice message={t('setlist.offline')} />
       {notes ? (
@@ -39,7 +58,7 @@ function SetlistContent({ setlist }: { setlist: SharedSetlist }): ReactElement {
       ) : null}
       <ListGroup title={t('setlist.songs')}>
         {items.map((item) => (
-          <SharedItemRow key={item.id} item={item} />
+          <SharedItemRow key={item.id} item={item} setlistParams={params} />
         ))}
         {items.length === 0 && <ListRow icon="queue-music" title={t('setlist.noSongs')} />}
       </ListGroup>
@@ -51,18 +70,23 @@ function SetlistContent({ setlist }: { setlist: SharedSetlist }): ReactElement {
 }
 
 interface SharedSetlistViewProps {
-  query: UseQueryResult<SharedSetlist | null>;
+  query: SharedSetlistQuery;
+  params: SharedSetlistParams;
   missingMessage: string;
 }
 
 /** The read-only body of a community setlist or a private link. */
-export function SharedSetlistView({ query, missingMessage }: SharedSetlistViewProps): ReactElement {
+export function SharedSetlistView({
+  query,
+  params,
+  missingMessage,
+}: SharedSetlistViewProps): ReactElement {
   const { t } = useTranslation('community');
   return (
     <QueryBoundary query={query}>
       {(setlist) =>
         setlist ? (
-          <SetlistContent setlist={setlist} />
+          <SetlistContent setlist={setlist} params={params} />
         ) : (
           <EmptyState icon="link-off" title={t('setlist.missingTitle')} message={missingMessage} />
         )

@@ -7,7 +7,7 @@ import { useKeyLabel } from '@/features/song/useKeyLabel';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { usePreferences } from '@/services/preferences/preferences-store';
 import { useSongs } from '@/services/songs/useSong';
-import { getItemKey } from './item-key';
+import { getItemKey } from './shared-items';
 
 function joinParts(parts: (string | null)[], separator: string): string {
   return parts.filter(Boolean).join(separator);

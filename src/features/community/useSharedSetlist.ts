@@ -1,35 +1,56 @@
 import type { SharedSetlist } from '@stuti/types';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { hasErrorStatus } from '@/services/api/api-error';
+import { useEffect, useEffectEvent } from 'react';
+import type { QueryStatus } from '@/components/QueryFallback';
+import { isNotFoundError } from '@/services/api/api-error';
+import type { CommunityApi } from '@/services/api/community-api';
+import { useSavedLinks } from '@/services/links/useSavedLinks';
 import { useServices } from '@/services/services';
 import { COMMUNITY_QUERY_KEY } from './community-query-keys';
 
 /** A band keeps the page open at rehearsal, while the leader changes keys. */
 const REFRESH_INTERVAL_MS = 20_000;
 
-type SetlistAddress = { id: string } | { token: string };
+/** The id of a public setlist, or the token of a private link. The song route takes the same names. */
+export type SharedSetlistParams = { community?: string; link?: string };
 
-/** The data is null when the setlist is gone or no longer shared, which replaces a cached copy. */
-export function useSharedSetlist(address: SetlistAddress): UseQueryResult<SharedSetlist | null> {
-  const { community } = useServices().api;
+export interface SharedSetlistQuery extends QueryStatus {
+  /** Null when the setlist is gone or no longer shared. */
+  data: SharedSetlist | null | undefined;
+}
 
-  async function fetchSetlist(): Promise<SharedSetlist | null> {
-    try {
-      return await ('id' in address
-        ? community.getSetlist(address.id)
-        : community.getLinkedSetlist(address.token));
-    } catch (error) {
-      if (hasErrorStatus(error, 404)) return null;
-      throw error;
-    }
+async function fetchSetlist(
+  api: CommunityApi,
+  { community = '', link }: SharedSetlistParams,
+): Promise<SharedSetlist | null> {
+  try {
+    return await (link ? api.getLinkedSetlist(link) : api.getSetlist(community));
+  } catch (error) {
+    if (isNotFoundError(error)) return null;
+    throw error;
   }
+}
 
-  return useQuery({
-    queryKey: [COMMUNITY_QUERY_KEY, 'setlist', address],
-    queryFn: fetchSetlist,
+/** A private link is drawn from the device's copy until the server answers. */
+export function useSharedSetlist({ community, link }: SharedSetlistParams): SharedSetlistQuery {
+  const { api } = useServices();
+  const { links, saveLink, removeLink } = useSavedLinks();
+  const { data, error, refetch } = useQuery({
+    queryKey: [COMMUNITY_QUERY_KEY, 'setlist', { community, link }],
+    queryFn: community || link ? () => fetchSetlist(api.community, { community, link }) : skipToken,
     enabled: useIsFocused(),
     staleTime: 0,
     refetchInterval: REFRESH_INTERVAL_MS,
   });
+
+  const updateSavedLink = useEffectEvent((token: string, setlist: SharedSetlist | null) =>
+    setlist ? saveLink(token, setlist) : removeLink(token),
+  );
+  useEffect(() => {
+    if (link && data !== undefined) updateSavedLink(link, data);
+  }, [link, data]);
+
+  const savedSetlist = links.find(({ token }) => token === link)?.setlist;
+  return { data: data === undefined ? savedSetlist : data, error, refetch };
 }

@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { FloatingButton } from '@/components/FloatingButton';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { useSession } from '@/services/session/useSession';
 import { useSetlistActions } from '@/services/sync/useSetlistActions';
 import { useMemberAction } from '../account/useMemberAction';
@@ -16,7 +15,9 @@ import { SyncButton } from '../sync/SyncButton';
 import { SyncNotice } from '../sync/SyncNotice';
 import { UserDataList } from '../sync/UserDataList';
 import { DeleteSetlistDialog } from './DeleteSetlistDialog';
+import { GroupHeading } from './GroupHeading';
 import { NewSetlistSheet } from './NewSetlistSheet';
+import { SavedLinkList } from './SavedLinkList';
 import { SetlistCard } from './SetlistCard';
 import { useSetlistGroups } from './useSetlistGroups';
 
@@ -43,6 +44,7 @@ function ListHeader(): ReactElement {
           onPress={() => router.push('/community')}
         />
       </View>
+      <SavedLinkList />
     </>
   );
 }
@@ -64,9 +66,7 @@ export function SetlistsScreen(): ReactElement {
         onDelete={setSetlistToDelete}
       />
     ) : (
-      <Text role="heading" aria-level={2} variant="eyebrow" color="muted" className="px-1 pt-3">
-        {t(`groups.${groupName}`)}
-      </Text>
+      <GroupHeading title={t(`groups.${groupName}`)} />
     );
   }
 

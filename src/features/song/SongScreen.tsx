@@ -10,9 +10,9 @@ import { useHistoryActions } from '@/services/sync/useHistory';
 import { SetlistSwipe } from './reader/SetlistSwipe';
 import { SongFallback } from './reader/SongFallback';
 import { SongReader } from './reader/SongReader';
-import { useSetlistPosition } from './reader/useSetlistPosition';
+import { useSetlistPosition, type SetlistParams } from './reader/useSetlistPosition';
 
-type SongParams = { id: string; key?: string; setlist?: string; item?: string };
+type SongParams = SetlistParams & { id: string; key?: string };
 
 /** Logs a loaded song to history and keeps it on the device. */
 function useRecordOpening(requestedId: string, songId: string | undefined): void {
@@ -41,7 +41,7 @@ export function SongScreen(): ReactElement {
   const params = useLocalSearchParams<SongParams>();
   const query = useSong(params.id);
   const song = useRetainedSong(params.id, query);
-  const { position, isLoading } = useSetlistPosition(params.setlist, params.item);
+  const { position, isLoading } = useSetlistPosition(params);
   useRecordOpening(params.id, song?.id);
   useScreenAwake();
 

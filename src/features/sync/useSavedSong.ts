@@ -1,6 +1,6 @@
 import type { Song } from '@stuti/types';
 import { useTranslation } from 'react-i18next';
-import { isSongMissingError } from '@/services/songs/song-loader';
+import { isNotFoundError } from '@/services/api/api-error';
 import { useSong } from '@/services/songs/useSong';
 
 export interface SavedSong {
@@ -13,6 +13,6 @@ export interface SavedSong {
 export function useSavedSong(songId: string): SavedSong {
   const { t } = useTranslation('sync');
   const { data: song, error } = useSong(songId);
-  if (isSongMissingError(error)) return { song: undefined, title: t('song.unavailable') };
+  if (isNotFoundError(error)) return { song: undefined, title: t('song.unavailable') };
   return { song, title: song?.title ?? t(error ? 'song.notCached' : 'song.loading') };
 }

@@ -16,3 +16,8 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
 export function isNetworkError(error: unknown): boolean {
   return hasErrorStatus(error, 0);
 }
+
+/** Checks the code, because a captive portal or a proxy can also answer 404. */
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'not_found';
+}

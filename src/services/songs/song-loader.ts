@@ -1,6 +1,6 @@
 import type { Song } from '@stuti/types';
 import type { QueryClient } from '@tanstack/react-query';
-import { ApiError } from '../api/api-error';
+import { isNotFoundError } from '../api/api-error';
 import type { SongCache } from './song-cache';
 
 interface SongLoaderOptions {
@@ -24,11 +24,6 @@ export interface SongLoader {
   listSongs(): Promise<Song[]>;
 }
 
-/** Checks the code, because a captive portal or a proxy can also answer 404. */
-export function isSongMissingError(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'not_found';
-}
-
 /** Loads songs from the device first, and revalidates them in the background. */
 export function createSongLoader(options: SongLoaderOptions): SongLoader {
   const { accountId, cache, queryClient, fetchSong, findDownloadedSong } = options;
@@ -50,7 +45,7 @@ export function createSongLoader(options: SongLoaderOptions): SongLoader {
     try {
       queryClient.setQueryData(getQueryKey(id), await fetchAndStoreSong(id));
     } catch (error) {
-      if (!isSongMissingError(error)) return;
+      if (!isNotFoundError(error)) return;
       missingSongIds.add(id);
       await cache.removeSong(id);
       await queryClient.resetQueries({ queryKey: getQueryKey(id) });
@@ -77,7 +72,7 @@ export function createSongLoader(options: SongLoaderOptions): SongLoader {
     try {
       await cache.updateSong(id, await queryClient.ensureQueryData(getQueryOptions(id)));
     } catch (error) {
-      if (!isSongMissingError(error)) throw error;
+      if (!isNotFoundError(error)) throw error;
     }
   }
 

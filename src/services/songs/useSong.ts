@@ -1,7 +1,7 @@
 import type { Song } from '@stuti/types';
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import { isSongMissingError } from './song-loader';
+import { isNotFoundError } from '../api/api-error';
 import { useSongCache } from './useSongCache';
 
 export function useSong(id: string): UseQueryResult<Song> {
@@ -19,7 +19,7 @@ export function useSongs(ids: string[]): Map<string, Song | null> {
       const songs = new Map<string, Song | null>();
       results.forEach(({ data, error }, index) => {
         if (data) songs.set(uniqueIds[index], data);
-        else if (isSongMissingError(error)) songs.set(uniqueIds[index], null);
+        else if (isNotFoundError(error)) songs.set(uniqueIds[index], null);
       });
       return songs;
     },

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
+import { useSavedLinks } from '../links/useSavedLinks';
 import { useSession } from '../session/useSession';
 import { usePinnedSongs } from '../songs/usePinnedSongs';
 import { useFavorites } from './useFavorites';
@@ -40,10 +41,12 @@ function useSyncAfterEdits(): void {
 function usePinnedUserSongs(): void {
   const { songIds: favoriteSongIds } = useFavorites();
   const { setlists, isLoaded } = useSetlists();
+  const { links } = useSavedLinks();
   const songIds = useMemo(() => {
-    const setlistSongIds = setlists.flatMap(({ items }) => items.map(({ songId }) => songId));
+    const allSetlists = [...setlists, ...links.map(({ setlist }) => setlist)];
+    const setlistSongIds = allSetlists.flatMap(({ items }) => items.map(({ songId }) => songId));
     return [...new Set([...favoriteSongIds, ...setlistSongIds])].sort();
-  }, [favoriteSongIds, setlists]);
+  }, [favoriteSongIds, setlists, links]);
   usePinnedSongs(isLoaded ? songIds : null);
 }
 

@@ -7,7 +7,7 @@ import { DetailsSheet } from './DetailsSheet';
 import { ItemKeySheet } from './ItemKeySheet';
 import { ItemSheet } from './ItemSheet';
 import { MenuSheet } from './MenuSheet';
-import { SetlistPrintSheet } from './SetlistPrintSheet';
+import { SetlistPrintSheet } from '../SetlistPrintSheet';
 import type { EditorSheetProps, SheetName, SheetOpener } from './sheet-props';
 
 interface OpenSheetProps extends EditorSheetProps {

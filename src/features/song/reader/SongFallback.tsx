@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryFallback, type QueryStatus } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
-import { isSongMissingError } from '@/services/songs/song-loader';
+import { isNotFoundError } from '@/services/api/api-error';
 import { usePedalKeys } from '../stand/usePedalKeys';
 import { SetlistBar } from './SetlistBar';
 import type { SetlistPosition } from './useSetlistPosition';
@@ -20,7 +20,7 @@ export function SongFallback({ query, position }: SongFallbackProps): ReactEleme
   usePedalKeys((direction) => position?.openAdjacentSong(direction));
   return (
     <Screen title={query.error ? t('title') : ''} footer={position && <SetlistBar {...position} />}>
-      {isSongMissingError(query.error) ? (
+      {isNotFoundError(query.error) ? (
         <EmptyState
           icon="music-off"
           title={t('missing.title')}

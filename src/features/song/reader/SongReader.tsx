@@ -55,7 +55,7 @@ export function SongReader({
       title={title}
       hasLargeTitle
       width={hasTwoColumns ? 'full' : 'content'}
-      backHref={position ? `/setlist/${position.setlist.id}` : '/'}
+      backHref={position?.setlistHref}
       scrollRef={controller.attachView}
       scrollProps={controller.scrollProps}
       actions={
@@ -70,7 +70,9 @@ export function SongReader({
             controller={controller}
             tempoBpm={song.tempoBpm}
           />
-          {!tools.hasAutoscroll && <SongToolbar reading={reading} onOpenSheet={setSheetName} />}
+          {!tools.hasAutoscroll && (
+            <SongToolbar reading={reading} position={position} onOpenSheet={setSheetName} />
+          )}
         </View>
       }
     >

@@ -8,20 +8,24 @@ import type { SongReading } from '../useSongReading';
 import { Pill } from './Pill';
 import type { SheetName } from './reader-types';
 import { TransposeControls } from './TransposeControls';
+import type { SetlistPosition } from './useSetlistPosition';
 
 interface SongToolbarProps {
   reading: SongReading;
+  position: SetlistPosition | null;
   onOpenSheet: (name: SheetName) => void;
 }
 
-export function SongToolbar({ reading, onOpenSheet }: SongToolbarProps): ReactElement {
+export function SongToolbar({ reading, position, onOpenSheet }: SongToolbarProps): ReactElement {
   const { t } = useTranslation('song');
   const { song, display } = reading;
+  const presenterParams = position?.isOwnSetlist
+    ? { setlist: position.setlist.id, item: position.item.id }
+    : { song: song.id, key: display?.soundingKey };
   const presentAction = {
     icon: 'slideshow',
     label: t('actions.present'),
-    onPress: () =>
-      router.push({ pathname: '/present', params: { song: song.id, key: display?.soundingKey } }),
+    onPress: () => router.push({ pathname: '/present', params: presenterParams }),
   } as const;
 
   return (

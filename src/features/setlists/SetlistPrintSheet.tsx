@@ -1,12 +1,17 @@
+import type { Setlist } from '@stuti/types';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showSnackbar } from '@/components/snackbar-store';
 import { useSongs } from '@/services/songs/useSong';
-import { PrintSheet } from '../../print/PrintSheet';
-import { useSetlistSummary } from '../useSetlistSummary';
-import type { EditorSheetProps } from './sheet-props';
+import { PrintSheet } from '../print/PrintSheet';
+import { useSetlistSummary } from './useSetlistSummary';
 
-export function SetlistPrintSheet({ setlist, onClose }: EditorSheetProps): ReactElement {
+interface SetlistPrintSheetProps {
+  setlist: Pick<Setlist, 'name' | 'serviceDate' | 'items'>;
+  onClose: () => void;
+}
+
+export function SetlistPrintSheet({ setlist, onClose }: SetlistPrintSheetProps): ReactElement {
   const { t } = useTranslation('setlists');
   const songs = useSongs(setlist.items.map(({ songId }) => songId));
   const items = setlist.items.flatMap((item) => {
