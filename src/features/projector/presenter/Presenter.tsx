@@ -1,4 +1,5 @@
 import type { PresentationPlan } from '@stuti/core/projector/presentation';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useGoBack } from '@/components/useGoBack';
 import { useScreenAwake } from '@/services/device/useScreenAwake';
@@ -20,13 +21,14 @@ import { useSecondWindow } from './useSecondWindow';
 interface PresenterProps {
   plan: PresentationPlan;
   record: PresenterRecord | null;
+  startItemId?: string;
 }
 
 /** Runs a presentation on this device, and feeds it to the session and the second window. */
-export function Presenter({ plan, record }: PresenterProps): ReactElement {
+export function Presenter({ plan, record, startItemId }: PresenterProps): ReactElement {
   const { accountId } = useSession();
   const goBack = useGoBack();
-  const control = usePresentation(plan, record?.presentation);
+  const control = usePresentation(plan, record?.presentation, startItemId);
   const { presentation, frame, runCommand } = control;
   const hosting = useHostedSession(frame?.state ?? null, plan.setlistId, record?.session ?? null);
   const fullScreen = useFullScreen();
@@ -42,6 +44,11 @@ export function Presenter({ plan, record }: PresenterProps): ReactElement {
     () => savePresenterRecord(accountId, { presentation, session: hosting.session }),
     [accountId, presentation, hosting.session],
   );
+
+  useEffect(() => {
+    // A reload must resume from the current slide, and not from the first item shown.
+    if (startItemId) router.setParams({ item: undefined });
+  }, [startItemId]);
 
   async function endPresentation(): Promise<void> {
     windowChannel?.postMessage({ type: 'end' });

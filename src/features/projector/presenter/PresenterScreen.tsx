@@ -17,7 +17,8 @@ export function PresenterScreen(): ReactElement {
     song: songId,
     key = '',
     setlist: setlistId,
-  } = useLocalSearchParams<{ song?: string; key?: string; setlist?: string }>();
+    item: startItemId,
+  } = useLocalSearchParams<{ song?: string; key?: string; setlist?: string; item?: string }>();
   const { setlist, isLoaded } = useSetlist(setlistId);
   const record = usePresenterRecord();
   const plan = useMemo(
@@ -27,7 +28,7 @@ export function PresenterScreen(): ReactElement {
   );
 
   if (record !== undefined && plan && plan.entries.length > 0) {
-    return <Presenter key={plan.id} plan={plan} record={record} />;
+    return <Presenter key={plan.id} plan={plan} record={record} startItemId={startItemId} />;
   }
   return (
     <Screen title={t('presenter.title')}>

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Presentation } from '@stuti/core/projector/presentation';
 import { SESSION_LIFETIME_MS } from '@stuti/core/projector/session-code';
-import { getAccountStorageKey } from '@/services/storage/account-storage';
+import { getAccountStorageKey, GUEST_ACCOUNT_ID } from '@/services/storage/account-storage';
 
 const STORAGE_NAME = 'presenter:v1';
 
@@ -17,8 +17,7 @@ export interface PresenterRecord {
   session: HostedSession | null;
 }
 
-/** Returns null when nothing was presented within the lifetime of a session. */
-export async function loadPresenterRecord(accountId: string): Promise<PresenterRecord | null> {
+async function readPresenterRecord(accountId: string): Promise<PresenterRecord | null> {
   try {
     const json = await AsyncStorage.getItem(getAccountStorageKey(accountId, STORAGE_NAME));
     if (!json) return null;
@@ -31,6 +30,22 @@ export async function loadPresenterRecord(accountId: string): Promise<PresenterR
     console.warn(error);
     return null;
   }
+}
+
+/**
+ * Returns null when nothing was presented within the lifetime of a session. A guest's presentation
+ * moves to the account that they sign in to, so it continues from the same slide.
+ */
+export async function loadPresenterRecord(accountId: string): Promise<PresenterRecord | null> {
+  const ownRecord = await readPresenterRecord(accountId);
+  const guestRecord =
+    accountId !== GUEST_ACCOUNT_ID && (await readPresenterRecord(GUEST_ACCOUNT_ID));
+  if (!guestRecord) return ownRecord;
+
+  const record = { presentation: guestRecord.presentation, session: ownRecord?.session ?? null };
+  savePresenterRecord(accountId, record);
+  await removePresenterRecord(GUEST_ACCOUNT_ID);
+  return record;
 }
 
 export function savePresenterRecord(accountId: string, record: PresenterRecord): void {

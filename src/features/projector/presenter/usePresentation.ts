@@ -1,6 +1,7 @@
 import {
   addUnplannedSong,
   applyPlan,
+  createStartPosition,
   startPresentation,
   type Presentation,
   type PresentationPlan,
@@ -33,13 +34,23 @@ function resumeOrStart(plan: PresentationPlan, stored?: Presentation): Presentat
   );
 }
 
+/** Keeps the position when it is already in that entry, or when there is no such entry. */
+function moveToEntry(presentation: Presentation, entryId?: string): Presentation {
+  const entry = presentation.entries.find(({ id }) => id === entryId);
+  if (!entry || entry.id === presentation.position.entryId) return presentation;
+  return { ...presentation, position: createStartPosition(entry.id) };
+}
+
 /** `plan` must be memoized. */
 export function usePresentation(
   plan: PresentationPlan,
   stored?: Presentation,
+  startItemId?: string,
 ): PresentationControl {
   const { markOpened } = useSongCache();
-  const [presentation, setPresentation] = useState(() => resumeOrStart(plan, stored));
+  const [presentation, setPresentation] = useState(() =>
+    moveToEntry(resumeOrStart(plan, stored), startItemId),
+  );
   const [appliedPlan, setAppliedPlan] = useState(plan);
   if (plan !== appliedPlan) {
     setAppliedPlan(plan);
