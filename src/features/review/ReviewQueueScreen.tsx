@@ -8,6 +8,7 @@ import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { getNextPageNumber } from '@/components/paging';
 import { Screen } from '@/components/Screen';
@@ -29,7 +30,8 @@ function ReviewItemCard({ item }: { item: ReviewItem }): ReactElement {
 }
 
 export function ReviewQueueScreen(): ReactElement {
-  const { t } = useTranslation('submissions');
+  const { t } = useTranslation(['submissions', 'library']);
+  const router = useRouter();
   const { api } = useServices();
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const query = useInfiniteQuery({
@@ -56,7 +58,18 @@ export function ReviewQueueScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('review.title')} backHref="/library" isScrollable={false}>
+    <Screen
+      title={t('review.title')}
+      backHref="/library"
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon="call-merge"
+          label={t('library:links.duplicates')}
+          onPress={() => router.push('/editor/duplicates')}
+        />
+      }
+    >
       <PagedList
         query={query}
         header={header}
