@@ -9,6 +9,7 @@ CREATE TABLE songs (
   songwriters text[] NOT NULL DEFAULT '{}',
   year integer,
   original_key text,
+  capo integer,
   time_signature text,
   tempo_bpm integer,
   body text NOT NULL,

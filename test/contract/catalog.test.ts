@@ -42,6 +42,7 @@ describeContract('catalog', (getBackend) => {
       order: [],
       variantLines: [],
       tempoBpm: null,
+      capo: null,
       source: null,
       copyright: null,
       hasChords: true,

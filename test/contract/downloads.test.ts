@@ -23,6 +23,13 @@ describeContract('downloads', (getBackend) => {
     });
   });
 
+  it("gives a song's capo online and in a download", async () => {
+    const record = createTestSongRecord({ language: 'gu', capo: 3 });
+    await getBackend().addSongs([record]);
+    expect(await getBackend().guestApi.catalog.getSong(record.id)).toMatchObject({ capo: 3 });
+    expect((await getDownloads().getChanges('gu', 0)).songs).toMatchObject([{ capo: 3 }]);
+  });
+
   it('pages through every song of a language once', async () => {
     const records = await addSongs('te', DOWNLOAD_PAGE_SIZE + 1);
     const firstPage = await getDownloads().getChanges('te', 0);

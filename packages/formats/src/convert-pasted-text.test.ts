@@ -195,6 +195,7 @@ describe('ChordPro', () => {
   ])('moves capo shapes to the sounding key when the file states %s', (_, key) => {
     expect(convertPastedText(`${key}\n{capo: 3}\n[G]Come [C]and [D]sing [G]now`)).toEqual({
       originalKey: 'Bb',
+      capo: 3,
       body: '{verse 1}\n[Bb]Come [Eb]and [F]sing [Bb]now',
     });
   });

@@ -39,6 +39,18 @@ describe.each(Object.entries(SAMPLE_FILES))('%s', (format, text) => {
 });
 
 describe('what comes through', () => {
+  it.each([
+    ['ChordPro', '{title: Dawn}\n{capo: 3}\n[G]Sing to the [C]Lord of the [G]day'],
+    ['OnSong', 'Dawn\nCapo: 3\n\nVerse 1:\n[G]Sing to the [C]Lord of the [G]day'],
+    ['a chord sheet', 'Dawn\n\nCapo 3rd fret\n\nG           C\nSing to the Lord of the day'],
+    [
+      'OpenSong',
+      '<song><title>Dawn</title><capo>3</capo><lyrics>.G\n Sing to the Lord</lyrics></song>',
+    ],
+  ])('%s keeps the capo, with the song in the sounding key', async (_, text) => {
+    expect(await readOneSong(text)).toMatchObject({ capo: 3, originalKey: 'Bb' });
+  });
+
   it.each(['chordpro', 'onsong', 'chords-over-lyrics', 'openlyrics', 'opensong', 'videopsalm'])(
     '%s keeps chords and sections',
     async (format) => {

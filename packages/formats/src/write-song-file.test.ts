@@ -78,6 +78,7 @@ const songArbitrary = fc.record(
     originalKey: fc.constantFrom('Bb', 'F#m'),
     timeSignature: fc.constantFrom('3/4', '12/8'),
     tempoBpm: fc.integer({ min: 20, max: 400 }),
+    capo: fc.integer({ min: 1, max: 11 }),
     source: phraseArbitrary,
     copyright: phraseArbitrary,
     rights: fc.constantFrom('public-domain', 'permission', 'unknown'),

@@ -40,6 +40,8 @@ export interface Song extends SongSummary {
   altTitles: string[];
   timeSignature: string | null;
   tempoBpm: number | null;
+  /** The capo fret that the source's chords were written for. `body` is in the sounding key. */
+  capo: number | null;
   /** Bracket chord format with section markers: "{verse 1}\n[G]Sing". */
   body: string;
   /** Lines that a merged duplicate words differently. They are searched, and not drawn. */

@@ -16,6 +16,7 @@ const COLUMNS: [column: string, field: keyof SongWrite, type: string][] = [
   ['songwriters', 'songwriters', 'text[]'],
   ['year', 'year', 'integer'],
   ['original_key', 'originalKey', 'text'],
+  ['capo', 'capo', 'integer'],
   ['time_signature', 'timeSignature', 'text'],
   ['tempo_bpm', 'tempoBpm', 'integer'],
   ['body', 'body', 'text'],

@@ -10,7 +10,7 @@ export const SONG_SUMMARY_COLUMNS = `
 export const SONG_COLUMNS = `${SONG_SUMMARY_COLUMNS},
   songs.alt_titles AS "altTitles", songs.time_signature AS "timeSignature",
   songs.tempo_bpm AS "tempoBpm", songs.body, songs.section_order AS "order", songs.topics,
-  songs.variant_lines AS "variantLines",
+  songs.capo, songs.variant_lines AS "variantLines",
   songs.facets, songs.source, songs.rights, songs.copyright, songs.status,
   to_char(songs.updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"`;
 

@@ -156,6 +156,19 @@ describe("the musician's tools", () => {
     expect(screen.getByLabelText('Piano keys: B, D, F♯')).toBeOnTheScreen();
   });
 
+  test('the header names the capo that a song was written for', async () => {
+    await renderSong({ capo: 5 });
+    expect(await screen.findByText(/Written for capo 5/)).toBeOnTheScreen();
+  });
+
+  test('the written capo is offered at the fret that keeps its shapes in the current key', async () => {
+    await renderSong({ capo: 5 }, { params: { key: 'A' } });
+    await pressLabel('Musician’s tools');
+    await pressLabel('As written: capo 7, D shapes');
+    await pressLabel('Close');
+    expect(screen.getByText('Em')).toBeOnTheScreen();
+  });
+
   test('each instrument decides for itself that it has no diagram', async () => {
     await renderSong({ body: '[C7#9b13]Wonder' });
     fireEvent.press(screen.getByText('C7#9b13'));

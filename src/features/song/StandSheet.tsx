@@ -1,3 +1,4 @@
+import { getWrittenCapo } from '@stuti/core/music/capo';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
@@ -26,6 +27,7 @@ export function StandSheet({ reading, isOpen, onClose, children }: StandSheetPro
           <CapoSetting
             chordSymbols={chordSymbols}
             display={display}
+            writtenFret={getWrittenCapo(reading.song.capo, reading.semitones)}
             onChange={reading.setCapoFret}
           />
           <ListGroup>

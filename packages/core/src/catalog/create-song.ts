@@ -52,6 +52,7 @@ export function createSong(record: SongRecord, { permission }: CreateSongOptions
     originalKey: normalizeKey(record.originalKey ?? '') ?? (hasChords ? inferKey(chart) : null),
     timeSignature: normalizeTimeSignature(record.timeSignature ?? ''),
     tempoBpm: record.tempoBpm ?? null,
+    capo: record.capo ?? null,
     body: record.body,
     variantLines: record.variantLines ?? [],
     hasChords,

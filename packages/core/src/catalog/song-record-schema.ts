@@ -6,6 +6,7 @@ import { createTextSchema } from '../text/text-schema';
 import { integerSchema, languageCodeSchema, songYearSchema } from './catalog-field-schemas';
 
 export const MAX_BODY_LENGTH = 20_000;
+export const MAX_SONG_CAPO = 11;
 const MAX_NAME_LENGTH = 300;
 const MAX_CREDIT_LENGTH = 1000;
 const MAX_LINE_LENGTH = 1000;
@@ -53,6 +54,11 @@ export const songRecordSchema: ObjectSchema<SongRecord> = object({
     .transform((tempo) => (tempo === 0 ? null : tempo && Math.round(tempo)))
     .min(20)
     .max(400)
+    .nullable(),
+  capo: integerSchema
+    .transform((fret) => (fret === 0 ? null : fret))
+    .min(1)
+    .max(MAX_SONG_CAPO)
     .nullable(),
   books: array(bookEntrySchema)
     .transform((books) => books ?? undefined)

@@ -1,5 +1,5 @@
 import { getTriadType, parseChord, type Chord } from './chord';
-import { getNoteName, getPitchClass } from './pitch';
+import { getNoteName, getPitchClass, toPitchClass } from './pitch';
 
 export const MAX_CAPO_FRET = 9;
 /** Above this fret the guitar sounds thin, so it is never suggested. */
@@ -18,6 +18,13 @@ export function findEasiestCapo(soundingSymbols: string[]): number {
     chords.reduce((total, chord) => total + getShapeCost(chord, fret) + getCapoCost(fret), 0),
   );
   return costs.indexOf(Math.min(...costs));
+}
+
+/** The fret that gives a song's written shapes after transposing, or null if it is out of range. */
+export function getWrittenCapo(songCapo: number | null, semitones: number): number | null {
+  if (!songCapo) return null;
+  const fret = toPitchClass(songCapo + semitones);
+  return fret >= 1 && fret <= MAX_CAPO_FRET ? fret : null;
 }
 
 function getCapoCost(fret: number): number {

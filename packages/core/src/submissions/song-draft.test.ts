@@ -18,6 +18,12 @@ test('adding chords to a song gives it a key', () => {
   });
 });
 
+test('an edit keeps the capo unless it changes the key', () => {
+  const song = { ...SONG, originalKey: 'Bb', capo: 3 };
+  expect(applySongDraft(song, { title: 'Dawn' }).capo).toBe(3);
+  expect(applySongDraft(song, { originalKey: 'G' }).capo).toBeNull();
+});
+
 test('null clears a field', () => {
   expect(applySongDraft(SONG, { year: null }).year).toBeNull();
 });

@@ -35,7 +35,10 @@ export function createSongDraft(source: Partial<SongDraft>, fallback = EMPTY_DRA
 
 /** Writes the fields of `changes` over a song. A hidden song stays hidden. */
 export function applySongDraft(song: Song, changes: Partial<SongDraft>): Song {
-  return { ...createSong({ ...song, ...createSongDraft(changes, song) }), status: song.status };
+  const editedSong = createSong({ ...song, ...createSongDraft(changes, song) });
+  // In another key, the fret no longer gives the shapes that it was chosen for.
+  const capo = editedSong.originalKey === song.originalKey ? song.capo : null;
+  return { ...editedSong, capo, status: song.status };
 }
 
 export function listChangedFields(before: SongDraft, after: SongDraft): SongDraftField[] {

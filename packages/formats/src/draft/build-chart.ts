@@ -1,3 +1,4 @@
+import { MAX_SONG_CAPO } from '@stuti/core/catalog/song-record-schema';
 import { formatChart } from '@stuti/core/chart/format-chart';
 import { parseChartLine } from '@stuti/core/chart/parse-chart';
 import { parseSectionName } from '@stuti/core/chart/section-name';
@@ -12,7 +13,7 @@ import { nameSections, type NamedSection } from './name-sections';
 import { readSectionCode } from './section-label';
 import type { DraftSection } from './song-draft';
 
-export type SongChart = Pick<Song, 'body' | 'order' | 'originalKey'>;
+export type SongChart = Pick<Song, 'body' | 'order' | 'originalKey' | 'capo'>;
 
 /** Matching repeats to their sections takes quadratic time. */
 const MAX_SECTION_COUNT = 500;
@@ -22,25 +23,36 @@ export function buildChart(draftSections: DraftSection[], values: FieldValues): 
   const statedKey = normalizeKey(
     (values.key ?? values.recordedKey)?.[0].replace(/[[\]]/g, '') ?? '',
   );
+  const capo = readCapo(values.capo?.[0] ?? '');
   if (values.formatVersion) {
     const chart = createChart(
       draftSections.map(({ name, lines }) => ({ name: name ?? 'verse', lines })),
     );
-    return { body: formatChart(chart), order: values.sungSection ?? [], originalKey: statedKey };
+    return {
+      body: formatChart(chart),
+      order: values.sungSection ?? [],
+      originalKey: statedKey,
+      capo,
+    };
   }
 
   if (draftSections.length > MAX_SECTION_COUNT) {
     throw new SongFileError('invalid_song', `A song has at most ${MAX_SECTION_COUNT} sections.`);
   }
   const writtenChart = createChart(nameSections(cleanSections(draftSections)));
-  const capo = Number(/-?\d{1,2}/.exec(values.capo?.[0] ?? '')?.[0] ?? 0);
-  const { chart, key } = removeCapo(writtenChart, statedKey, capo);
+  const { chart, key } = removeCapo(writtenChart, statedKey, capo ?? 0);
   const statedOrder = readOrder(values.order?.[0] ?? '', chart);
   return {
     body: formatChart({ sections: chart.sections.filter(({ lines }) => lines.length > 0) }),
     order: statedOrder.length > 0 ? statedOrder : getOrderOfRepeats(chart),
     originalKey: key,
+    capo,
   };
+}
+
+function readCapo(text: string): number | null {
+  const fret = Number(/-?\d+/.exec(text)?.[0]);
+  return fret >= 1 && fret <= MAX_SONG_CAPO ? fret : null;
 }
 
 function cleanSections(sections: DraftSection[]): DraftSection[] {

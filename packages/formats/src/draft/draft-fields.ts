@@ -11,7 +11,7 @@ const FIELD_ALIASES = {
   year: 'year released',
   key: 'key keys k scale tonality',
   recordedKey: 'originalkey',
-  capo: 'capo',
+  capo: 'capo stuticapo',
   time: 'time timesig timesignature stutitime',
   tempo: 'tempo bpm',
   language: 'language lang',

@@ -22,5 +22,7 @@ export function listCustomFields(song: SongRecord): DraftField[] {
     stuti_source: song.source,
     stuti_rights: song.rights,
     stuti_order: song.order,
+    // ChordPro's own {capo} would declare the exported chords to be shapes.
+    stuti_capo: song.capo,
   });
 }

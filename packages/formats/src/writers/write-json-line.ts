@@ -12,6 +12,7 @@ const KEYS = [
   'songwriters',
   'year',
   'originalKey',
+  'capo',
   'timeSignature',
   'tempoBpm',
   'topics',

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { ChordToggle } from '../ChordToggle';
 import { updateReaderSettings, useReaderSettings } from '../reader-settings-store';
-import { ScriptControl } from '../ScriptControl';
+import { SongScriptControl } from '../SongScriptControl';
 import {
   formatAuthors,
   formatKeySummary,
@@ -42,6 +42,7 @@ export function SongHeader({ reading, latinTitle, item }: SongHeaderProps): Reac
     joinDetails([getLanguageName(song.language), song.year, book && `${book.name} ${book.number}`]),
     joinDetails([
       originalKey && t('key.original', { key: getKeyLabel(originalKey) }),
+      song.capo && t('capo.writtenFor', { fret: song.capo }),
       formatRhythm(song, t),
       formatOrder(item?.order.length ? item.order : song.order, t),
     ]),
@@ -63,7 +64,7 @@ export function SongHeader({ reading, latinTitle, item }: SongHeaderProps): Reac
             {hasChords ? (
               <ChordToggle showsChords={showsChords} onChange={setShowsChords} />
             ) : (
-              <ScriptControl value={reading.script} onChange={reading.setScript} />
+              <SongScriptControl reading={reading} />
             )}
           </View>
         )}

@@ -14,16 +14,24 @@ import { useKeySummary } from '../useKeySummary';
 interface CapoSettingProps {
   chordSymbols: string[];
   display: ChordDisplay;
+  /** The fret that gives the shapes of the song's source. */
+  writtenFret: number | null;
   onChange: (capoFret: number) => void;
 }
 
-export function CapoSetting({ chordSymbols, display, onChange }: CapoSettingProps): ReactElement {
+export function CapoSetting({
+  chordSymbols,
+  display,
+  writtenFret,
+  onChange,
+}: CapoSettingProps): ReactElement {
   const { t } = useTranslation('song');
   const getKeyLabel = useKeyLabel();
   const keySummary = useKeySummary(display);
   const { capoFret } = display;
   const easiestFret = findEasiestCapo(chordSymbols.map(display.getSoundingChord));
-  const shapeKey = getKeyLabel(transposeKey(display.soundingKey, -easiestFret));
+  const getShapeKey = (fret: number): string =>
+    getKeyLabel(transposeKey(display.soundingKey, -fret));
 
   return (
     <Card className="gap-1">
@@ -52,16 +60,25 @@ export function CapoSetting({ chordSymbols, display, onChange }: CapoSettingProp
       <Text variant="small" color="muted" aria-live="polite">
         {keySummary}
       </Text>
-      <View className="flex-row">
-        <Chip
-          label={
-            easiestFret === 0
-              ? t('capo.easiestWithout')
-              : t('capo.easiest', { fret: easiestFret, shapeKey })
-          }
-          isSelected={capoFret === easiestFret}
-          onPress={() => onChange(easiestFret)}
-        />
+      <View className="flex-row flex-wrap gap-x-2">
+        {writtenFret !== null && (
+          <Chip
+            label={t('capo.written', { fret: writtenFret, shapeKey: getShapeKey(writtenFret) })}
+            isSelected={capoFret === writtenFret}
+            onPress={() => onChange(writtenFret)}
+          />
+        )}
+        {easiestFret !== writtenFret && (
+          <Chip
+            label={
+              easiestFret === 0
+                ? t('capo.easiestWithout')
+                : t('capo.easiest', { fret: easiestFret, shapeKey: getShapeKey(easiestFret) })
+            }
+            isSelected={capoFret === easiestFret}
+            onPress={() => onChange(easiestFret)}
+          />
+        )}
       </View>
     </Card>
   );
