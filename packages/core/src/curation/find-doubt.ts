@@ -32,8 +32,8 @@ function getOpening({ symbols }: SongProfile): Shingles {
 
 /** A doxology or a chorus that a longer hymn also holds, as opposed to that hymn's first verse. */
 function isExcerpt(shorter: SongProfile, longer: SongProfile, hasSameTitle: boolean): boolean {
-  if (shorter.shingles.size >= MIN_LENGTH_RATIO * longer.shingles.size) return false;
-  if (shorter.shingles.size < MIN_EXCERPT_SHINGLE_COUNT) return true;
+  if (shorter.shingles.length >= MIN_LENGTH_RATIO * longer.shingles.length) return false;
+  if (shorter.shingles.length < MIN_EXCERPT_SHINGLE_COUNT) return true;
   if (hasSameTitle) return false;
   const hasSameOpening =
     getCoverage(getOpening(shorter), getOpening(longer)) >= MIN_OPENING_COVERAGE;
@@ -49,7 +49,7 @@ function getChorus({ song }: SongProfile): Shingles {
 function hasOtherChorus(left: SongProfile, right: SongProfile, hasSameTitle: boolean): boolean {
   const isChorusMissing = (source: SongProfile, other: SongProfile): boolean => {
     const chorus = getChorus(source);
-    return chorus.size > 0 && getCoverage(chorus, other.shingles) < MIN_CHORUS_COVERAGE;
+    return chorus.length > 0 && getCoverage(chorus, other.shingles) < MIN_CHORUS_COVERAGE;
   };
   return hasSameTitle
     ? isChorusMissing(left, right) && isChorusMissing(right, left)
@@ -68,8 +68,8 @@ function hasOtherTune(left: Song, right: Song): boolean {
   if (left.timeSignature && right.timeSignature && left.timeSignature !== right.timeSignature) {
     return true;
   }
-  const [fewer, more] = [left, right].map(getProgressions).sort((a, b) => a.size - b.size);
-  return fewer.size > 0 && getCoverage(fewer, more) < MIN_PROGRESSION_COVERAGE;
+  const [fewer, more] = [left, right].map(getProgressions).sort((a, b) => a.length - b.length);
+  return fewer.length > 0 && getCoverage(fewer, more) < MIN_PROGRESSION_COVERAGE;
 }
 
 function haveTwoNumbersInOneBook(left: Song, right: Song): boolean {
@@ -82,7 +82,7 @@ function haveTwoNumbersInOneBook(left: Song, right: Song): boolean {
 
 /** Why two similar songs need an editor's decision, or null when they are certainly one song. */
 export function findDoubt(left: SongProfile, right: SongProfile): DoubtReason | null {
-  const [shorter, longer] = [left, right].sort((a, b) => a.shingles.size - b.shingles.size);
+  const [shorter, longer] = [left, right].sort((a, b) => a.shingles.length - b.shingles.length);
   const hasSameTitle = haveSameTitle(left.song, right.song);
   const isSungInBoth = ({ song }: SongProfile): boolean =>
     isTitleSung(song, left) && isTitleSung(song, right);

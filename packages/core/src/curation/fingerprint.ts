@@ -10,7 +10,7 @@ const BODY_HASH_COUNT = 6;
 const FNV_OFFSET = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
-function hashSymbols(symbols: number[], start: number, end: number): number {
+function hashSymbols(symbols: Uint8Array, start: number, end: number): number {
   let hash = FNV_OFFSET;
   for (let index = start; index < end; index++) hash = Math.imul(hash ^ symbols[index], FNV_PRIME);
   return hash | 0;

@@ -8,7 +8,7 @@ import {
   MIN_SECTION_COVERAGE,
   type SectionProfile,
 } from './section-matching';
-import { getCoverage, type Shingles } from './shingles';
+import { getCoverage, joinShingles, type Shingles } from './shingles';
 
 const MIN_LINE_COVERAGE = 0.3;
 /** A stanza that is shorter than this fraction of its other version has lost lines. */
@@ -27,12 +27,12 @@ function findMissingLines(profile: SectionProfile, knownShingles: Shingles): Cha
   if (getCoverage(profile.shingles, knownShingles) === 1) return [];
   return profile.section.lines.filter((line) => {
     const shingles = getLineShingles([line]);
-    return shingles.size > 0 && getCoverage(shingles, knownShingles) < MIN_LINE_COVERAGE;
+    return shingles.length > 0 && getCoverage(shingles, knownShingles) < MIN_LINE_COVERAGE;
   });
 }
 
 function isTruncated(stanza: SectionProfile, otherVersion: SectionProfile): boolean {
-  return stanza.shingles.size < TRUNCATED_LENGTH_RATIO * otherVersion.shingles.size;
+  return stanza.shingles.length < TRUNCATED_LENGTH_RATIO * otherVersion.shingles.length;
 }
 
 /** Inserts each missing line after the last line of `base` that `other` has before it. */
@@ -47,7 +47,7 @@ function insertLines(base: ChartLine[], other: ChartLine[], missing: ChartLine[]
     const shingles = getLineShingles([line]);
     const overlapsLine = (baseLine: ChartLine): boolean => {
       const baseShingles = getLineShingles([baseLine]);
-      return baseShingles.size === 0 || getCoverage(baseShingles, shingles) >= MIN_LINE_COVERAGE;
+      return baseShingles.length === 0 || getCoverage(baseShingles, shingles) >= MIN_LINE_COVERAGE;
     };
     while (insertionIndex < lines.length && overlapsLine(lines[insertionIndex])) insertionIndex++;
   }
@@ -72,9 +72,9 @@ function hasOwnWords(
   sibling: SectionProfile | undefined,
   knownShingles: Shingles,
 ): boolean {
-  const ownShingles = new Set([...shingles].filter((shingle) => !sibling?.shingles.has(shingle)));
+  const ownShingles = shingles.filter((shingle) => !sibling?.shingles.includes(shingle));
   return (
-    ownShingles.size >= MIN_OWN_SHINGLE_COUNT &&
+    ownShingles.length >= MIN_OWN_SHINGLE_COUNT &&
     getCoverage(ownShingles, knownShingles) < MIN_SECTION_COVERAGE
   );
 }
@@ -90,7 +90,7 @@ export function mergeCharts(base: Chart, other: Chart): MergedChart {
   const sections = base.sections.map((section) => ({ ...section }));
   const baseProfiles = sections.map(createSectionProfile);
   const otherProfiles = other.sections.map(createSectionProfile);
-  const knownShingles = new Set(baseProfiles.flatMap(({ shingles }) => [...shingles]));
+  let knownShingles = joinShingles(baseProfiles.map(({ shingles }) => shingles));
   const added = new Set<ChartSection>();
   let insertionIndex = 0;
 
@@ -107,7 +107,7 @@ export function mergeCharts(base: Chart, other: Chart): MergedChart {
       if (section.kind === 'verse') insertionIndex = findVerseIndex(sections, insertionIndex);
       sections.splice(insertionIndex++, 0, section);
       added.add(section);
-      for (const shingle of shingles) knownShingles.add(shingle);
+      knownShingles = joinShingles([knownShingles, shingles]);
     }
   }
 

@@ -26,13 +26,13 @@ export function findMatchingSection(
   { section, shingles }: SectionProfile,
   candidates: SectionProfile[],
 ): SectionProfile | undefined {
-  if (shingles.size === 0) return candidates.find((other) => other.section.name === section.name);
+  if (shingles.length === 0) return candidates.find((other) => other.section.name === section.name);
   let bestMatch: SectionProfile | undefined;
   let bestScore = 0;
   for (const candidate of candidates) {
     const sharedCount = countSharedShingles(shingles, candidate.shingles);
-    const smallerSize = Math.min(shingles.size, candidate.shingles.size);
-    const score = sharedCount / (shingles.size + candidate.shingles.size);
+    const smallerSize = Math.min(shingles.length, candidate.shingles.length);
+    const score = sharedCount / (shingles.length + candidate.shingles.length);
     if (sharedCount < MIN_SECTION_COVERAGE * smallerSize || score <= bestScore) continue;
     [bestMatch, bestScore] = [candidate, score];
   }

@@ -7,14 +7,14 @@ export type SongText = Pick<Song, 'title' | 'altTitles' | 'language' | 'body'>;
 /** A song with the derived values that comparisons need, each computed on first use. */
 export class SongProfile<Source extends SongText = Song> {
   readonly lyrics: string;
-  private cachedSymbols?: number[];
+  private cachedSymbols?: Uint8Array;
   private cachedShingles?: Shingles;
 
   constructor(readonly song: Source) {
     this.lyrics = getLyricLines(song.body).join('\n');
   }
 
-  get symbols(): number[] {
+  get symbols(): Uint8Array {
     return (this.cachedSymbols ??= getTextSymbols(this.lyrics));
   }
 

@@ -29,7 +29,7 @@ export function haveDifferentTitleNumbers(left: SongText, right: SongText): bool
 }
 
 /** Vowels are left out, so that "ev'ry" equals "every". */
-function joinConsonants(symbols: number[]): string {
+function joinConsonants(symbols: Uint8Array): string {
   return String.fromCharCode(...symbols.filter((symbol) => symbol >= FIRST_CONSONANT_SYMBOL));
 }
 
