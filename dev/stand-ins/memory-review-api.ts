@@ -51,7 +51,7 @@ export function createMemoryReviewApi({ database, requireEditor }: MemoryContext
     if (submission.kind === 'contribution') {
       return findMemoryLikelyDuplicates(database, submission.songDraft);
     }
-    return lookUpMemorySong(database, { title: submission.title }).matches;
+    return (await lookUpMemorySong(database, { title: submission.title })).matches;
   }
 
   return {

@@ -1,6 +1,6 @@
 import {
   createContributionContent,
-  DAILY_SUGGESTION_LIMIT,
+  DAILY_LIMITS,
   SUBMISSION_ERRORS,
 } from '@stuti/core/submissions/submission-rules';
 import {
@@ -8,7 +8,7 @@ import {
   lookupQuerySchema,
   suggestionSchema,
 } from '@stuti/core/submissions/submission-schemas';
-import type { Contribution, Submission, Suggestion, User } from '@stuti/types';
+import type { Contribution, Submission, SubmissionKind, Suggestion, User } from '@stuti/types';
 import { ApiError } from '@/services/api/api-error';
 import type { SubmissionApi } from '@/services/api/submission-api';
 import { createNotFoundError, type MemoryContext } from './memory-context';
@@ -29,10 +29,10 @@ export function createMemorySubmissionApi(context: MemoryContext): SubmissionApi
   const { database, requireMember } = context;
   const submissions = database.getTables(createSubmissionTable);
 
-  function countRecentSuggestions(user: User): number {
+  function countRecentSubmissions(user: User, countedKind: SubmissionKind): number {
     return [...submissions.values()].filter(
       ({ userId, kind, createdAt }) =>
-        userId === user.id && kind === 'suggestion' && Date.parse(createdAt) > Date.now() - DAY_MS,
+        userId === user.id && kind === countedKind && Date.parse(createdAt) > Date.now() - DAY_MS,
     ).length;
   }
 
@@ -40,8 +40,13 @@ export function createMemorySubmissionApi(context: MemoryContext): SubmissionApi
     user: User,
     { id = createMemoryId(), ...content }: { id?: string; kind: Result['kind'] },
   ): Result {
+    const { kind } = content;
+    if (!submissions.has(id) && countRecentSubmissions(user, kind) >= DAILY_LIMITS[kind]) {
+      const [status, code, message] = SUBMISSION_ERRORS.dailyLimit[kind];
+      throw new ApiError(status, code, message);
+    }
     const submission = submissions.get(id) ?? createPendingSubmission(user, { ...content, id });
-    if (submission.userId !== user.id || submission.kind !== content.kind) {
+    if (submission.userId !== user.id || submission.kind !== kind) {
       throw new ApiError(...SUBMISSION_ERRORS.idInUse);
     }
     submissions.set(id, submission as Result);
@@ -54,10 +59,6 @@ export function createMemorySubmissionApi(context: MemoryContext): SubmissionApi
     async createSuggestion(body) {
       const user = await requireMember();
       const input = parseInput(suggestionSchema, body);
-      const isRetry = submissions.has(input.id ?? '');
-      if (!isRetry && countRecentSuggestions(user) >= DAILY_SUGGESTION_LIMIT) {
-        throw new ApiError(...SUBMISSION_ERRORS.dailyLimit);
-      }
       return createSubmission<Suggestion>(user, { ...input, kind: 'suggestion' });
     },
 

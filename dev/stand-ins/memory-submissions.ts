@@ -1,4 +1,4 @@
-import { createLookupResult } from '@stuti/core/submissions/song-lookup';
+import { lookUpTitle } from '@stuti/core/submissions/song-lookup';
 import { SUBMISSION_PAGE_SIZE } from '@stuti/core/submissions/submission-rules';
 import type { LookupQuery, LookupResult, Page, Submission, User } from '@stuti/types';
 import { getMemoryCatalog } from './memory-catalog';
@@ -46,7 +46,9 @@ export async function exportMemorySubmissions(context: MemoryContext): Promise<o
   return { submissions: await listOwnSubmissions(context) };
 }
 
-export function lookUpMemorySong(database: MemoryDatabase, query: LookupQuery): LookupResult {
-  const results = getMemoryCatalog(database).listSongs({ q: query.title, scope: 'title' });
-  return createLookupResult(query, results.items);
+export function lookUpMemorySong(
+  database: MemoryDatabase,
+  query: LookupQuery,
+): Promise<LookupResult> {
+  return lookUpTitle(query, getMemoryCatalog(database));
 }

@@ -16,6 +16,7 @@ const HINDI_SONG = createTestSongRecord({
   artists: ['अनिल कुमार'],
 });
 const TAMIL_SONG = createTestSongRecord({ title: 'விடியும் வேளையில் பாடுவேன்', language: 'ta' });
+const SUBTITLED_SONG = createTestSongRecord({ title: 'The Meadow (Where Flocks Lie Down)' });
 
 describeContract('submissions', (getBackend) => {
   const signIn = async () => (await getBackend().signIn()).api.submissions;
@@ -25,7 +26,7 @@ describeContract('submissions', (getBackend) => {
       submissions.createSuggestion({ title: `Song ${index}` }),
     );
 
-  beforeAll(() => getBackend().addSongs([ENGLISH_SONG, HINDI_SONG, TAMIL_SONG]));
+  beforeAll(() => getBackend().addSongs([ENGLISH_SONG, HINDI_SONG, TAMIL_SONG, SUBTITLED_SONG]));
 
   describe('lookup', () => {
     test('a known title gives its artist and year', async () => {
@@ -37,6 +38,12 @@ describeContract('submissions', (getBackend) => {
 
     test.each([
       ['other case and punctuation', 'LANTERN, on the water!', 'riverbank band', ENGLISH_SONG],
+      ['a subtitle added', 'Lantern on the Water (My Boat Is Home)', undefined, ENGLISH_SONG],
+      ['an artist after a dash', 'Lantern on the Water - Riverbank Band', undefined, ENGLISH_SONG],
+      ['its title as the subtitle', 'Homeward (Lantern on the Water)', undefined, ENGLISH_SONG],
+      ['more of its first line', 'Lantern on the water, shining far away', undefined, ENGLISH_SONG],
+      ['an article added', 'The Lantern on the Water', undefined, ENGLISH_SONG],
+      ['its article and subtitle left out', 'Meadow', undefined, SUBTITLED_SONG],
       ['a typo', 'Lantren on the Water', undefined, ENGLISH_SONG],
       ['an alternative title', 'Harbor Hymn', undefined, ENGLISH_SONG],
       ['Hindi in Latin letters', 'bhor ki pehli kiran', 'Anil Kumar', HINDI_SONG],
@@ -51,6 +58,7 @@ describeContract('submissions', (getBackend) => {
       ['another artist', ENGLISH_SONG.title, 'Hilltop Choir'],
       ['one word of its title', 'Water', undefined],
       ['a title that differs in a word', 'Lantern on the Mountain', undefined],
+      ['a short subtitle that is one of its words', 'Homeward (Water)', undefined],
       ['a title without letters', '?!', undefined],
     ])('a song does not match %s', async (_name, title, artist) => {
       expect(await lookUpSong({ title, artist })).toEqual({
@@ -102,6 +110,24 @@ describeContract('submissions', (getBackend) => {
       const songDraft = createTestDraft();
       const contribution = await (await signIn()).createContribution({ songDraft });
       expect(contribution).toMatchObject({ songDraft, targetSongId: null, status: 'pending' });
+    });
+
+    test('of 52 simultaneous contributions, two reach the daily limit', async () => {
+      const submissions = await signIn();
+      const results = await Promise.allSettled(
+        Array.from({ length: 52 }, () =>
+          submissions.createContribution({ songDraft: createTestDraft() }),
+        ),
+      );
+      const errors = results.flatMap((result) => result.reason ?? []);
+      expect(errors).toMatchObject(Array(2).fill({ status: 429, code: 'contribution_limit' }));
+    });
+
+    test('a member at the limit of suggestions can still contribute', async () => {
+      const submissions = await signIn();
+      await Promise.all(sendSuggestions(submissions, 10));
+      const contribution = await submissions.createContribution({ songDraft: createTestDraft() });
+      expect(contribution.status).toBe('pending');
     });
 
     test('a pending contribution is not in the catalog', async () => {

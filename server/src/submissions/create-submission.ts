@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DAILY_SUGGESTION_LIMIT,
-  SUBMISSION_ERRORS,
-} from '@stuti/core/submissions/submission-rules';
+import { DAILY_LIMITS, SUBMISSION_ERRORS } from '@stuti/core/submissions/submission-rules';
 import type {
   ContributionContent,
   Submission,
@@ -20,11 +17,15 @@ interface NewSubmission {
   content: SuggestionContent | ContributionContent;
 }
 
-async function countRecentSuggestions(client: Queryable, userId: string): Promise<number> {
+async function countRecentSubmissions(
+  client: Queryable,
+  userId: string,
+  kind: SubmissionKind,
+): Promise<number> {
   const { rows } = await client.query<{ count: number }>(
     `SELECT count(*) FROM submissions
-     WHERE user_id = $1 AND kind = 'suggestion' AND created_at > now() - interval '24 hours'`,
-    [userId],
+     WHERE user_id = $1 AND kind = $2 AND created_at > now() - interval '24 hours'`,
+    [userId, kind],
   );
   return rows[0].count;
 }
@@ -42,11 +43,9 @@ export function createSubmission(
        ON CONFLICT (id) DO NOTHING`,
       [id, userId, kind, content],
     );
-    if (
-      kind === 'suggestion' &&
-      (await countRecentSuggestions(client, userId)) > DAILY_SUGGESTION_LIMIT
-    ) {
-      throw new HttpError(...SUBMISSION_ERRORS.dailyLimit);
+    if ((await countRecentSubmissions(client, userId, kind)) > DAILY_LIMITS[kind]) {
+      const [status, code, message] = SUBMISSION_ERRORS.dailyLimit[kind];
+      throw new HttpError(status, code, message);
     }
     const submission = await findSubmission(client, id);
     if (submission?.userId !== userId || submission.kind !== kind) {

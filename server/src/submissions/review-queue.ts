@@ -1,3 +1,4 @@
+import { lookUpTitle } from '@stuti/core/submissions/song-lookup';
 import { createReviewPage, getSubmissionFilter } from '@stuti/core/submissions/review-page';
 import type {
   Page,
@@ -8,12 +9,12 @@ import type {
   SongSummary,
   Submission,
 } from '@stuti/types';
+import { getServerCatalog } from '../catalog/server-catalog';
 import { findSong } from '../catalog/song-queries';
 import { listReportedSetlists } from '../community/report-review';
 import { findLikelyDuplicates } from '../curation/likely-duplicates';
 import type { Database, Queryable } from '../database/pool';
 import { createNotFoundError } from '../http/http-error';
-import { lookUpSong } from './look-up-song';
 import { findSubmission, listSubmissions } from './submission-queries';
 
 export async function listReviewItems(
@@ -40,7 +41,7 @@ export async function findTargetSong(
 async function findDuplicates(database: Database, submission: Submission): Promise<SongSummary[]> {
   if (submission.kind === 'contribution')
     return findLikelyDuplicates(database, submission.songDraft);
-  return (await lookUpSong(database, { title: submission.title })).matches;
+  return (await lookUpTitle({ title: submission.title }, getServerCatalog(database))).matches;
 }
 
 export async function getReviewDetail(database: Database, id: string): Promise<ReviewDetail> {

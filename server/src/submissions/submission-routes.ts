@@ -1,3 +1,4 @@
+import { lookUpTitle } from '@stuti/core/submissions/song-lookup';
 import { createContributionContent } from '@stuti/core/submissions/submission-rules';
 import {
   contributionSchema,
@@ -8,12 +9,12 @@ import {
 import type { SubmissionKind } from '@stuti/types';
 import { Router, type RequestHandler } from 'express';
 import { createAuthentication, getCaller } from '../accounts/authentication';
+import { getServerCatalog } from '../catalog/server-catalog';
 import { findSong } from '../catalog/song-queries';
 import type { ServerDependencies } from '../dependencies';
 import { createNotFoundError } from '../http/http-error';
 import { getIdParameter, parseInput } from '../http/validation';
 import { createSubmission } from './create-submission';
-import { lookUpSong } from './look-up-song';
 import { findSubmission, listSubmissions } from './submission-queries';
 
 export function createSubmissionRouter(dependencies: ServerDependencies): Router {
@@ -30,7 +31,8 @@ export function createSubmissionRouter(dependencies: ServerDependencies): Router
   }
 
   router.get('/lookup', async (request, response) => {
-    response.json(await lookUpSong(database, parseInput(lookupQuerySchema, request.query)));
+    const query = parseInput(lookupQuerySchema, request.query);
+    response.json(await lookUpTitle(query, getServerCatalog(database)));
   });
 
   router.post('/suggestions', requireMember, async (request, response) => {
