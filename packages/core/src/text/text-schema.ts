@@ -8,6 +8,11 @@ export interface TextLimits {
 const NUL = '\u0000';
 // With the u flag a valid pair is one code point, so this matches only an unpaired surrogate.
 const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
+const INVISIBLE_TEXT_PATTERN = /^[\s\u00ad\u200b-\u200f\u2060]*$/;
+
+function normalizeText(text: string): string {
+  return INVISIBLE_TEXT_PATTERN.test(text) ? '' : text.normalize('NFC').trim();
+}
 
 /** Counts NFC code points, so a limit is the same in every script and on every keyboard. */
 export function countCharacters(text: string): number {
@@ -17,7 +22,7 @@ export function countCharacters(text: string): number {
 /** An optional string that is trimmed, normalized to NFC, and storable in PostgreSQL. */
 export function createTextSchema({ min = 0, max }: TextLimits): StringSchema<string | undefined> {
   return string()
-    .transform((value) => (typeof value === 'string' ? value.normalize('NFC').trim() : value))
+    .transform((value) => (typeof value === 'string' ? normalizeText(value) : value))
     .test({
       name: 'characters',
       message: '${path} must not contain NUL characters or unpaired surrogates',
