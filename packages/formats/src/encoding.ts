@@ -3,8 +3,9 @@ import { detect } from 'jschardet';
 import { createUnsupportedError } from './song-file-error';
 
 // A song is too short a sample to tell Windows-1252 from the other single-byte encodings.
+// Only "UTF-16" reads a byte order mark. Without it, Indic text gets the wrong byte order.
 const DETECTION_OPTIONS = {
-  detectEncodings: ['ascii', 'UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1252'],
+  detectEncodings: ['ascii', 'UTF-8', 'UTF-16', 'UTF-16LE', 'UTF-16BE', 'windows-1252'],
 };
 
 function getEncoding(bytes: Uint8Array): string {

@@ -38,6 +38,19 @@ describe.each(Object.entries(SAMPLE_FILES))('%s', (format, text) => {
   });
 });
 
+describe.each([
+  ['Hindi', 'तेरी महिमा\n\n1. सुबह को मैं तेरा नाम लूँगा\nतू ही मेरा राजा है'],
+  ['Telugu', 'నీ వెలుగు\n\n1. కొండలపై నీ కృప\nలోయలలో నీ దయ'],
+  ['Tamil', 'காலை ஒளி\n\n1. மலைகள் பாடும் நாளில்\nநதிகள் ஓடும்'],
+])('a %s song', (_, text) => {
+  it.each(['with a BOM', 'as UTF-16 LE', 'as UTF-16 BE'])(
+    'is the same when saved %s',
+    async (name) => {
+      expect(await readOneSong(RESAVES[name](text))).toEqual(await readOneSong(text));
+    },
+  );
+});
+
 describe('what comes through', () => {
   it.each([
     ['ChordPro', '{title: Dawn}\n{capo: 3}\n[G]Sing to the [C]Lord of the [G]day'],
