@@ -1,5 +1,4 @@
 import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
 import { createApiRouter } from './api-router';
@@ -7,6 +6,7 @@ import type { ServerDependencies } from './dependencies';
 import { createErrorHandler } from './http/error-handler';
 import { createRequestLog } from './http/request-log';
 import { createRequestRateLimit } from './http/request-rate-limit';
+import { createResponseCompression } from './http/response-compression';
 import { createSecurityHeaders } from './http/security-headers';
 import { createWebAppRouter } from './http/web-app';
 import { scheduleCleanup } from './operations/expired-rows';
@@ -34,6 +34,8 @@ function createApp(dependencies: ServerDependencies): Express {
   const { logger, settings } = dependencies;
   const app = express();
   app.set('trust proxy', settings.trustedProxyCount);
+  // API responses are not cached, and static files get their ETag from their own middleware.
+  app.disable('etag');
   app.use(createSecurityHeaders(settings.publicUrl));
   app.use(
     '/api',
@@ -42,7 +44,7 @@ function createApp(dependencies: ServerDependencies): Express {
     cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS }),
     createRequestRateLimit(settings.requestsPerMinute),
     disableCaching,
-    compression(),
+    createResponseCompression(),
     express.json({ limit: MAX_JSON_BODY_SIZE }),
     createApiRouter(dependencies),
   );
