@@ -68,9 +68,13 @@ export function createCommunityRouter(dependencies: ServerDependencies): Router 
   });
 
   router.put('/setlists/:id/link', requireMember, async (request, response) => {
-    const setlistId = getIdParameter(request);
-    await requireOwnedLink(setlistId, response);
-    response.json(await findOrCreateLink(database, setlistId));
+    const link = await findOrCreateLink(
+      database,
+      getIdParameter(request),
+      getCaller(response).userId,
+    );
+    if (!link) throw createNotFoundError('Setlist');
+    response.json(link);
   });
 
   router.delete('/setlists/:id/link', requireMember, async (request, response) => {

@@ -19,6 +19,13 @@ function createMembers(memberCount: number) {
   return Promise.all(Array.from({ length: memberCount }, () => createTestMember(server)));
 }
 
+async function countBlockedStatements() {
+  const { rowCount } = await server.database.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
 async function publishSetlist() {
   const { api } = await createTestMember(server);
   const songId = await createTestSong(server.database);
@@ -110,4 +117,17 @@ test('an unpublished setlist returns to review when its owner publishes it again
   expect(await findReportedSetlist(id)).toBeUndefined();
   await ownerApi.userData.updateSetlist(id, { visibility: 'public' });
   expect(await findReportedSetlist(id)).toBeDefined();
+});
+
+test('a link for a setlist that is being deleted answers 404', async () => {
+  const { api } = await createTestMember(server);
+  const { id } = await api.userData.createSetlist({ name: 'Sunday' });
+  const client = await server.database.connect();
+  await client.query('BEGIN');
+  await client.query('DELETE FROM setlists WHERE id = $1', [id]);
+  const result = api.community.createLink(id).catch((error) => error);
+  await expect.poll(countBlockedStatements, { timeout: 10_000 }).toBe(1);
+  await client.query('COMMIT');
+  client.release();
+  expect(await result).toMatchObject({ status: 404 });
 });

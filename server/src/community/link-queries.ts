@@ -18,19 +18,22 @@ export async function findOwnedLink(
   return rows[0] ?? null;
 }
 
+/** Returns null unless `ownerId` owns the setlist. */
 export async function findOrCreateLink(
   database: Queryable,
   setlistId: string,
-): Promise<SetlistLink> {
+  ownerId: string,
+): Promise<SetlistLink | null> {
   // Hexadecimal, because chat apps cut a trailing "-" or "_" off a link.
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
   const { rows } = await database.query<SetlistLink>(
-    `INSERT INTO setlist_links (setlist_id, token) VALUES ($1, $2)
+    `INSERT INTO setlist_links (setlist_id, token)
+     SELECT id, $3 FROM setlists WHERE id = $1 AND owner_id = $2 FOR KEY SHARE
      ON CONFLICT (setlist_id) DO UPDATE SET token = setlist_links.token
      RETURNING token`,
-    [setlistId, token],
+    [setlistId, ownerId, token],
   );
-  return rows[0];
+  return rows[0] ?? null;
 }
 
 export async function deleteLink(database: Queryable, setlistId: string): Promise<void> {
