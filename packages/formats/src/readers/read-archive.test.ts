@@ -4,12 +4,20 @@ import { readReports, SAMPLE_FILES } from '../../../../test/support/song-file-sa
 import { MAX_UNPACKED_BYTES } from '../limits';
 
 const SONG_BYTES = Buffer.from(SAMPLE_FILES.chordpro);
+const FLAGS_OFFSET = 8;
+const ENCRYPTED_FLAG = 1;
 const UNPACKED_SIZE_OFFSET = 24;
 
 /** A zip of two songs whose index states `byteCount` as the size of the first. */
 function createZipStating(byteCount) {
   const zip = Buffer.from(zipSync({ 'a.cho': SONG_BYTES, 'b.cho': SONG_BYTES }));
   zip.writeUInt32LE(byteCount, zip.indexOf('PK\x01\x02') + UNPACKED_SIZE_OFFSET);
+  return zip;
+}
+
+function createZipWithFlags(name, flags) {
+  const zip = Buffer.from(zipSync({ [name]: SONG_BYTES }));
+  zip.writeUInt16LE(flags, zip.indexOf('PK\x01\x02') + FLAGS_OFFSET);
   return zip;
 }
 
@@ -20,6 +28,17 @@ describe('zips', () => {
       { path: 'songs.zip/பாடல்/a.cho', songs: [{ title: 'Morning Light' }] },
       { path: 'songs.zip/b.txt', skips: [{ code: 'no_lyrics' }] },
     ]);
+  });
+
+  it('reads UTF-8 names that macOS leaves unflagged', async () => {
+    expect(await readReports('songs.zip', createZipWithFlags('పాట.cho', 0))).toMatchObject([
+      { path: 'songs.zip/పాట.cho' },
+    ]);
+  });
+
+  it('names the password as the reason that a file is unreadable', async () => {
+    const [report] = await readReports('songs.zip', createZipWithFlags('a.cho', ENCRYPTED_FLAG));
+    expect(report.errors[0].message).toContain('password');
   });
 
   it('passes over the files that macOS adds', async () => {

@@ -1,5 +1,6 @@
+import { isUtf8 } from 'node:buffer';
 import { buffer } from 'node:stream/consumers';
-import yauzl, { type Entry } from 'yauzl';
+import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { formatMegabytes, MAX_ARCHIVE_ENTRY_COUNT, MAX_UNPACKED_BYTES } from '../limits';
 import { SongFileError } from '../song-file-error';
 
@@ -12,6 +13,7 @@ export interface ArchiveEntry {
 
 /** Office and e-book documents are zips that hold one of these. */
 const DOCUMENT_ENTRY_NAMES = ['[Content_Types].xml', 'mimetype'];
+const UTF8_NAME_FLAG = 0x800;
 
 /** Checks the limits against the archive's index, before anything is unpacked. */
 export async function listArchiveEntries(bytes: Buffer): Promise<ArchiveEntry[]> {
@@ -36,8 +38,22 @@ export async function listArchiveEntries(bytes: Buffer): Promise<ArchiveEntry[]>
   return entries
     .filter(({ fileName }) => !fileName.endsWith('/'))
     .map((entry) => ({
-      name: entry.fileName,
+      name: getEntryName(entry),
       byteCount: entry.uncompressedSize,
-      readBytes: async () => buffer(await archive.openReadStreamPromise(entry)),
+      readBytes: () => readEntryBytes(archive, entry),
     }));
+}
+
+/** macOS writes UTF-8 names without the flag, and an unflagged name is read as code page 437. */
+function getEntryName({ fileName, fileNameRaw, extraFields }: Entry): string {
+  return isUtf8(fileNameRaw)
+    ? yauzl.getFileNameLowLevel(UTF8_NAME_FLAG, fileNameRaw, extraFields, false)
+    : fileName;
+}
+
+async function readEntryBytes(archive: ZipFile, entry: Entry): Promise<Uint8Array> {
+  if (entry.isEncrypted()) {
+    throw new SongFileError('unreadable_file', 'The zip has a password. Unpack it first.');
+  }
+  return buffer(await archive.openReadStreamPromise(entry));
 }
