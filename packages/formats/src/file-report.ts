@@ -23,6 +23,7 @@ export interface ReadOptions {
 
 const MAX_MESSAGE_LENGTH = 300;
 const MAX_DERIVED_TITLE_LENGTH = 120;
+const EXTENSION_PATTERN = /\.[a-z]\w*$/i;
 const MEANINGLESS_NAME_PATTERN = /^(?:song|hymn|lyrics|untitled|new text document)?[\d ()-]*$/i;
 /** Stands in for the unknown language while the rest of an ambiguous song is validated. */
 const PLACEHOLDER_LANGUAGE = 'en';
@@ -93,7 +94,11 @@ function chooseLanguage(
 }
 
 function deriveTitle(filePath: string, firstLine: string): string {
-  const fileTitle = path.parse(filePath).name.replace(/_/g, ' ').trim();
+  const fileTitle = path
+    .basename(filePath)
+    .replace(EXTENSION_PATTERN, '')
+    .replace(/_/g, ' ')
+    .trim();
   return MEANINGLESS_NAME_PATTERN.test(fileTitle) ? getFirstLineTitle(firstLine) : fileTitle;
 }
 

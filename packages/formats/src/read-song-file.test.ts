@@ -55,7 +55,10 @@ describe('what comes through', () => {
   it.each([
     ['ChordPro', '{title: Dawn}\n{capo: 3}\n[G]Sing to the [C]Lord of the [G]day'],
     ['OnSong', 'Dawn\nCapo: 3\n\nVerse 1:\n[G]Sing to the [C]Lord of the [G]day'],
-    ['a chord sheet', 'Dawn\n\nCapo 3rd fret\n\nG           C\nSing to the Lord of the day'],
+    [
+      'a chord sheet',
+      'Dawn\n\nCapo 3rd fret\n\nG   D       C           G\nSing to the Lord of the day',
+    ],
     [
       'OpenSong',
       '<song><title>Dawn</title><capo>3</capo><lyrics>.G\n Sing to the Lord</lyrics></song>',

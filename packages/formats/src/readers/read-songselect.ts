@@ -1,15 +1,27 @@
 import { readSectionCode } from '../draft/section-label';
 import type { DraftField, SongDraft } from '../draft/song-draft';
 import { splitLines } from '../text/split-lines';
+import { readToken } from '../text/tokenize';
 import { readText } from './read-text';
 
 const USR_PATTERN = /^\s*\[File\]\s+Type\s?=\s?SongSelect/i;
 const SONG_NUMBER_PATTERN = /^CCLI[- \u00a0](?:Song|Lied)[^\d\n]{0,12}\d+/im;
 const COPYRIGHT_PATTERN = /^(?:©|\(c\)|copyright|public domain)/i;
 const TERMS_PATTERN = /^(?:CCLI|For use solely)|ccli\.com/i;
+const MAX_FOOTER_LINE_COUNT = 12;
 
 export function isSongSelect(text: string): boolean {
-  return USR_PATTERN.test(text) || SONG_NUMBER_PATTERN.test(text);
+  if (USR_PATTERN.test(text)) return true;
+  const numberIndex = text.search(SONG_NUMBER_PATTERN);
+  return numberIndex >= 0 && isFooter(text.slice(numberIndex));
+}
+
+/** People also type the number under a title, or after each of several songs. */
+function isFooter(text: string): boolean {
+  const lines = splitLines(text).filter(Boolean);
+  const isMusic = (line: string): boolean =>
+    ['label', 'chords'].includes(readToken(line)?.type ?? '');
+  return lines.length <= MAX_FOOTER_LINE_COUNT && !lines.some(isMusic);
 }
 
 export function readSongSelect(text: string): SongDraft[] {
@@ -41,7 +53,9 @@ function readLyricsFile(lines: string[]): SongDraft[] {
 /** Removes the last line if it stands alone, which the last line of a stanza does not. */
 function takeWritersLine(lines: string[]): string | undefined {
   const lastIndex = lines.findLastIndex(Boolean);
-  return lastIndex > 0 && lines[lastIndex - 1] === '' ? lines.splice(lastIndex)[0] : undefined;
+  const isWritersLine =
+    lastIndex > 0 && lines[lastIndex - 1] === '' && readToken(lines[lastIndex])?.type === 'lyrics';
+  return isWritersLine ? lines.splice(lastIndex)[0] : undefined;
 }
 
 /** The older .usr and .bin download: "Name=value" lines, with "/t" and "/n" as separators. */

@@ -4,6 +4,7 @@ import type { SongDraft } from '../draft/song-draft';
 import { assembleDraft } from '../text/assemble-draft';
 import { readHeader } from '../text/header';
 import { isExportedChordPro, readExportedChordPro } from '../text/read-exported-chordpro';
+import { findSongStartIndexes } from '../text/song-boundaries';
 import { splitLines } from '../text/split-lines';
 import { readTokens } from '../text/read-tokens';
 import { createLabelToken, type Token } from '../text/tokenize';
@@ -19,7 +20,6 @@ interface TextSong {
   draft: SongDraft;
 }
 
-const NEW_SONG_PATTERN = /^\s*\{(?:new_song|ns)\b[^{}]*\}\s*$/i;
 const ONSONG_LABEL_PATTERN = /^[\w-]+(?: \w+)?:$/;
 const ONSONG_STYLE_PATTERN = /^(?:[*/!]|[&>][#\w]+:)+/;
 /** ChordPro's plain text output writes its directives as "-- Title: …" and "-- Start of chorus". */
@@ -28,14 +28,12 @@ const PRINTED_TITLE_PATTERN = /^-- title:/i;
 /** Reads ChordPro, OnSong, chords above lyrics and plain text, which files freely mix. */
 export function readText(text: string, fileName = ''): FileContent {
   const lines = text.split(/\r{0,2}\n|\r/);
-  const separatorIndexes = lines.flatMap((line, index) =>
-    NEW_SONG_PATTERN.test(line) ? index : [],
-  );
-  const songs = [-1, ...separatorIndexes].flatMap((separatorIndex, songIndex) => {
-    const songLines = lines.slice(separatorIndex + 1, separatorIndexes[songIndex]);
+  const startIndexes = findSongStartIndexes(lines);
+  const songs = startIndexes.flatMap((startIndex, songIndex) => {
+    const songLines = lines.slice(startIndex, startIndexes[songIndex + 1]);
     const { format, draft } = readSong(songLines, /\.onsong$/i.test(fileName));
     const isEmpty = draft.fields.length === 0 && draft.sections.length === 0;
-    return isEmpty ? [] : { format, draft: { ...draft, line: separatorIndex + 2 } };
+    return isEmpty ? [] : { format, draft: { ...draft, line: startIndex + 1 } };
   });
   return { format: songs[0]?.format ?? 'plain-text', drafts: songs.map(({ draft }) => draft) };
 }

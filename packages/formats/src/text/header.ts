@@ -1,10 +1,12 @@
+import { foldDigits } from '@stuti/core/search/fold-text';
 import { getFieldKind } from '../draft/draft-fields';
 import type { Token } from './tokenize';
 
-const MAX_TITLE_LENGTH = 100;
+export const MAX_TITLE_LENGTH = 100;
 const BYLINE_PATTERN = /^by [^,]{2,40}$/i;
 const NAMES_PATTERN = /^(?:(?:[A-ZÀ-Ý][^\s,]*,?|&|and) ){0,7}[A-ZÀ-Ý][^\s,!?;]*$/;
-const NUMBERED_TITLE_PATTERN = /^(\d{1,4}) ?[.)–-] +(.+)$/;
+export const NUMBERED_TITLE_PATTERN = /^([\d०-९௦-௯౦-౯೦-೯]{1,4}) ?[.)–-] +(.+)$/;
+const EMPHASIS_PATTERN = /^\*+([^*]+)\*+/;
 const MAIL_HEADER_PATTERN = /^(?:from|subject):/i;
 
 /** Turns the title and byline at the top of a file into fields, unless a field names the title. */
@@ -45,8 +47,8 @@ function readNumberedTitle(tokens: Token[], titleIndex: number): Token[] | null 
 function readTitle(text: string): Token[] {
   const [, number, title] = NUMBERED_TITLE_PATTERN.exec(text) ?? [];
   return title
-    ? [createField('title', title), createField('number', number)]
-    : [createField('title', text)];
+    ? [createField('title', title), createField('number', foldDigits(number))]
+    : [createField('title', text.replace(EMPHASIS_PATTERN, '$1'))];
 }
 
 function isTitleField(token: Token): boolean {

@@ -14,14 +14,19 @@ const ENCLOSED_PATTERN = /^(?:\[([^[\]]+)\]|\((.+)\)|\*+([^*]+)\*+|[-=~]+([^=~]*
 const PLAY_COUNT_PATTERN = / ?\(?(?:[x×] ?(\d)|\b(\d) ?[x×])\)?:?$/i;
 const REPEAT_PATTERN = /^repeat (?:the )?/i;
 const PREFIX_PATTERN = /^ *(?:([^:[\]]{1,40}):-?|([\d०-९௦-௯౦-౯೦-೯]{1,2}) ?[.)](?!\d))/;
+/** A hymn book's abbreviation before the first words: "Cho.—", "धृ.", "ప||", "అ.ప.". */
+const ABBREVIATION_PATTERN =
+  /^ *(cho|chorus|ref|refrain|(?:[అಅ]\.)?[\u0900-\u0963\u0b80-\u0d63]{1,10}) ?(?:\.(?!\.)|\|\||॥)[—–-]?/i;
+const COUNT_AFTER_BRACKET_PATTERN = /^\[([^[\]]+)\] ?(\(?(?:[x×] ?\d|\d ?[x×])\)?)$/i;
 const SCRIPTURE_REFERENCE_PATTERN = /^ *\d+:\d/;
 /** Short labels that are also chords or words, and count only with a colon. */
-const WEAK_LABEL_PATTERN = /^(?:[bcei] ?\d*|[pv]|end|int|ch)[.-]*$/i;
+const WEAK_LABEL_PATTERN = /^(?:[bcei] ?\d*|[pv]|end|int|को)[.-]*$/i;
 const CHORD_LIKE_PATTERN = /^[bce][ -]?\d*$/i;
 
 /** Reads "Verse 1", "[Chorus x2]", "Repeat chorus", "பல்லவி", "Intro: G C" and "2. First line". */
 export function readLabelLine(line: string): LabelLine | null {
-  return readWholeLine(line.trim()) ?? readPrefix(line);
+  const text = line.trim().replace(COUNT_AFTER_BRACKET_PATTERN, '[$1 $2]');
+  return readWholeLine(text) ?? readPrefix(line);
 }
 
 function readWholeLine(text: string): LabelLine | null {
@@ -39,7 +44,8 @@ function readWholeLine(text: string): LabelLine | null {
 }
 
 function readPrefix(line: string): LabelLine | null {
-  const [prefix, label, verseNumber] = PREFIX_PATTERN.exec(line) ?? [];
+  const [prefix, label, verseNumber] =
+    PREFIX_PATTERN.exec(line) ?? ABBREVIATION_PATTERN.exec(line) ?? [];
   if (!prefix || SCRIPTURE_REFERENCE_PATTERN.test(line)) return null;
   const remainder = ' '.repeat(prefix.length) + line.slice(prefix.length);
   // Before chords, a label may be a phrase: "Intro, with flute: G C".

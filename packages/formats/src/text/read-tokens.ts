@@ -1,3 +1,4 @@
+import { foldDigits } from '@stuti/core/search/fold-text';
 import { SongFileError } from '../song-file-error';
 import { removeDoubleSpacing } from './double-spacing';
 import { readToken, type Token } from './tokenize';
@@ -7,20 +8,30 @@ const MAX_LINE_COUNT = 20_000;
 /** Around a section directive, and between two directives of any kind. */
 const INLINE_DIRECTIVE_PATTERN =
   /(\{(?:[se]o[vcb]|(?:start|end)_of_\w+)\}|\{\w+:[^{}]*\}(?= *\{))/i;
-const BARE_VERSE_NUMBER_PATTERN = /^( *\d{1,2}) (?= *[^\d ])/;
+const BARE_VERSE_NUMBER_PATTERN = /^( *[\d०-९௦-௯౦-౯೦-೯]{1,2}) (?= *[^\d ])/;
+const MUSIC_FIELD_LINE_PATTERN = /^ *(?:key|scale|capo|tempo|bpm|time|beat)\b.{0,100}$/i;
+const MUSIC_FIELD_SEPARATOR_PATTERN = /[ ,;|(·•–-]+(?=(?:key|scale|capo|tempo|time|beat)\b|bpm:)/i;
 
 /** Classifies the lines of one song, using the whole song where a line alone is ambiguous. */
 export function readTokens(rawLines: string[]): Token[] {
   if (rawLines.length > MAX_LINE_COUNT) {
     throw new SongFileError('invalid_song', `A song has at most ${MAX_LINE_COUNT} lines.`);
   }
-  const lines = punctuateVerseNumbers(markChorusRepeats(rawLines.flatMap(splitInlineDirectives)));
+  const splitLines = rawLines.flatMap(splitInlineDirectives).flatMap(splitMusicFields);
+  const lines = punctuateVerseNumbers(markChorusRepeats(splitLines));
   return removeDoubleSpacing(lines.flatMap((line) => readToken(line) ?? []));
 }
 
 function splitInlineDirectives(line: string): string | string[] {
   if (!line.includes('{') || line.startsWith('#')) return line;
   return line.split(INLINE_DIRECTIVE_PATTERN).filter((part) => part.trim() !== '');
+}
+
+/** Chord sheets put several fields on one line: "Key: G | Capo 2 | Tempo: 72". */
+function splitMusicFields(line: string): string | string[] {
+  if (!MUSIC_FIELD_LINE_PATTERN.test(line)) return line;
+  const parts = line.trim().split(MUSIC_FIELD_SEPARATOR_PATTERN);
+  return parts.every((part) => readToken(part)?.type === 'field') ? parts : line;
 }
 
 /** After a ChordPro chorus, "{chorus}" repeats it. In the chart format it opens one. */
@@ -32,7 +43,7 @@ function markChorusRepeats(lines: string[]): string[] {
 /** "2 First line" starts a verse when the stanzas count up, and "40 days" does not. */
 function punctuateVerseNumbers(lines: string[]): string[] {
   const numbers = lines.map((line, index) =>
-    lines[index - 1] ? 0 : Number(BARE_VERSE_NUMBER_PATTERN.exec(line)?.[1] ?? 0),
+    lines[index - 1] ? 0 : Number(foldDigits(BARE_VERSE_NUMBER_PATTERN.exec(line)?.[1] ?? '')),
   );
   const distinctNumbers = new Set(numbers.filter(Boolean));
   const isCounted = (number: number): boolean =>

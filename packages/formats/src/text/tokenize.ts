@@ -20,11 +20,18 @@ const DIRECTIVE_PATTERN = /^\{ *([^\s:{}]+)(?:[ :](.*))?\}$/;
 const FIELD_PATTERN = /^([a-z][a-z/_ -]{0,24}):(.*)$/i;
 /** Fields that people write without a colon, by field name. */
 const BARE_FIELD_PATTERNS = {
-  capo: /^capo (?:on )?(?:fret )?(\d{1,2})(?:st|nd|rd|th)?(?: fret)?$/i,
-  key: /^key(?: of| -)? ([a-g][#b]?m?)$/i,
+  capo: /^\(?capo[ :=–-]{0,3}(?:on )?(?:fret )?(\d{1,2})(?:st|nd|rd|th)?(?: fret)?\)?$/i,
+  key: /^(?:key|scale)(?: of)?[ =–-]{1,3}([a-g][#b♯♭]?(?:m| major| minor)?)$/i,
+  tempo: /^tempo[ =–-]{1,3}(\d{2,3})(?: ?bpm)?$/i,
+  time: /^(?:time|beat)[ :=–-]{1,3}(\d{1,2}\/\d{1,2})$/i,
+  number: /^(?:(?:hymn|song)(?: no\.?)?|no\.) #?(\d{1,4})$/i,
+  ccli: /^(ccli[ -]\D{0,20}\d+|for use solely with the songselect)/i,
   copyright: /^((?:©|\(c\) \d|copyright (?:©|\(c\)|\d)).*)$/i,
   author: /^(?:words and music|words|music|written) by (.*)$/i,
 };
+/** The raga, the tala or the tune, which Indian hymn books print under a title. */
+const TUNE_NOTE_PATTERN =
+  /^(?:raa?ga?m?|th?aa?la?m?|राग|ताल|चाल|तर्ज़?|இ?ராகம்|தாளம்|రాగం|రాగము|తాళం|తాళము|ರಾಗ|ತಾಳ) ?:/i;
 const STRING_ROW_PATTERN = /^[a-g-]?[#b]? {0,3}[|:]*[-\d][^ ]{0,12}--/i;
 const FINGERING_PATTERN =
   /^(?:\(?[A-G][^ =]{0,12}(?: alt)?[ :=|']+[xX\d]{5,6}\b(?! [A-Za-z]{3,}\b)|[xX\d]{6}(?: {2}|$)|EADGBE\b)/;
@@ -63,6 +70,7 @@ export function readToken(rawLine: string): Token | null {
 }
 
 function readRemark(text: string): Token | null {
+  if (TUNE_NOTE_PATTERN.test(text)) return { type: 'remark', text };
   const content = /^\[\*?([^[\]]+)\]$/.exec(text)?.[1];
   return content && !readChordRow(content) ? { type: 'remark', text: content } : null;
 }
