@@ -67,6 +67,19 @@ describeContract('duplicates', (getBackend) => {
     ]);
   });
 
+  test('a merge that would exceed the limits of a song is refused', async () => {
+    const topics = Array.from({ length: 100 }, (_, index) => `Topic ${index}`);
+    await importRecords(curation, [
+      { ...lyricVersion, topics },
+      { ...chordVersion, topics: ['Easter'] },
+    ]);
+    const pair = await findPendingPair(curation, chordVersion.id);
+    expect(pair.reason).toBe('size');
+    await expect(curation.mergePair(pair.id, lyricVersion.id)).rejects.toMatchObject({
+      code: 'merge_too_large',
+    });
+  });
+
   test('removing a verse removes its other wordings too', async () => {
     const line = hymn.stanzas[2][1];
     const body = lyricVersion.body.replace(line, `${line} evermore`);

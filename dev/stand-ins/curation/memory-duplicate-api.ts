@@ -1,4 +1,5 @@
-import { isWithinSongLimits, mergeSongs } from '@stuti/core/curation/merge-songs';
+import { isWithinSongLimits } from '@stuti/core/catalog/song-record-schema';
+import { mergeSongs } from '@stuti/core/curation/merge-songs';
 import type { DuplicatePair } from '@stuti/types';
 import type { DuplicateApi } from '@/services/api/curation-api';
 import { createNotFoundError, type MemoryContext } from '../memory-context';

@@ -22,6 +22,8 @@ export interface ImportedSong {
 export interface ImportOptions {
   /** The recorded right to publish songs whose rights are unknown. */
   permission?: string;
+  /** Called while the database writes a batch's songs, for work that can overlap with it. */
+  onWrite?(songs: Song[]): void;
   /** Awaited inside each batch's transaction, after its songs are written. */
   afterBatch?(client: Queryable, songs: ImportedSong[]): Promise<void>;
   /** Called after each committed batch, with the totals so far and that batch's songs. */
@@ -66,6 +68,7 @@ export async function importSongBatch(
   records: SongRecord[],
   permission?: string,
   seenIds = new Set<string>(),
+  onWrite?: ImportOptions['onWrite'],
 ): Promise<ImportedSong[]> {
   const ids = records.map(getSongId);
   await lockCatalog(client);
@@ -85,7 +88,7 @@ export async function importSongBatch(
     writes.push(write);
     return { id, outcome: stored ? 'updated' : 'added', needsPermission, song: write };
   });
-  await saveSongs(client, writes);
+  await Promise.all([saveSongs(client, writes), Promise.resolve(writes).then(onWrite)]);
   return results;
 }
 
@@ -105,13 +108,13 @@ async function* readBatches<Item>(
 export async function importSongs(
   database: Database,
   records: Iterable<SongRecord> | AsyncIterable<SongRecord>,
-  { permission, afterBatch, onProgress }: ImportOptions = {},
+  { permission, onWrite, afterBatch, onProgress }: ImportOptions = {},
 ): Promise<ImportCounts> {
   const counts: ImportCounts = { added: 0, updated: 0, unchanged: 0, hidden: 0 };
   const seenIds = new Set<string>();
   for await (const batch of readBatches(records)) {
     const songs = await runTransaction(database, async (client) => {
-      const importedSongs = await importSongBatch(client, batch, permission, seenIds);
+      const importedSongs = await importSongBatch(client, batch, permission, seenIds, onWrite);
       await afterBatch?.(client, importedSongs);
       return importedSongs;
     });

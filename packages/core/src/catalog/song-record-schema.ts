@@ -1,4 +1,4 @@
-import { SONG_RIGHTS, type SongRecord, type SongRights } from '@stuti/types';
+import { SONG_RIGHTS, type Song, type SongRecord, type SongRights } from '@stuti/types';
 import { array, object, string, type ObjectSchema, type Schema } from 'yup';
 import { getLyricLines } from '../chart/lyrics';
 import { idSchema } from '../text/id-schema';
@@ -70,3 +70,15 @@ export const songRecordSchema: ObjectSchema<SongRecord> = object({
     SONG_RIGHTS.includes(rights) ? rights : 'unknown',
   ),
 });
+
+/** Whether a song that was put together from valid songs is still small enough to be valid. */
+export function isWithinSongLimits(song: Song): boolean {
+  const lists = [song.altTitles, song.artists, song.topics, song.order, song.books];
+  return (
+    song.body.length <= MAX_BODY_LENGTH &&
+    song.variantLines.length <= MAX_VARIANT_LINE_COUNT &&
+    song.variantLines.every((line) => line.length <= MAX_LINE_LENGTH) &&
+    lists.every((list) => list.length <= MAX_LIST_LENGTH) &&
+    [song.source, song.copyright].every((credit) => (credit ?? '').length <= MAX_CREDIT_LENGTH)
+  );
+}

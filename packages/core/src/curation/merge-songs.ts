@@ -1,6 +1,5 @@
 import type { BookEntry, Song } from '@stuti/types';
 import { createSong } from '../catalog/create-song';
-import { songRecordSchema } from '../catalog/song-record-schema';
 import { hasChord } from '../chart/chart-chords';
 import { formatChart } from '../chart/format-chart';
 import { getLineText, getLyricLines } from '../chart/lyrics';
@@ -97,9 +96,4 @@ export function mergeSongs(kept: Song, duplicate: Song): Song {
     rights: kept.rights === 'public-domain' ? duplicate.rights : kept.rights,
   });
   return { ...song, updatedAt: kept.updatedAt };
-}
-
-/** A merged song must still be editable, exportable and importable. */
-export function isWithinSongLimits(song: Song): boolean {
-  return songRecordSchema.isValidSync(song);
 }

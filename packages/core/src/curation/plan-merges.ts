@@ -1,6 +1,7 @@
 import type { DoubtReason, Song } from '@stuti/types';
 import { findDoubt } from './find-doubt';
-import { isWithinSongLimits, mergeSongs } from './merge-songs';
+import { isWithinSongLimits } from '../catalog/song-record-schema';
+import { mergeSongs } from './merge-songs';
 import { getSimilarity, MIN_DOUBTFUL_SIMILARITY } from './similarity';
 import { SongProfile } from './song-profile';
 

@@ -6,14 +6,36 @@ const BITS_PER_SYMBOL = 4;
 const SHINGLE_LENGTH = 7;
 
 /**
- * The distinct runs of consecutive sound key symbols in a text, in ascending order. An import
+ * The distinct runs of consecutive symbols in a text, in ascending order. An import
  * holds these for thousands of songs at once, and a Set would take several times the memory.
  */
 export type Shingles = Int32Array;
 
-/** The sound key of a text, which ignores script, spelling, spacing and line breaks. */
+const symbolsByCharacterCode = new Map<number, number[]>();
+
+function getCharacterSymbols(code: number): number[] {
+  let symbols = symbolsByCharacterCode.get(code);
+  if (!symbols) {
+    symbols = getKeySymbols(encodeSounds(String.fromCharCode(code)));
+    symbolsByCharacterCode.set(code, symbols);
+  }
+  return symbols;
+}
+
+/**
+ * Reduces a text to symbols that ignore script, spelling, spacing and line breaks. Each character
+ * is encoded alone, which is coarser than the sound key of search and several times faster.
+ */
 export function getTextSymbols(text: string): Uint8Array {
-  return new Uint8Array(getKeySymbols(encodeSounds(text)));
+  const symbols: number[] = [];
+  let previousSymbol = 0;
+  for (let index = 0; index < text.length; index++) {
+    for (const symbol of getCharacterSymbols(text.charCodeAt(index))) {
+      if (symbol !== previousSymbol) symbols.push(symbol);
+      previousSymbol = symbol;
+    }
+  }
+  return new Uint8Array(symbols);
 }
 
 function sortDistinctValues(values: Int32Array): Shingles {

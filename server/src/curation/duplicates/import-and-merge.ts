@@ -1,7 +1,7 @@
 import type { SongRecord } from '@stuti/types';
 import { importSongs, type ImportCounts, type ImportOptions } from '../../catalog/import-songs';
 import type { Database } from '../../database/pool';
-import { mergeImportedSongs } from './merge-imported-songs';
+import { analyzeSongs, mergeImportedSongs } from './merge-imported-songs';
 import { countPendingPairs } from './pair-queries';
 
 export interface MergeCounts {
@@ -21,6 +21,7 @@ export async function importAndMergeSongs(
   let mergedCount = 0;
   const counts = await importSongs(database, records, {
     ...options,
+    onWrite: analyzeSongs,
     async afterBatch(client, songs) {
       const keptIds = await mergeImportedSongs(client, songs, exportedIds);
       mergedCount += songs.filter(

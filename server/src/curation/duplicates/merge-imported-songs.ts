@@ -12,6 +12,26 @@ import { adjustSetlists } from './adjust-setlists';
 import { listDistinctPairs, saveDoubtfulPairs } from './pair-queries';
 import { saveMerges, unlinkDuplicates } from './save-merges';
 
+interface SongAnalysis {
+  profile: SongProfile;
+  hashes: number[];
+}
+
+const analysesBySong = new WeakMap<Song, SongAnalysis>();
+
+/** Analyzes the published songs. Results are cached, so an import can call this ahead of time. */
+export function analyzeSongs(songs: Song[]): SongAnalysis[] {
+  return songs
+    .filter(({ status }) => status === 'published')
+    .map((song) => {
+      if (!analysesBySong.has(song)) {
+        const profile = new SongProfile(song);
+        analysesBySong.set(song, { profile, hashes: createFingerprint(profile) });
+      }
+      return analysesBySong.get(song)!;
+    });
+}
+
 /** An update replaces all that a song's duplicates added, so they are merged again. */
 async function releaseDuplicates(client: Queryable, keptSongs: Song[]): Promise<Song[]> {
   const { rows } = await client.query<{ id: string }>(
@@ -42,10 +62,9 @@ async function findDuplicates(
   songs: Song[],
   exportedIds: Set<string>,
 ): Promise<MergePlan> {
-  const profiles = songs.map((song) => new SongProfile(song));
-  const hashesById = new Map(
-    profiles.map((profile) => [profile.song.id, createFingerprint(profile)]),
-  );
+  const analyses = analyzeSongs(songs);
+  const profiles = analyses.map(({ profile }) => profile);
+  const hashesById = new Map(analyses.map(({ profile, hashes }) => [profile.song.id, hashes]));
   const songIds = [...hashesById.keys()];
   const songIdsByHash = await findSongIdsByHash(client, [...hashesById.values()].flat());
   const candidateIds = findCandidateIds(hashesById, songIdsByHash);
@@ -96,7 +115,7 @@ export async function mergeImportedSongs(
   const writtenSongs = importedSongs.flatMap(({ song }) => song ?? []);
   if (writtenSongs.length === 0) return new Map();
   const releasedSongs = await releaseDuplicates(client, writtenSongs);
-  const songs = [...writtenSongs, ...releasedSongs].filter(({ status }) => status === 'published');
+  const songs = [...writtenSongs, ...releasedSongs];
   const { merges, keptIds, doubtfulPairs } = await findDuplicates(client, songs, exportedIds);
   // A setlist item of a song that is merged again was adjusted the first time.
   const firstMerges = merges.filter(

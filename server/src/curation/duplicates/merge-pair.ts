@@ -1,5 +1,6 @@
 import { listReplacements } from '@stuti/core/curation/adjust-setlist-item';
-import { isWithinSongLimits, mergeSongs } from '@stuti/core/curation/merge-songs';
+import { isWithinSongLimits } from '@stuti/core/catalog/song-record-schema';
+import { mergeSongs } from '@stuti/core/curation/merge-songs';
 import type { Queryable } from '../../database/pool';
 import { createNotFoundError } from '../../http/http-error';
 import { createCurationError } from '../curation-error';
