@@ -2,13 +2,11 @@ import { canRomanize } from '@stuti/core/scripts/romanize';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Slider } from '@/components/Slider';
 import { Text } from '@/components/Text';
-import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
 import { updateReaderSettings, useReaderSettings } from './reader-settings-store';
-import { ScriptControl } from './ScriptControl';
+import { SongScriptControl } from './SongScriptControl';
 import type { SongReading } from './useSongReading';
 
 const TEXT_SCALE_RANGE = { minimum: 0.7, maximum: 3, step: 0.1 };
@@ -24,24 +22,6 @@ interface TextSheetProps {
 
 function formatPercentage(scale: number): string {
   return `${Math.round(scale * 100)}%`;
-}
-
-function ScriptSetting({ reading }: { reading: SongReading }): ReactElement {
-  const { t } = useTranslation('song');
-  const defaultScript = usePreferences((preferences) => preferences.lyricScript);
-  return (
-    <View className="gap-2">
-      <Text variant="label">{t('script.label')}</Text>
-      <ScriptControl value={reading.script} onChange={reading.setScript} />
-      {reading.script !== defaultScript && (
-        <Button
-          variant="text"
-          label={t('script.makeDefault')}
-          onPress={() => updatePreferences({ lyricScript: reading.script })}
-        />
-      )}
-    </View>
-  );
 }
 
 export function TextSheet({ reading, isOpen, onClose, children }: TextSheetProps): ReactElement {
@@ -63,7 +43,12 @@ export function TextSheet({ reading, isOpen, onClose, children }: TextSheetProps
         valueLabel={formatPercentage(spacingScale)}
         onChange={(value) => updateReaderSettings({ spacingScale: value })}
       />
-      {canRomanize(reading.song.language) && <ScriptSetting reading={reading} />}
+      {canRomanize(reading.song.language) && (
+        <View className="gap-2">
+          <Text variant="label">{t('script.label')}</Text>
+          <SongScriptControl reading={reading} />
+        </View>
+      )}
       {children}
     </Sheet>
   );

@@ -6,6 +6,7 @@ import { SONG_LANGUAGES } from '@/i18n/languages';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
 import { LanguageTile } from './LanguageTile';
+import { ScriptChoice } from './ScriptChoice';
 
 export function SongLanguagesStep(): ReactElement {
   const { t } = useTranslation('welcome');
@@ -22,7 +23,7 @@ export function SongLanguagesStep(): ReactElement {
 
   return (
     <>
-      <View className="mb-4 gap-2">
+      <View className="gap-2">
         <Text role="heading" variant="headline">
           {t('songLanguages')}
         </Text>
@@ -39,6 +40,7 @@ export function SongLanguagesStep(): ReactElement {
           />
         ))}
       </View>
+      <ScriptChoice />
     </>
   );
 }

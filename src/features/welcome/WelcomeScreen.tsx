@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +7,14 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useHardwareBack } from '@/components/useHardwareBack';
 import { updatePreferences } from '@/services/preferences/preferences-store';
+import { useLayout } from '@/theme/useLayout';
 import { InterfaceLanguageStep } from './InterfaceLanguageStep';
 import { SongLanguagesStep } from './SongLanguagesStep';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('welcome');
   const router = useRouter();
+  const { isTablet } = useLayout();
   const [isLastStep, setIsLastStep] = useState(false);
   const showPreviousStep = isLastStep ? () => setIsLastStep(false) : undefined;
   useHardwareBack(showPreviousStep);
@@ -38,7 +41,7 @@ export function WelcomeScreen(): ReactElement {
         />
       }
     >
-      <View className="grow justify-center gap-4">
+      <View className={clsx('gap-4', isTablet ? 'py-6' : 'grow justify-center')}>
         {isLastStep ? <SongLanguagesStep /> : <InterfaceLanguageStep />}
       </View>
     </Screen>
