@@ -21,6 +21,11 @@ function listPlaceholders(text) {
   return [...new Set(text.match(PLACEHOLDER))].sort().join();
 }
 
+test('every count is formatted with digit grouping', () => {
+  const entries = flattenStrings(englishStrings).filter(([, text]) => text.includes('{{count}}'));
+  expect(entries).toEqual([]);
+});
+
 describe.each(UI_LANGUAGES.filter((language) => language !== 'en'))('%s', async (language) => {
   const { strings } = await import(`../../src/i18n/locales/${language}/index.ts`);
   const script = detectScript(UI_LANGUAGE_NAMES[language]);

@@ -18,15 +18,15 @@ export function FilterOptionChips({
   activeFilters,
   onSelect,
 }: FilterOptionChipsProps): ReactElement {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['browse', 'search']);
   const { getValueLabel } = useFilterLabel();
   return (
     <ChipRow isWrapped>
       {options.map(({ songCount, ...filter }) => (
         <Chip
           key={filter.value}
-          label={`${getValueLabel(filter)} · ${songCount}`}
-          accessibilityLabel={`${getValueLabel(filter)} · ${t('songCount', { count: songCount })}`}
+          label={t('optionWithCount', { name: getValueLabel(filter), songCount })}
+          accessibilityLabel={`${getValueLabel(filter)} · ${t('search:songCount', { count: songCount })}`}
           isSelected={activeFilters && hasFilter(activeFilters, filter)}
           onPress={() => onSelect(filter)}
         />
