@@ -23,9 +23,9 @@ export function AppBar({
 }: AppBarProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className={clsx('min-h-14 flex-row items-center px-1', isLarge && 'pb-2 pt-5')}>
+    <View className={clsx('min-h-14 flex-row items-center px-1', isLarge && 'pb-2 pt-4')}>
       {onBack && <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />}
-      <View className={clsx('flex-1', onBack ? 'px-1' : 'px-3')}>
+      <View className={clsx('flex-1 py-1', onBack ? 'px-1' : 'px-3')}>
         {title ? (
           <Text
             role="heading"

@@ -1,13 +1,14 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { LAYOUT } from '@stuti/tokens';
 import type { Page } from '@stuti/types';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { clsx } from 'clsx';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { QueryFallback } from './QueryFallback';
 import { RetryBanner } from './RetryBanner';
 import { Skeleton } from './Skeleton';
+import { VirtualList } from './VirtualList';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
@@ -24,7 +25,6 @@ interface PagedListProps<Item> {
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const { query, keyExtractor, gap = 0, hasGutter = true } = props;
   const stateClassName = clsx('py-2', !hasGutter && 'px-gutter');
-  const renderSeparator = useCallback(() => <View style={{ height: gap }} />, [gap]);
   const items = useMemo(() => {
     // An item repeats when an insertion on the server shifts it onto the next page.
     const loadedItems = query.data?.pages.flatMap((page) => page.items) ?? [];
@@ -36,7 +36,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={props.renderItem}
       keyExtractor={keyExtractor}
@@ -45,12 +45,9 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       keyboardShouldPersistTaps="handled"
       // In browsers "on-drag" blurs the focused field on any scroll event, even one caused by new results.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{
-        paddingHorizontal: hasGutter ? LAYOUT.gutter : 0,
-        paddingBottom: LAYOUT.gutter,
-      }}
-      ItemSeparatorComponent={renderSeparator}
+      rowGap={gap}
+      paddingHorizontal={hasGutter ? LAYOUT.gutter : 0}
+      paddingBottom={LAYOUT.gutter}
       ListHeaderComponent={
         <>
           {props.header}

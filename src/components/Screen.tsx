@@ -1,9 +1,12 @@
+import { LAYOUT } from '@stuti/tokens';
 import { clsx } from 'clsx';
 import type { Href } from 'expo-router';
 import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useLayout } from '@/theme/useLayout';
 import { AppBar } from './AppBar';
+import { ListArea } from './ListArea';
 import { ScreenEdgesContext } from './screen-edges';
 import { ScrollArea } from './ScrollArea';
 import { SnackbarHost } from './SnackbarHost';
@@ -14,14 +17,18 @@ import { useGoBack } from './useGoBack';
 /** The scroll offset at which a large title has left the screen and moves to the app bar. */
 const TITLE_COLLAPSE_OFFSET = 44;
 
-const COLUMN_CLASS_NAMES = {
-  content: 'w-full max-w-content self-center',
-  form: 'w-full max-w-form self-center',
-  full: 'w-full',
+const COLUMN_CLASS_NAME = 'w-full self-center';
+
+const COLUMN_STYLES = {
+  form: { maxWidth: LAYOUT.formMaxWidth },
+  content: { maxWidth: LAYOUT.contentMaxWidth },
+  columns: { maxWidth: LAYOUT.columnsMaxWidth },
+  full: { maxWidth: LAYOUT.fullMaxWidth },
 };
 
 interface ScreenProps {
   title: string;
+  /** For a tab, and for a screen that is titled by its song or setlist. */
   hasLargeTitle?: boolean;
   hasAppBar?: boolean;
   hasBackButton?: boolean;
@@ -33,8 +40,9 @@ interface ScreenProps {
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
   scrollProps?: ScrollViewProps;
-  width?: keyof typeof COLUMN_CLASS_NAMES;
-  /** Stays visible under the content and above the keyboard. */
+  /** "columns" has room for two columns on a desktop, and equals "content" elsewhere. */
+  width?: keyof typeof COLUMN_STYLES;
+  /** Stays visible under the content and above the keyboard. On a tablet, it follows a form. */
   footer?: ReactNode;
   /** Drawn over the bottom of the content. */
   floating?: ReactNode;
@@ -43,41 +51,36 @@ interface ScreenProps {
 
 export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
   const { title, hasLargeTitle = false, hasAppBar = true, hasBackButton = true } = props;
-  const { isScrollable = true, width = 'content', footer, floating, children } = props;
+  const { isScrollable = true, footer, floating, children } = props;
+  const { isTablet, isDesktop } = useLayout();
   const goBack = useGoBack(props.backHref);
   const [isScrolled, setIsScrolled] = useState(false);
   useDocumentTitle(title);
 
-  const column = COLUMN_CLASS_NAMES[width];
+  const width = props.width === 'columns' && !isDesktop ? 'content' : (props.width ?? 'content');
+  const columnStyle = COLUMN_STYLES[width];
+  const isFooterInBody = isTablet && width === 'form';
   // Without a back button, a large title fits in the app bar itself.
   const isTitleInBody = hasLargeTitle && (hasBackButton || !hasAppBar);
-  const bodyTitle = isTitleInBody && (
-    <Text
-      role="heading"
-      variant="headline"
-      className={clsx(!isScrollable && 'px-gutter pb-3 pt-1')}
-    >
-      {title}
-    </Text>
-  );
+  const isBarLarge = !isTitleInBody && (hasLargeTitle || (isDesktop && width !== 'full'));
 
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    <KeyboardAvoidingView role="main" behavior="padding" className="flex-1">
       <SafeAreaView edges={use(ScreenEdgesContext)} className="flex-1 bg-page">
         {hasAppBar && (
           <View className={clsx('border-b', isScrolled ? 'border-border' : 'border-transparent')}>
-            <View className={column}>
+            <View className={COLUMN_CLASS_NAME} style={columnStyle}>
               <AppBar
                 title={isTitleInBody && !isScrolled ? undefined : title}
                 isTitleRepeated={isTitleInBody}
-                isLarge={hasLargeTitle && !isTitleInBody}
+                isLarge={isBarLarge}
                 onBack={hasBackButton ? (props.onBack ?? goBack) : undefined}
                 actions={props.actions}
               />
             </View>
           </View>
         )}
-        <View role="main" className="flex-1">
+        <View className="flex-1">
           {isScrollable ? (
             <ScrollArea
               ref={scrollRef}
@@ -90,31 +93,44 @@ export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
               contentContainerClassName="grow"
             >
               <View
-                className={clsx(column, 'grow gap-4 px-gutter pt-1', floating ? 'pb-28' : 'pb-8')}
+                className={clsx(
+                  COLUMN_CLASS_NAME,
+                  'grow gap-4 pt-1',
+                  isDesktop && width === 'full' ? 'px-10' : 'px-gutter',
+                  floating ? 'pb-28' : 'pb-8',
+                )}
+                style={columnStyle}
               >
-                {bodyTitle}
+                {isTitleInBody && (
+                  <Text role="heading" variant="headline">
+                    {title}
+                  </Text>
+                )}
                 {children}
+                {isFooterInBody && footer}
               </View>
             </ScrollArea>
           ) : (
-            <View className={clsx(column, 'flex-1')}>
-              {bodyTitle}
+            <ListArea {...columnStyle} columnCount={width === 'columns' ? 2 : 1}>
               {children}
-            </View>
+            </ListArea>
           )}
           <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
             <View
               pointerEvents="box-none"
-              className={clsx(column, 'px-gutter', floating && 'pb-4')}
+              className={clsx(COLUMN_CLASS_NAME, 'px-gutter', floating && 'pb-4')}
+              style={columnStyle}
             >
               <SnackbarHost />
               {floating}
             </View>
           </View>
         </View>
-        {footer ? (
+        {footer && !isFooterInBody ? (
           <View className="border-t border-border">
-            <View className={clsx(column, 'gap-2 px-gutter py-3')}>{footer}</View>
+            <View className={clsx(COLUMN_CLASS_NAME, 'gap-2 px-gutter py-3')} style={columnStyle}>
+              {footer}
+            </View>
           </View>
         ) : null}
       </SafeAreaView>

@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps): ReactElement {
   return (
-    <View className="min-h-9 flex-row flex-wrap items-center justify-between gap-x-2">
+    <View className="min-h-9 flex-row flex-wrap content-center items-center justify-between gap-x-2">
       <Text role="heading" aria-level={2} variant="subtitle" className="shrink">
         {title}
       </Text>

@@ -7,6 +7,8 @@ import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 
 const COMMIT_DISTANCE = 56;
+/** Cards in one row of a grid have the same height. */
+const FILL_STYLE = { flexGrow: 1 };
 
 interface SwipeRowProps {
   action: Action & { icon: IconName };
@@ -36,9 +38,11 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
   }
 
   return (
-    <View className="overflow-hidden rounded-card">
+    <View className="grow overflow-hidden rounded-card">
       <Swipeable
         ref={swipeableRef}
+        containerStyle={FILL_STYLE}
+        childrenContainerStyle={FILL_STYLE}
         rightThreshold={COMMIT_DISTANCE}
         overshootRight={false}
         onSwipeableOpenStartDrag={suppressClickAfterDrag}
@@ -51,7 +55,7 @@ export function SwipeRow({ action, children }: SwipeRowProps): ReactElement {
           </View>
         )}
       >
-        <View className="flex-row items-center rounded-card bg-card pr-1">
+        <View className="grow flex-row items-center rounded-card bg-card">
           <View className="flex-1">{children}</View>
           <IconButton
             icon={action.icon}

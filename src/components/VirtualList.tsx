@@ -1,7 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
 import { useIsFocused } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { use, useCallback, useRef, useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { ListLayoutContext } from './list-layout';
 
 interface MountedListProps<Item> extends FlashListProps<Item> {
   firstVisibleIndex: number;
@@ -43,7 +49,49 @@ function BrowserList<Item>(props: FlashListProps<Item>): ReactElement | null {
   );
 }
 
-export function VirtualList<Item>(props: FlashListProps<Item>): ReactElement {
-  const listProps = { maintainVisibleContentPosition: { disabled: true }, ...props };
-  return Platform.OS === 'web' ? <BrowserList {...listProps} /> : <FlashList {...listProps} />;
+interface VirtualListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerStyle'> {
+  renderItem: ListRenderItem<Item>;
+  /** The space under each row, in pixels. */
+  rowGap: number;
+  paddingHorizontal: number;
+  paddingBottom: number;
+}
+
+/**
+ * Takes its columns from the screen, and extends under the screen's side margins, so that a mouse
+ * wheel scrolls it from anywhere and its scroll bar is at the window's edge.
+ */
+export function VirtualList<Item>({
+  renderItem,
+  rowGap,
+  paddingHorizontal,
+  paddingBottom,
+  ...props
+}: VirtualListProps<Item>): ReactElement {
+  const { columnCount, sideMargin } = use(ListLayoutContext);
+  const cellPadding = columnCount > 1 ? rowGap / 2 : 0;
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    (info) => (
+      <View style={{ flexGrow: 1, paddingHorizontal: cellPadding, paddingBottom: rowGap }}>
+        {renderItem(info)}
+      </View>
+    ),
+    [renderItem, cellPadding, rowGap],
+  );
+  const List = Platform.OS === 'web' ? BrowserList : FlashList;
+
+  return (
+    <List
+      {...props}
+      renderItem={renderCell}
+      numColumns={columnCount}
+      maintainVisibleContentPosition={{ disabled: true }}
+      style={{ marginHorizontal: -sideMargin }}
+      contentContainerStyle={{
+        paddingHorizontal: sideMargin + paddingHorizontal - cellPadding,
+        paddingBottom,
+      }}
+      ListHeaderComponentStyle={{ paddingHorizontal: cellPadding }}
+    />
+  );
 }

@@ -8,6 +8,9 @@ export const LAYOUT = {
   gutter: 16,
   touchTarget: 48,
   contentMaxWidth: 680,
+  /** Two columns of content, on a desktop. */
+  columnsMaxWidth: 1080,
+  fullMaxWidth: 1440,
   formMaxWidth: 540,
   sheetMaxWidth: 520,
   dialogMaxWidth: 400,
@@ -15,6 +18,8 @@ export const LAYOUT = {
   tabletMinSide: 600,
   /** A window at least this wide shows a navigation rail in place of the tab bar. */
   wideMinWidth: 840,
+  /** A window at least this wide is a desktop: a laptop, or a large tablet in landscape. */
+  desktopMinWidth: 1024,
 } as const;
 
 export const SHADOWS = {

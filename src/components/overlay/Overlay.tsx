@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme-context';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { ScrollViewContext } from '../keyboard/useRevealField';
+import { ListLayoutContext, SINGLE_COLUMN_LAYOUT } from '../list-layout';
 import { SnackbarHost } from '../SnackbarHost';
 import type { OverlayWindowProps } from './overlay-props';
 import { registerOverlay } from './overlay-store';
@@ -67,7 +68,9 @@ export function Overlay({
                 marginLeft: insets.left,
               }}
             >
-              <ScrollViewContext value={null}>{children}</ScrollViewContext>
+              <ScrollViewContext value={null}>
+                <ListLayoutContext value={SINGLE_COLUMN_LAYOUT}>{children}</ListLayoutContext>
+              </ScrollViewContext>
               <View pointerEvents="box-none" className="absolute inset-x-0 top-0 px-gutter pt-2">
                 <SnackbarHost overlayId={overlayId} />
               </View>

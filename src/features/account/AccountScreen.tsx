@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Column, Columns } from '@/components/Columns';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
@@ -21,34 +22,40 @@ export function AccountScreen(): ReactElement {
   const { user } = useSession();
 
   return (
-    <Screen title={t('title')} hasLargeTitle backHref="/library">
+    <Screen title={t('title')} width="columns" backHref="/library">
       {user ? <MemberCard user={user} /> : <GuestCard />}
       <SessionExpiredBanner />
-      <LanguageSettings />
-      <DisplaySettings />
-      <ListGroup title={t('about.title')}>
-        <ListRow
-          icon="info-outline"
-          title={t('about.credits')}
-          onPress={() => router.push('/credits')}
-        />
-        <ListRow
-          icon="lock-outline"
-          title={t('about.privacy')}
-          onPress={() => router.push('/privacy')}
-        />
-      </ListGroup>
-      <ListGroup title={t('data.title')}>
-        {user ? (
-          <>
-            <DownloadDataRow />
-            <SignOutRow />
-            <DeleteAccountRow />
-          </>
-        ) : (
-          <EraseDeviceRow />
-        )}
-      </ListGroup>
+      <Columns>
+        <Column>
+          <LanguageSettings />
+          <DisplaySettings />
+        </Column>
+        <Column>
+          <ListGroup title={t('about.title')}>
+            <ListRow
+              icon="info-outline"
+              title={t('about.credits')}
+              onPress={() => router.push('/credits')}
+            />
+            <ListRow
+              icon="lock-outline"
+              title={t('about.privacy')}
+              onPress={() => router.push('/privacy')}
+            />
+          </ListGroup>
+          <ListGroup title={t('data.title')}>
+            {user ? (
+              <>
+                <DownloadDataRow />
+                <SignOutRow />
+                <DeleteAccountRow />
+              </>
+            ) : (
+              <EraseDeviceRow />
+            )}
+          </ListGroup>
+        </Column>
+      </Columns>
     </Screen>
   );
 }

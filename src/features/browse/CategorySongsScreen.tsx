@@ -39,6 +39,7 @@ export function CategorySongsScreen(): ReactElement {
       title={hasFilters ? getFullLabel(filters[0]) : t('allSongs')}
       backHref="/browse"
       isScrollable={false}
+      width="columns"
     >
       <FilterBar
         filters={filters}

@@ -61,13 +61,13 @@ export function CommunityScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('title')} isScrollable={false}>
+    <Screen title={t('title')} isScrollable={false} width="columns">
       <PagedList
         query={query}
         header={header}
         gap={CARD_GAP}
         keyExtractor={(setlist) => setlist.id}
-        renderItem={({ item }) => <CommunityCard setlist={item} />}
+        renderItem={({ item }) => <CommunityCard setlist={item} className="grow" />}
         empty={<EmptyCommunity isFiltered={languages.length > 0} />}
       />
     </Screen>

@@ -26,7 +26,7 @@ function FeaturedCards({ setlists }: { setlists: CommunitySetlist[] }): ReactEle
     return (
       <View className="flex-row flex-wrap gap-3">
         {setlists.slice(0, GRID_CARD_COUNT).map((setlist) => (
-          <CommunityCard key={setlist.id} setlist={setlist} className="grow basis-64" />
+          <CommunityCard key={setlist.id} setlist={setlist} className="grow basis-2/5" />
         ))}
       </View>
     );

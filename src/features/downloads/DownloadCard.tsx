@@ -40,7 +40,7 @@ export function DownloadCard({ item, onRemove }: DownloadCardProps): ReactElemen
   const isRunning = action?.name === 'pause';
 
   return (
-    <Card accessibilityLabel={language} className="gap-3">
+    <Card accessibilityLabel={language} className="grow justify-center gap-3">
       <View className="flex-row flex-wrap items-center justify-end gap-2">
         <View className="shrink grow basis-32 gap-1">
           <Text variant="subtitle">{language}</Text>

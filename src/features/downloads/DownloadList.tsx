@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { Grid } from '@/components/Columns';
 import { EmptyState } from '@/components/EmptyState';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { RetryBanner } from '@/components/RetryBanner';
@@ -38,13 +39,15 @@ export function DownloadList(): ReactElement {
       {isOnline && offers.isError && (
         <RetryBanner error={offers.error} onRetry={() => offers.refetch()} />
       )}
-      {items.map((item) => (
-        <DownloadCard
-          key={item.language}
-          item={item}
-          onRemove={() => setLanguageToRemove(item.language)}
-        />
-      ))}
+      <Grid>
+        {items.map((item) => (
+          <DownloadCard
+            key={item.language}
+            item={item}
+            onRemove={() => setLanguageToRemove(item.language)}
+          />
+        ))}
+      </Grid>
       {isOnline && offers.isPending && <Skeleton />}
       {offers.isSuccess && items.length === 0 && (
         <EmptyState icon="download" title={t('empty.title')} message={t('empty.message')} />

@@ -9,7 +9,7 @@ import { DownloadList } from './DownloadList';
 export function DownloadsScreen(): ReactElement {
   const { t } = useTranslation('downloads');
   return (
-    <Screen title={t('title')} hasLargeTitle backHref="/library">
+    <Screen title={t('title')} width="columns" backHref="/library">
       <Text color="muted">{t('intro')}</Text>
       {canStoreDownloads ? <DownloadList /> : <Banner message={t('unsupported')} />}
     </Screen>

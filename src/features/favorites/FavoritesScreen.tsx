@@ -26,7 +26,7 @@ export function FavoritesScreen(): ReactElement {
     <Screen
       title={t('favorites.title')}
       backHref="/library"
-      hasLargeTitle
+      width="columns"
       isScrollable={false}
       actions={<SyncButton />}
     >

@@ -31,7 +31,7 @@ export function HistoryScreen(): ReactElement {
     <Screen
       title={t('history.title')}
       backHref="/library"
-      hasLargeTitle
+      width="columns"
       isScrollable={false}
       actions={entries.length > 0 && <ClearHistoryButton kind={kind} />}
     >

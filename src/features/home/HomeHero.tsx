@@ -12,7 +12,7 @@ import { useLayout } from '@/theme/useLayout';
 export function HomeHero(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   // The navigation rail of a wide screen already shows the logo.
-  const { isWide } = useLayout();
+  const { isWide, isDesktop } = useLayout();
 
   return (
     <View className="gap-3 pt-1">
@@ -30,7 +30,7 @@ export function HomeHero(): ReactElement {
         />
       </View>
       <Text role="heading" variant="hero">
-        {`${t('headline')}\n`}
+        {t('headline') + (isDesktop ? ' ' : '\n')}
         <Text face="serifItalic" color="chord">
           {t('headlineAccent')}
         </Text>

@@ -3,6 +3,7 @@ import { router, useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
+import { Column, Columns } from '@/components/Columns';
 import { Screen } from '@/components/Screen';
 import { AllSongsLink } from '@/features/browse/AllSongsLink';
 import { CategoryTiles } from '@/features/browse/CategoryTiles';
@@ -15,6 +16,7 @@ import { ResumePresentationBanner } from '@/features/projector/ResumePresentatio
 import { SavedSongs } from '@/features/search/SavedSongs';
 import { Section } from '@/features/search/Section';
 import { SongRow } from '@/features/search/SongRow';
+import { useLayout } from '@/theme/useLayout';
 import { DailySong } from './DailySong';
 import { HomeHero } from './HomeHero';
 import { NextService } from './NextService';
@@ -38,24 +40,32 @@ function CategorySection({ listing }: { listing: FacetListing }): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('home');
+  const { isDesktop } = useLayout();
   const today = useToday();
-  const books = usePreferredListing().data?.books ?? [];
+  const hymnBooks = <HymnBookList books={usePreferredListing().data?.books ?? []} />;
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
 
   return (
-    <Screen title={t('title')} hasAppBar={false} scrollRef={scrollRef}>
+    <Screen title={t('title')} hasAppBar={false} width="columns" scrollRef={scrollRef}>
       <ResumePresentationBanner />
       <View className="-mb-1 gap-3">
         <HomeHero />
         <LanguageChips />
       </View>
-      <NextService today={today} />
-      <DailySong today={today} />
-      <SavedSongs renderSong={renderSong} hasLinks />
-      <ListingBoundary>{(listing) => <CategorySection listing={listing} />}</ListingBoundary>
-      <FeaturedSetlists />
-      <HymnBookList books={books} />
+      <Columns>
+        <Column>
+          <NextService today={today} />
+          <DailySong today={today} />
+          <SavedSongs renderSong={renderSong} hasLinks />
+          {isDesktop && hymnBooks}
+        </Column>
+        <Column>
+          <ListingBoundary>{(listing) => <CategorySection listing={listing} />}</ListingBoundary>
+          <FeaturedSetlists />
+          {!isDesktop && hymnBooks}
+        </Column>
+      </Columns>
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ const ASSET_KINDS = ['chords', 'fonts'] as const;
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation('legal');
   return (
-    <Screen title={t('credits.title')} hasLargeTitle backHref="/library">
+    <Screen title={t('credits.title')} backHref="/library">
       <LegalSection title={t('credits.songs')} body={t('credits.songsBody')}>
         <ListGroup>
           {COLLECTION_CREDITS.map(({ name, repository, rights }) => (

@@ -12,7 +12,7 @@ export function PrivacyScreen(): ReactElement {
   const { t } = useTranslation('legal');
   const router = useRouter();
   return (
-    <Screen title={t('privacy.title')} hasLargeTitle backHref="/library">
+    <Screen title={t('privacy.title')} backHref="/library">
       <Text variant="tagline" color="muted">
         {t('privacy.summary')}
       </Text>

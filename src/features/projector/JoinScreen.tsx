@@ -27,7 +27,7 @@ export function JoinScreen(): ReactElement {
   return (
     <Screen
       title={t('join.title')}
-      hasLargeTitle
+
       width="form"
       footer={<Button label={t('join.action')} onPress={form.submit} />}
     >

@@ -14,7 +14,7 @@ export function ButtonRow({
   return (
     <>
       {error && <Banner tone="error" message={getErrorMessage(error)} />}
-      <View className="flex-row flex-wrap gap-2">{children}</View>
+      <View className="flex-row flex-wrap justify-center gap-2">{children}</View>
     </>
   );
 }

@@ -12,10 +12,11 @@ import type { SearchForm } from './useSearchForm';
 
 interface SearchFieldProps {
   form: SearchForm;
+  autoFocus: boolean;
   onSubmit: () => void;
 }
 
-export function SearchField({ form, onSubmit }: SearchFieldProps): ReactElement {
+export function SearchField({ form, autoFocus, onSubmit }: SearchFieldProps): ReactElement {
   const { t } = useTranslation('search');
   const { colors, isDark } = useTheme();
   const { scope } = form.criteria;
@@ -28,10 +29,10 @@ export function SearchField({ form, onSubmit }: SearchFieldProps): ReactElement 
   // Only an empty box takes focus, so the keyboard does not cover results on return from a song.
   useFocusEffect(
     useCallback(() => {
-      if (!isEmpty) return undefined;
+      if (!autoFocus || !isEmpty) return undefined;
       const frame = requestAnimationFrame(() => inputRef.current?.focus());
       return () => cancelAnimationFrame(frame);
-    }, [isEmpty]),
+    }, [autoFocus, isEmpty]),
   );
 
   return (

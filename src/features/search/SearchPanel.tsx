@@ -29,11 +29,12 @@ interface SearchPanelProps extends SongActionProps {
   /** Shown before typing, in place of recent and favorite songs. */
   suggestions?: ReactNode;
   emptyAction?: Action;
+  autoFocus?: boolean;
 }
 
 /** The text box, filters and results that the Search screen and the song picker share. */
 export function SearchPanel(props: SearchPanelProps): ReactElement {
-  const { form, onPick, renderActions } = props;
+  const { form, onPick, renderActions, autoFocus = true } = props;
   const { t } = useTranslation('search');
   const recordSearch = useSearchRecorder(form);
   const status = getQueryStatus(form.criteria);
@@ -58,7 +59,11 @@ export function SearchPanel(props: SearchPanelProps): ReactElement {
   return (
     <View className="flex-1">
       <View className="gap-1 px-gutter">
-        <SearchField form={form} onSubmit={() => recordSearch(form.submit())} />
+        <SearchField
+          form={form}
+          autoFocus={autoFocus}
+          onSubmit={() => recordSearch(form.submit())}
+        />
         <SearchFilters form={form} />
       </View>
       {status === 'valid' ? (

@@ -10,7 +10,13 @@ export function SearchScreen(): ReactElement {
   const { t } = useTranslation('search');
   const form = useAddressSearchForm();
   return (
-    <Screen title={t('title')} hasLargeTitle hasBackButton={false} isScrollable={false}>
+    <Screen
+      title={t('title')}
+      hasLargeTitle
+      hasBackButton={false}
+      isScrollable={false}
+      width="columns"
+    >
       <SearchPanel
         form={form}
         onPick={(song) => router.push(`/song/${song.id}`)}

@@ -51,7 +51,9 @@ export function SongList({ query, renderSong, headerAction, empty }: SongListPro
       gap={ROW_GAP}
       header={header}
       empty={empty}
-      renderItem={({ item }) => <View className="rounded-card bg-card">{renderSong(item)}</View>}
+      renderItem={({ item }) => (
+        <View className="grow rounded-card bg-card">{renderSong(item)}</View>
+      )}
     />
   );
 }

@@ -75,7 +75,7 @@ const SongRowContent = memo(function SongRowContent({
 export function SongRow({ song, bookName, onPress, trailing }: SongRowProps): ReactElement {
   const content = <SongRowContent song={song} bookName={bookName} />;
   return (
-    <View testID="song-row" className="flex-row items-center">
+    <View testID="song-row" className="grow flex-row">
       {onPress ? (
         <Touchable onPress={() => onPress()} className={CONTENT_CLASS_NAME}>
           {content}

@@ -76,6 +76,7 @@ export function SetlistsScreen(): ReactElement {
       hasLargeTitle
       hasBackButton={false}
       isScrollable={false}
+      width="columns"
       actions={<SyncButton />}
       floating={<FloatingButton icon="add" label={t('new')} onPress={startCreating} />}
     >
@@ -83,6 +84,7 @@ export function SetlistsScreen(): ReactElement {
         rows={rows}
         renderRow={renderRow}
         getRowKey={({ groupName, setlist }) => setlist?.id ?? groupName}
+        isHeading={({ setlist }) => !setlist}
         header={<ListHeader />}
         empty={
           <EmptyState

@@ -2,6 +2,7 @@ import { DefaultTheme, Stack, ThemeProvider as NavigationThemeProvider } from 'e
 import { useMemo, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '@/theme/theme-context';
+import { RailLayout } from './RailLayout';
 
 export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
@@ -18,6 +19,9 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationThemeProvider value={navigationTheme}>
       <Stack
+        screenLayout={({ route, children }) => (
+          <RailLayout routeName={route.name}>{children}</RailLayout>
+        )}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       />
     </NavigationThemeProvider>

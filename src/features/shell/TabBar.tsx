@@ -1,33 +1,22 @@
 import { clsx } from 'clsx';
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components/Logo';
 import { TabButton } from './TabButton';
+import { TABS, type Tab } from './tabs';
 
-const TABS = [
-  { routeName: 'index', labelKey: 'tabs.home', icon: 'home' },
-  { routeName: 'setlists', labelKey: 'tabs.setlists', icon: 'queue-music' },
-  { routeName: 'library', labelKey: 'tabs.library', icon: 'auto-stories' },
-  { routeName: 'search', labelKey: 'tabs.search', icon: 'search' },
-] as const;
-
-interface TabBarProps extends BottomTabBarProps {
+interface TabBarProps {
   /** Draws a vertical rail in place of a bottom bar. */
   isRail: boolean;
+  selectedRouteName?: string;
+  onSelect: (tab: Tab) => void;
 }
 
-export function TabBar({ state, navigation, insets, isRail }: TabBarProps): ReactElement {
+export function TabBar({ isRail, selectedRouteName, onSelect }: TabBarProps): ReactElement {
   const { t } = useTranslation();
-
-  function openTab(routeName: string): void {
-    const target = state.routes.find((route) => route.name === routeName)?.key;
-    // Screens listen for this event to scroll to their top.
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    if (target !== state.routes[state.index].key)
-      navigation.navigate(routeName, undefined, { merge: true });
-  }
+  const insets = useSafeAreaInsets();
 
   return (
     <View
@@ -52,14 +41,14 @@ export function TabBar({ state, navigation, insets, isRail }: TabBarProps): Reac
           isRail ? 'w-24 gap-2 px-1' : 'w-full max-w-form flex-row items-center self-center py-1'
         }
       >
-        {TABS.map(({ routeName, labelKey, icon }) => (
-          <View key={routeName} className={isRail ? 'w-full' : 'shrink grow basis-auto'}>
+        {TABS.map((tab) => (
+          <View key={tab.routeName} className={isRail ? 'w-full' : 'shrink grow basis-auto'}>
             <TabButton
-              label={t(labelKey)}
-              icon={icon}
-              isSelected={state.routes[state.index].name === routeName}
-              isRound={routeName === 'search'}
-              onPress={() => openTab(routeName)}
+              label={t(tab.labelKey)}
+              icon={tab.icon}
+              isSelected={tab.routeName === selectedRouteName}
+              isRound={tab.routeName === 'search'}
+              onPress={() => onSelect(tab)}
             />
           </View>
         ))}

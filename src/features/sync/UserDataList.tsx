@@ -8,12 +8,15 @@ import { useIsUserDataLoaded } from '@/services/sync/useSyncEngine';
 import { useSyncStatus } from '@/services/sync/useSyncStatus';
 
 /** Lets the last row scroll clear of a floating button or a snackbar. */
-const BOTTOM_PADDING = 96;
+const BOTTOM_PADDING = 88;
+const ROW_GAP = 8;
 
 interface UserDataListProps<Row> {
   rows: Row[];
   renderRow: (row: Row) => ReactNode;
   getRowKey: (row: Row) => string;
+  /** A heading spans every column. */
+  isHeading?: (row: Row) => boolean;
   header: ReactNode;
   empty: ReactNode;
 }
@@ -32,6 +35,7 @@ export function UserDataList<Row>({
   rows,
   renderRow,
   getRowKey,
+  isHeading,
   header,
   empty,
 }: UserDataListProps<Row>): ReactElement {
@@ -39,9 +43,14 @@ export function UserDataList<Row>({
     <VirtualList
       data={rows}
       keyExtractor={getRowKey}
-      renderItem={({ item }) => <View className="pt-3">{renderRow(item)}</View>}
-      contentContainerStyle={{ paddingHorizontal: LAYOUT.gutter, paddingBottom: BOTTOM_PADDING }}
-      ListHeaderComponent={<View className="gap-3">{header}</View>}
+      renderItem={({ item }) => <>{renderRow(item)}</>}
+      overrideItemLayout={(layout, row, _index, columnCount) => {
+        layout.span = isHeading?.(row) ? columnCount : 1;
+      }}
+      rowGap={ROW_GAP}
+      paddingHorizontal={LAYOUT.gutter}
+      paddingBottom={BOTTOM_PADDING}
+      ListHeaderComponent={<View className="gap-2 pb-2">{header}</View>}
       ListEmptyComponent={
         <View className="pt-3">
           <EmptyContent>{empty}</EmptyContent>

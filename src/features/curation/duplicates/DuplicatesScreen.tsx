@@ -25,14 +25,19 @@ export function DuplicatesScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('library:links.duplicates')} backHref="/library" isScrollable={false}>
+    <Screen
+      title={t('library:links.duplicates')}
+      backHref="/library"
+      isScrollable={false}
+      width="columns"
+    >
       <PagedList
         query={pairs}
         header={header}
         gap={12}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <Card className="gap-3" onPress={() => setOpenPair(item)}>
+          <Card className="grow justify-between gap-3" onPress={() => setOpenPair(item)}>
             <VersionHeadings songs={item.songs} />
             <Tag label={t(`duplicates.reasons.${item.reason}`)} />
           </Card>

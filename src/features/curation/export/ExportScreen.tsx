@@ -39,7 +39,7 @@ export function ExportScreen(): ReactElement {
   );
 
   return (
-    <Screen title={t('library:links.export')} backHref="/library" footer={footer}>
+    <Screen title={t('library:links.export')} backHref="/library" width="form" footer={footer}>
       <OfflineNotice message={t('offline')} />
       <Text color="muted">{t('export.message')}</Text>
       <ListGroup title={t('export.format')}>

@@ -1,10 +1,41 @@
 import { applySlideCommand, type SlideCommand } from '@stuti/core/projector/slide-command';
+import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import type { PresentationControl } from './usePresentation';
+
+/** The label is under the icon, so that it fits between the arrows in any language and text size. */
+function BlankButton({
+  isBlank,
+  onPress,
+}: {
+  isBlank: boolean;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation('projector');
+  const label = t(isBlank ? 'presenter.unblank' : 'presenter.blank');
+  const color = isBlank ? 'on-inverse' : 'primary';
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      className={clsx(
+        'min-h-16 flex-1 items-center justify-center gap-0.5 rounded-full border px-3 py-1',
+        isBlank ? 'border-inverse bg-inverse' : 'border-outline bg-transparent',
+      )}
+    >
+      <Icon name={isBlank ? 'visibility' : 'visibility-off'} size={20} color={color} />
+      <Text variant="navigation" color={color} className="text-center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function SlideControls({ control }: { control: PresentationControl }): ReactElement {
   const { t } = useTranslation('projector');
@@ -21,13 +52,7 @@ export function SlideControls({ control }: { control: PresentationControl }): Re
         disabled={!hasEffect('previous')}
         onPress={() => runCommand('previous')}
       />
-      <Button
-        icon={presentation.blank ? 'visibility' : 'visibility-off'}
-        variant={presentation.blank ? 'filled' : 'outlined'}
-        label={t(presentation.blank ? 'presenter.unblank' : 'presenter.blank')}
-        onPress={() => runCommand('blank')}
-        className="shrink"
-      />
+      <BlankButton isBlank={presentation.blank} onPress={() => runCommand('blank')} />
       <IconButton
         icon="chevron-right"
         size="large"
@@ -35,7 +60,7 @@ export function SlideControls({ control }: { control: PresentationControl }): Re
         label={t('presenter.next')}
         disabled={!hasEffect('next')}
         onPress={() => runCommand('next')}
-        className="min-w-24"
+        className="flex-1"
       />
     </View>
   );

@@ -1,22 +1,16 @@
 import type { SongSummary } from '@stuti/types';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { showSnackbar } from '@/components/snackbar-store';
-import { playHaptic } from '@/services/device/haptics';
-import { useSetlistActions } from '@/services/sync/useSetlistActions';
 import { SongPicker } from '../../search/SongPicker';
 import type { EditorSheetProps } from './sheet-props';
+import { useAddSong } from './useAddSong';
 
 export function AddSongSheet({ setlist, onClose }: EditorSheetProps): ReactElement {
-  const { t } = useTranslation('setlists');
-  const { addItem } = useSetlistActions();
+  const addSong = useAddSong(setlist);
 
-  function addSong({ id, title }: SongSummary): void {
+  function pickSong(song: SongSummary): void {
     onClose();
-    addItem(setlist.id, { songId: id });
-    playHaptic('success');
-    showSnackbar(t('item.added', { title }));
+    addSong(song);
   }
 
-  return <SongPicker isOpen onPick={addSong} onClose={onClose} />;
+  return <SongPicker isOpen onPick={pickSong} onClose={onClose} />;
 }

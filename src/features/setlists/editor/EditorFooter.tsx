@@ -12,7 +12,8 @@ export function EditorFooter({
   onAddSong,
 }: {
   setlist: Setlist;
-  onAddSong: () => void;
+  /** Omitted when search is already open beside the setlist. */
+  onAddSong?: () => void;
 }): ReactElement {
   const { t } = useTranslation(['setlists', 'sync']);
   const isEmpty = setlist.items.length === 0;
@@ -25,16 +26,19 @@ export function EditorFooter({
         </Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant={isEmpty ? 'filled' : 'tonal'}
-          icon="add"
-          label={t('editor.addSong')}
-          disabled={isFull}
-          onPress={onAddSong}
-          className="grow"
-        />
-        {!isEmpty && (
+        {onAddSong && (
           <Button
+            variant={isEmpty ? 'filled' : 'tonal'}
+            icon="add"
+            label={t('editor.addSong')}
+            disabled={isFull}
+            onPress={onAddSong}
+            className="grow"
+          />
+        )}
+        {(!isEmpty || !onAddSong) && (
+          <Button
+            disabled={isEmpty}
             icon="slideshow"
             label={t('editor.present')}
             onPress={() => router.push(`/present?setlist=${setlist.id}`)}
