@@ -15,7 +15,9 @@ CREATE TABLE song_merges (
   -- The revision of the kept song that this merge changed.
   base_updated_at timestamptz NOT NULL,
   -- The revision of the kept song that holds none of its current duplicates.
-  original_updated_at timestamptz NOT NULL
+  original_updated_at timestamptz NOT NULL,
+  -- The digest of the merged song, by which an import recognizes this catalog's own export.
+  result_hash text NOT NULL
 );
 
 CREATE INDEX song_merges_kept_index ON song_merges (kept_id);

@@ -9,7 +9,7 @@ function pickLetter(letters: string) {
 }
 
 /** Invented words, so that no two lines resemble each other. */
-export function createTestLine() {
+function createTestLine() {
   const createWord = () => pickLetter('kstpnmlv') + pickLetter('io') + pickLetter('kstpnmlv') + 'a';
   return Array.from({ length: 6 }, createWord).join(' ');
 }

@@ -34,6 +34,8 @@ interface StoredSong {
   id: string;
   permission: string | null;
   importHash: string | null;
+  /** The digest of the song after its latest merge. */
+  mergedHash: string | null;
   /** An editor changed, hid or merged the song. */
   isCurated: boolean;
 }
@@ -41,6 +43,8 @@ interface StoredSong {
 async function findStoredSongs(client: Queryable, ids: string[]): Promise<Map<string, StoredSong>> {
   const { rows } = await client.query<StoredSong>(
     `SELECT id, permission, import_hash AS "importHash",
+       (SELECT result_hash FROM song_merges WHERE kept_id = id ORDER BY sequence DESC LIMIT 1)
+         AS "mergedHash",
        import_hash IS NULL OR merged_into_id IS NOT NULL
          OR (status = 'hidden') <> (rights = 'unknown') AS "isCurated"
      FROM songs WHERE id = ANY ($1)`,
@@ -49,13 +53,17 @@ async function findStoredSongs(client: Queryable, ids: string[]): Promise<Map<st
   return new Map(rows.map((row) => [row.id, row]));
 }
 
+export function getSongDigest(song: Song): string {
+  const content = JSON.stringify({ ...song, updatedAt: undefined });
+  return createHash('sha1').update(content).digest('base64');
+}
+
 function createSongWrite(record: SongRecord, permission?: string): SongWrite {
   const song = createSong(record, { permission });
-  const content = JSON.stringify({ ...song, updatedAt: undefined });
   return {
     ...song,
     permission: song.rights === 'permission' ? permission : null,
-    importHash: createHash('sha1').update(content).digest('base64'),
+    importHash: getSongDigest(song),
   };
 }
 
@@ -82,7 +90,7 @@ export async function importSongBatch(
     seenIds.add(id);
     const write = createSongWrite({ ...records[index], id }, stored?.permission ?? permission);
     const needsPermission = write.status === 'hidden';
-    if (stored?.importHash === write.importHash) {
+    if (stored?.importHash === write.importHash || stored?.mergedHash === write.importHash) {
       return { id, outcome: 'unchanged', needsPermission };
     }
     writes.push(write);

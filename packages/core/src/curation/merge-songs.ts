@@ -77,13 +77,16 @@ export function mergeSongs(kept: Song, duplicate: Song): Song {
     ...getLyricLines(song.body),
     ...song.variantLines,
   ]);
+  const originalKey = base.originalKey ?? other.originalKey;
   const song = createSong({
     ...kept,
     altTitles: titles.slice(1),
     artists: removeDuplicatesBy([...kept.artists, ...duplicate.artists], compactText),
     songwriters: chooseLongerList(kept.songwriters, duplicate.songwriters),
     year: kept.year ?? duplicate.year,
-    originalKey: base.originalKey ?? other.originalKey,
+    originalKey,
+    capo: [base, other].find((version) => version.capo && version.originalKey === originalKey)
+      ?.capo,
     timeSignature: base.timeSignature ?? other.timeSignature,
     tempoBpm: base.tempoBpm ?? other.tempoBpm,
     body,

@@ -89,6 +89,12 @@ test('the kept song takes over the doubtful pairs of its duplicate', async () =>
   expect((await findPendingPair(api.curation, third.id)).songs[0].id).toBe(first.id);
 });
 
+test("importing a merged song's own export changes nothing", async () => {
+  await importVersions(hymn.lyricVersion, hymn.chordVersion);
+  const song = await api.catalog.getSong(hymn.lyricVersion.id);
+  expect(await importVersions(song)).toMatchObject({ unchanged: 1, mergedCount: 0 });
+});
+
 test('two imports at once make one song', async () => {
   const counts = await Promise.all([
     importVersions(hymn.lyricVersion),

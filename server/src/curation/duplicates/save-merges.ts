@@ -1,5 +1,6 @@
 import type { SongMerge } from '@stuti/core/curation/plan-merges';
 import type { Song } from '@stuti/types';
+import { getSongDigest } from '../../catalog/import-songs';
 import type { SongWrite } from '../../catalog/save-songs';
 import type { Queryable } from '../../database/pool';
 import { findStoredSongs, type StoredSong } from '../editor-song-queries';
@@ -16,19 +17,21 @@ async function linkDuplicates(
   merges: SongMerge[],
   storedSongs: Map<string, StoredSong>,
 ): Promise<void> {
-  const links = merges.flatMap(({ kept, duplicates }) =>
+  const links = merges.flatMap(({ kept, duplicates, merged }) =>
     duplicates.map(({ id }) => ({
       id,
       keptId: kept.id,
       updatedAt: storedSongs.get(kept.id)!.song.updatedAt,
+      hash: getSongDigest(merged),
     })),
   );
   await client.query(
-    `INSERT INTO song_merges (duplicate_id, kept_id, base_updated_at, original_updated_at)
+    `INSERT INTO song_merges
+       (duplicate_id, kept_id, base_updated_at, result_hash, original_updated_at)
      SELECT *, coalesce(
        (SELECT min(original_updated_at) FROM song_merges WHERE kept_id = "keptId"), "updatedAt"
      )
-     FROM json_to_recordset($1) AS link (id uuid, "keptId" uuid, "updatedAt" timestamptz)`,
+     FROM json_to_recordset($1) AS link (id uuid, "keptId" uuid, "updatedAt" timestamptz, hash text)`,
     [JSON.stringify(links)],
   );
   const duplicateIds = links.map(({ id }) => id);
