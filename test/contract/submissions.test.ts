@@ -59,6 +59,7 @@ describeContract('submissions', (getBackend) => {
       ['one word of its title', 'Water', undefined],
       ['a title that differs in a word', 'Lantern on the Mountain', undefined],
       ['a short subtitle that is one of its words', 'Homeward (Water)', undefined],
+      ['its first and last words', 'Lantern Water', undefined],
       ['a title without letters', '?!', undefined],
     ])('a song does not match %s', async (_name, title, artist) => {
       expect(await lookUpSong({ title, artist })).toEqual({

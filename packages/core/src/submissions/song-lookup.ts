@@ -58,7 +58,8 @@ function isMainTitle(title: string, result: SongResult): boolean {
 }
 
 function isTitlePrefix(title: string, result: SongResult): boolean {
-  return isDistinctive(title) && findText(title, getMatchedTitle(result))?.spans[0].start === 0;
+  const spans = findText(title, getMatchedTitle(result))?.spans ?? [];
+  return isDistinctive(title) && spans.length === 1 && spans[0].start === 0;
 }
 
 function isCreditedTo(artist: string, { artists, songwriters }: SongSummary): boolean {
