@@ -1,6 +1,8 @@
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import type { ReadOptions } from '@stuti/formats/file-report';
 import { readSongPaths } from '@stuti/formats/read-song-paths';
-import type { FileReport } from '@stuti/types';
+import type { FileReport, SongRecord } from '@stuti/types';
 import type { ImportCounts, ImportOptions } from '../catalog/import-songs';
 import { importAndMergeSongs, type MergeCounts } from '../curation/duplicates/import-and-merge';
 import type { Database } from '../database/pool';
@@ -8,6 +10,20 @@ import { streamSongs, type ReadSummary } from './read-summary';
 
 export interface ImportPathOptions extends ImportOptions, ReadOptions {
   onReport?(report: FileReport): void;
+}
+
+const READ_AHEAD_SONG_COUNT = 500;
+
+/** Parses the next batch while PostgreSQL writes the current one. */
+function readAhead(songs: AsyncIterable<SongRecord>): AsyncIterable<SongRecord> {
+  async function* interleaveSongs(): AsyncGenerator<SongRecord> {
+    for await (const song of songs) {
+      // Parsing is synchronous, and would hold up the database's replies.
+      await setImmediate();
+      yield song;
+    }
+  }
+  return Readable.from(interleaveSongs(), { highWaterMark: READ_AHEAD_SONG_COUNT });
 }
 
 /** Imports files, directories and zips. A bad file or row is reported, and the rest go on. */
@@ -21,6 +37,6 @@ export async function importSongPaths(
     for (const { id } of report.songs) if (id && report.isExport) exportedIds.add(id);
     options.onReport?.(report);
   });
-  const counts = await importAndMergeSongs(database, songs, options, exportedIds);
+  const counts = await importAndMergeSongs(database, readAhead(songs), options, exportedIds);
   return { ...counts, ...summary };
 }

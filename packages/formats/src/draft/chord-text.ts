@@ -1,5 +1,6 @@
 import { isChord, toAsciiAccidentals } from '@stuti/core/music/chord';
 
+const CHORD_START_PATTERN = /^\(?[a-h]/i;
 /** Points to a fingering that the file defines. */
 const VOICING_MARK_PATTERN = /['†*]$/;
 
@@ -8,6 +9,7 @@ const VOICING_MARK_PATTERN = /['†*]$/;
  * @example readChord('(d/f#)') // 'D/F#'
  */
 export function readChord(text: string): string | null {
+  if (!CHORD_START_PATTERN.test(text)) return null;
   if (isChord(text)) return toAsciiAccidentals(text);
   const symbol = toAsciiAccidentals(
     text.replace(/^\((.*)\)$/, '$1').replace(VOICING_MARK_PATTERN, ''),
