@@ -107,3 +107,8 @@ describe('labels', () => {
     expect(song.body).toBe(`{verse 1}\n${MORNING}\n\n{verse 2}\n${RIVER}`);
   });
 });
+
+it('refuses a text far longer than a song without classifying its lines', async () => {
+  const [report] = await readReports('song.txt', `Dawn\n\n${'G '.repeat(400_000)}`);
+  expect(report.errors).toMatchObject([{ code: 'invalid_song' }]);
+});

@@ -1,3 +1,4 @@
+import { MAX_BODY_LENGTH } from '@stuti/core/catalog/song-record-schema';
 import { foldDigits } from '@stuti/core/search/fold-text';
 import { SongFileError } from '../song-file-error';
 import { removeDoubleSpacing } from './double-spacing';
@@ -5,6 +6,7 @@ import { readToken, type Token } from './tokenize';
 
 /** Far more than a song has, and few enough to classify at once. */
 const MAX_LINE_COUNT = 20_000;
+const MAX_CHARACTER_COUNT = 250_000;
 /** Around a section directive, and between two directives of any kind. */
 const INLINE_DIRECTIVE_PATTERN =
   /(\{(?:[se]o[vcb]|(?:start|end)_of_\w+)\}|\{\w+:[^{}]*\}(?= *\{))/i;
@@ -16,6 +18,9 @@ const MUSIC_FIELD_SEPARATOR_PATTERN = /[ ,;|(·•–-]+(?=(?:key|scale|capo|tem
 export function readTokens(rawLines: string[]): Token[] {
   if (rawLines.length > MAX_LINE_COUNT) {
     throw new SongFileError('invalid_song', `A song has at most ${MAX_LINE_COUNT} lines.`);
+  }
+  if (rawLines.reduce((total, line) => total + line.length, 0) > MAX_CHARACTER_COUNT) {
+    throw new SongFileError('invalid_song', `A song has at most ${MAX_BODY_LENGTH} characters.`);
   }
   const splitLines = rawLines.flatMap(splitInlineDirectives).flatMap(splitMusicFields);
   const lines = punctuateVerseNumbers(markChorusRepeats(splitLines));

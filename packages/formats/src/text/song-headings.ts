@@ -18,6 +18,8 @@ interface ClassifiedParagraph extends Paragraph {
 
 /** More lines than a hymn book of the largest allowed size has. */
 const MAX_LINE_COUNT = 100_000;
+/** The start of a line is enough to tell a title or a label. */
+const CLASSIFIED_LINE_LENGTH = 200;
 const RULE_PATTERN = /^(?:[-=_*~] ?){3,}$/;
 const TABLATURE_PATTERN = /\|-.{0,20}--/;
 
@@ -59,7 +61,7 @@ function splitParagraphs(lines: string[]): Paragraph[] {
   let isInParagraph = false;
   let followsSeparator = false;
   lines.forEach((line, lineIndex) => {
-    const text = line.trim();
+    const text = line.trim().slice(0, CLASSIFIED_LINE_LENGTH);
     const isRule = RULE_PATTERN.test(text);
     if (isRule || line.startsWith('\f')) followsSeparator = true;
     if (isRule || text === '') {
