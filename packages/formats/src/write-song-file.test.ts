@@ -70,6 +70,7 @@ const songArbitrary = fc.record(
     artists: listArbitrary,
     songwriters: listArbitrary,
     topics: listArbitrary,
+    variantLines: listArbitrary,
     order: fc.array(nameArbitrary),
     books: fc.array(fc.record({ name: phraseArbitrary, number: fc.constantFrom('', '12', '7a') }), {
       maxLength: 2,

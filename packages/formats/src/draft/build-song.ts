@@ -39,6 +39,7 @@ export function buildSong(draft: SongDraft): ParsedSong {
     source: values.source?.[0],
     rights: statedRights ?? (isPublicDomain ? 'public-domain' : undefined),
     copyright,
+    variantLines: values.variantLine,
     ...chartFields,
   });
   return { ...metadata, body };

@@ -26,6 +26,7 @@ const FIELD_ALIASES = {
   rights: 'stutirights',
   bookEntry: 'stutibook',
   sungSection: 'stutiorder',
+  variantLine: 'stutivariant',
   unused: 'ccli album duration notes tuning arranger publisher transposedkey tune date email',
 };
 

@@ -22,6 +22,7 @@ export function listCustomFields(song: SongRecord): DraftField[] {
     stuti_source: song.source,
     stuti_rights: song.rights,
     stuti_order: song.order,
+    stuti_variant: song.variantLines,
     // ChordPro's own {capo} would declare the exported chords to be shapes.
     stuti_capo: song.capo,
   });
