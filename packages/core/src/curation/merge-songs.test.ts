@@ -61,6 +61,15 @@ test('chords from the other version are moved to the merged key', () => {
   );
 });
 
+test("the merged song takes the other version's capo only in the same key", () => {
+  const duplicate = createSong({
+    ...createVersion([0, 3], { chords: ['A', 'D', 'E', 'A'], originalKey: 'A' }),
+    capo: 2,
+  });
+  expect(mergeSongs(lyricSong, duplicate).capo).toBe(2);
+  expect(mergeSongs(chordSong, duplicate).capo).toBeNull();
+});
+
 test('a line that is worded differently is kept as a variant', () => {
   const line = `${stanzas[1][0]} evermore`;
   const variant = createSong({
