@@ -158,7 +158,7 @@ describe("the musician's tools", () => {
 
   test('the header names the capo that a song was written for', async () => {
     await renderSong({ capo: 5 });
-    expect(await screen.findByText(/Written for capo 5/)).toBeOnTheScreen();
+    expect(await screen.findByText(/As written: capo 5, D shapes/)).toBeOnTheScreen();
   });
 
   test('the written capo is offered at the fret that keeps its shapes in the current key', async () => {

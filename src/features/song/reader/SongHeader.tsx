@@ -1,3 +1,4 @@
+import { transposeKey } from '@stuti/core/music/transpose';
 import { canRomanize } from '@stuti/core/scripts/romanize';
 import type { SetlistItem } from '@stuti/types';
 import type { ReactElement } from 'react';
@@ -42,7 +43,12 @@ export function SongHeader({ reading, latinTitle, item }: SongHeaderProps): Reac
     joinDetails([getLanguageName(song.language), song.year, book && `${book.name} ${book.number}`]),
     joinDetails([
       originalKey && t('key.original', { key: getKeyLabel(originalKey) }),
-      song.capo && t('capo.writtenFor', { fret: song.capo }),
+      originalKey &&
+        song.capo &&
+        t('capo.written', {
+          fret: song.capo,
+          shapeKey: getKeyLabel(transposeKey(originalKey, -song.capo)),
+        }),
       formatRhythm(song, t),
       formatOrder(item?.order.length ? item.order : song.order, t),
     ]),
