@@ -19,6 +19,12 @@ test('the merged song has both book numbers', () => {
   expect(mergeSongs(lyricSong, chordSong).books).toEqual([...lyricSong.books, ...chordSong.books]);
 });
 
+test('"Unknown" does not count as a songwriter', () => {
+  const kept = { ...lyricSong, songwriters: ['Asha Rao'] };
+  const duplicate = { ...chordSong, songwriters: ['A. Rao', 'Unknown'] };
+  expect(mergeSongs(kept, duplicate).songwriters).toEqual(['Asha Rao']);
+});
+
 test.each([
   [lyricSong, chordSong],
   [chordSong, lyricSong],

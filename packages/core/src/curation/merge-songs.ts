@@ -60,8 +60,11 @@ function joinCredits(credits: (string | null)[]): string {
 }
 
 /** Sources spell one person's name in many ways, so lists of names are not joined. */
-function chooseLongerList(kept: string[], duplicate: string[]): string[] {
-  return duplicate.length > kept.length ? duplicate : kept;
+function chooseSongwriters(kept: Song, duplicate: Song): string[] {
+  const [keptNames, duplicateNames] = [kept, duplicate].map(({ songwriters }) =>
+    songwriters.filter((name) => name.toLowerCase() !== 'unknown'),
+  );
+  return duplicateNames.length > keptNames.length ? duplicateNames : keptNames;
 }
 
 function getBookKey({ name, number }: BookEntry): string {
@@ -82,7 +85,7 @@ export function mergeSongs(kept: Song, duplicate: Song): Song {
     ...kept,
     altTitles: titles.slice(1),
     artists: removeDuplicatesBy([...kept.artists, ...duplicate.artists], compactText),
-    songwriters: chooseLongerList(kept.songwriters, duplicate.songwriters),
+    songwriters: chooseSongwriters(kept, duplicate),
     year: kept.year ?? duplicate.year,
     originalKey,
     capo: [base, other].find((version) => version.capo && version.originalKey === originalKey)
