@@ -32,6 +32,8 @@ export function SearchResults({ form, renderSong, emptyAction }: SearchResultsPr
     orderPages,
   );
   const isFiltered = language !== null || scope !== 'all';
+  const isLimited = songPages.data?.pages[0].source === 'cache';
+  const emptyHint = t(isFiltered ? 'empty.filtered' : 'empty.message');
 
   return (
     <SongList
@@ -51,8 +53,8 @@ export function SearchResults({ form, renderSong, emptyAction }: SearchResultsPr
         <EmptyState
           icon="search-off"
           title={t('empty.title')}
-          message={t(isFiltered ? 'empty.filtered' : 'empty.message')}
-          action={emptyAction}
+          message={isLimited ? t('empty.limited') : emptyHint}
+          action={isLimited ? undefined : emptyAction}
         />
       }
     />
