@@ -6,15 +6,18 @@ import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/features/search/Section';
 import { useDateFormat } from '@/i18n/useDateFormat';
+import { useSavedLinks } from '@/services/links/useSavedLinks';
 import { useSetlists } from '@/services/sync/useSetlists';
 import { findNextService } from './next-service';
 
 export function NextService({ today }: { today: Date }): ReactElement | null {
   const { t } = useTranslation(['home', 'search']);
   const { formatServiceDate } = useDateFormat();
-  const setlist = findNextService(useSetlists().setlists, today);
+  const ownSetlists = useSetlists().setlists.map((setlist) => ({ ...setlist, token: null }));
+  const linkedSetlists = useSavedLinks().links.map(({ setlist, token }) => ({ ...setlist, token }));
+  const setlist = findNextService([...ownSetlists, ...linkedSetlists], today);
   if (!setlist) return null;
-  const { id, name, items, serviceDate } = setlist;
+  const { id, name, items, serviceDate, token } = setlist;
 
   return (
     <Section title={t('nextService')}>
@@ -23,8 +26,9 @@ export function NextService({ today }: { today: Date }): ReactElement | null {
           icon="event"
           title={name}
           subtitle={`${formatServiceDate(serviceDate)} · ${t('search:songCount', { count: items.length })}`}
-          onPress={() => router.push(`/setlist/${id}`)}
+          onPress={() => router.push(token ? `/shared/${token}` : `/setlist/${id}`)}
           trailing={
+            !token &&
             items.length > 0 && (
               <IconButton
                 icon="play-arrow"
