@@ -56,7 +56,7 @@ export function Button(props: ButtonProps): ReactElement {
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={color} />}
-      <Text variant="label" color={color} className="shrink text-center">
+      <Text variant="label" color={color} className="min-w-0 shrink text-center">
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={20} color={color} />}

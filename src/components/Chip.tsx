@@ -38,7 +38,7 @@ export function Chip(props: ChipProps): ReactElement {
         )}
       >
         {icon && <Icon name={icon} size={18} color={color} />}
-        <Text variant="small" color={color} className="shrink">
+        <Text variant="small" color={color} className="min-w-0 shrink">
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}

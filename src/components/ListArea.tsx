@@ -1,21 +1,23 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListLayoutContext } from './list-layout';
+import { COLUMN_MAX_WIDTHS, ScreenColumn, type ScreenWidth } from './ScreenColumn';
 
 interface ListAreaProps {
-  maxWidth: number;
-  columnCount: number;
+  width: ScreenWidth;
   children: ReactNode;
 }
 
 /** The centred column of a screen whose list scrolls by itself. */
-export function ListArea({ maxWidth, columnCount, children }: ListAreaProps): ReactElement {
+export function ListArea({ width, children }: ListAreaProps): ReactElement {
   const [sideMargin, setSideMargin] = useState(0);
+  const columnCount = width === 'columns' ? 2 : 1;
   const layout = useMemo(() => ({ columnCount, sideMargin }), [columnCount, sideMargin]);
 
-  function updateSideMargin(width: number): void {
+  function updateSideMargin(screenWidth: number): void {
     // A browser measures a covered screen as 0.
-    if (width > 0) setSideMargin(Math.max(0, Math.floor((width - maxWidth) / 2)));
+    if (screenWidth === 0) return;
+    setSideMargin(Math.max(0, Math.floor((screenWidth - COLUMN_MAX_WIDTHS[width]) / 2)));
   }
 
   return (
@@ -23,9 +25,9 @@ export function ListArea({ maxWidth, columnCount, children }: ListAreaProps): Re
       className="flex-1"
       onLayout={({ nativeEvent }) => updateSideMargin(nativeEvent.layout.width)}
     >
-      <View className="w-full flex-1 self-center" style={{ maxWidth }}>
+      <ScreenColumn width={width} className="flex-1">
         <ListLayoutContext value={layout}>{children}</ListLayoutContext>
-      </View>
+      </ScreenColumn>
     </View>
   );
 }

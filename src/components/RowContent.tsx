@@ -27,11 +27,11 @@ export function RowContent({
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'primary'} />}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text color={isDestructive ? 'error' : 'ink'} className="shrink">
+          <Text color={isDestructive ? 'error' : 'ink'} className="min-w-0 shrink">
             {title}
           </Text>
           {value ? (
-            <Text variant="small" color="muted" className="shrink">
+            <Text variant="small" color="muted" className="min-w-0 shrink">
               {value}
             </Text>
           ) : null}

@@ -1,4 +1,3 @@
-import { LAYOUT } from '@stuti/tokens';
 import { clsx } from 'clsx';
 import type { Href } from 'expo-router';
 import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
@@ -8,6 +7,7 @@ import { useLayout } from '@/theme/useLayout';
 import { AppBar } from './AppBar';
 import { ListArea } from './ListArea';
 import { ScreenEdgesContext } from './screen-edges';
+import { ScreenColumn, type ScreenWidth } from './ScreenColumn';
 import { ScrollArea } from './ScrollArea';
 import { SnackbarHost } from './SnackbarHost';
 import { Text } from './Text';
@@ -16,15 +16,6 @@ import { useGoBack } from './useGoBack';
 
 /** The scroll offset at which a large title has left the screen and moves to the app bar. */
 const TITLE_COLLAPSE_OFFSET = 44;
-
-const COLUMN_CLASS_NAME = 'w-full self-center';
-
-const COLUMN_STYLES = {
-  form: { maxWidth: LAYOUT.formMaxWidth },
-  content: { maxWidth: LAYOUT.contentMaxWidth },
-  columns: { maxWidth: LAYOUT.columnsMaxWidth },
-  full: { maxWidth: LAYOUT.fullMaxWidth },
-};
 
 interface ScreenProps {
   title: string;
@@ -41,8 +32,8 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
   scrollProps?: ScrollViewProps;
   /** "columns" has room for two columns on a desktop, and equals "content" elsewhere. */
-  width?: keyof typeof COLUMN_STYLES;
-  /** Stays visible under the content and above the keyboard. On a tablet, it follows a form. */
+  width?: ScreenWidth;
+  /** Stays visible under the content and above the keyboard. On a tablet, it rises to a short form. */
   footer?: ReactNode;
   /** Drawn over the bottom of the content. */
   floating?: ReactNode;
@@ -58,8 +49,7 @@ export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
   useDocumentTitle(title);
 
   const width = props.width === 'columns' && !isDesktop ? 'content' : (props.width ?? 'content');
-  const columnStyle = COLUMN_STYLES[width];
-  const isFooterInBody = isTablet && width === 'form';
+  const fitsContent = isTablet && width === 'form' && Boolean(footer);
   // Without a back button, a large title fits in the app bar itself.
   const isTitleInBody = hasLargeTitle && (hasBackButton || !hasAppBar);
   const isBarLarge = !isTitleInBody && (hasLargeTitle || (isDesktop && width !== 'full'));
@@ -69,7 +59,7 @@ export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
       <SafeAreaView edges={use(ScreenEdgesContext)} className="flex-1 bg-page">
         {hasAppBar && (
           <View className={clsx('border-b', isScrolled ? 'border-border' : 'border-transparent')}>
-            <View className={COLUMN_CLASS_NAME} style={columnStyle}>
+            <ScreenColumn width={width}>
               <AppBar
                 title={isTitleInBody && !isScrolled ? undefined : title}
                 isTitleRepeated={isTitleInBody}
@@ -77,10 +67,10 @@ export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
                 onBack={hasBackButton ? (props.onBack ?? goBack) : undefined}
                 actions={props.actions}
               />
-            </View>
+            </ScreenColumn>
           </View>
         )}
-        <View className="flex-1">
+        <View className={fitsContent ? 'shrink' : 'flex-1'}>
           {isScrollable ? (
             <ScrollArea
               ref={scrollRef}
@@ -92,14 +82,13 @@ export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
               }}
               contentContainerClassName="grow"
             >
-              <View
+              <ScreenColumn
+                width={width}
                 className={clsx(
-                  COLUMN_CLASS_NAME,
                   'grow gap-4 pt-1',
                   isDesktop && width === 'full' ? 'px-10' : 'px-gutter',
-                  floating ? 'pb-28' : 'pb-8',
+                  floating ? 'pb-28' : !fitsContent && 'pb-8',
                 )}
-                style={columnStyle}
               >
                 {isTitleInBody && (
                   <Text role="heading" variant="headline">
@@ -107,30 +96,27 @@ export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
                   </Text>
                 )}
                 {children}
-                {isFooterInBody && footer}
-              </View>
+              </ScreenColumn>
             </ScrollArea>
           ) : (
-            <ListArea {...columnStyle} columnCount={width === 'columns' ? 2 : 1}>
-              {children}
-            </ListArea>
+            <ListArea width={width}>{children}</ListArea>
           )}
           <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
-            <View
+            <ScreenColumn
+              width={width}
               pointerEvents="box-none"
-              className={clsx(COLUMN_CLASS_NAME, 'px-gutter', floating && 'pb-4')}
-              style={columnStyle}
+              className={clsx('px-gutter', floating && 'pb-4')}
             >
               <SnackbarHost />
               {floating}
-            </View>
+            </ScreenColumn>
           </View>
         </View>
-        {footer && !isFooterInBody ? (
-          <View className="border-t border-border">
-            <View className={clsx(COLUMN_CLASS_NAME, 'gap-2 px-gutter py-3')} style={columnStyle}>
+        {footer ? (
+          <View className={clsx(!fitsContent && 'border-t border-border')}>
+            <ScreenColumn width={width} className="gap-2 px-gutter py-3">
               {footer}
-            </View>
+            </ScreenColumn>
           </View>
         ) : null}
       </SafeAreaView>

@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string | number>({
               )}
             >
               {option.icon && <Icon name={option.icon} size={18} color={color} />}
-              <Text variant="label" color={color} className="shrink text-center">
+              <Text variant="label" color={color} className="min-w-0 shrink text-center">
                 {option.label}
               </Text>
             </View>

@@ -28,6 +28,8 @@ interface SheetProps {
   isScrollable?: boolean;
   /** Takes the full height, whatever the size of the content. */
   isTall?: boolean;
+  /** Has room for two columns on a tablet. */
+  isWide?: boolean;
 }
 
 function OpenSheet({
@@ -37,6 +39,7 @@ function OpenSheet({
   footer,
   isScrollable = true,
   isTall,
+  isWide,
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayout();
@@ -45,11 +48,18 @@ function OpenSheet({
 
   return (
     <Overlay title={title} onClose={dismissSheet} progress={progress} isCentered={isTablet}>
-      <Animated.View style={[FRAME_STYLE, isTall && { height: '100%' }, style]}>
+      <Animated.View
+        style={[
+          FRAME_STYLE,
+          isTall && { height: '100%' },
+          isWide && { maxWidth: LAYOUT.wideSheetMaxWidth },
+          style,
+        ]}
+      >
         <View
           className={clsx(
             'shrink grow overflow-hidden bg-page',
-            isTablet ? 'rounded-sheet' : 'rounded-t-sheet',
+            isTablet ? 'rounded-sheet border border-border' : 'rounded-t-sheet',
           )}
           style={{ paddingBottom: isTablet ? 0 : insets.bottom }}
         >

@@ -26,7 +26,7 @@ export function Tag({ label, icon, tone = 'neutral' }: TagProps): ReactElement {
       )}
     >
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="caption" color={color} className="shrink">
+      <Text variant="caption" color={color} className="min-w-0 shrink">
         {label}
       </Text>
     </View>

@@ -13,6 +13,7 @@ export const LAYOUT = {
   fullMaxWidth: 1440,
   formMaxWidth: 540,
   sheetMaxWidth: 520,
+  wideSheetMaxWidth: 880,
   dialogMaxWidth: 400,
   /** A window whose shortest side is at least this long is a tablet. */
   tabletMinSide: 600,

@@ -42,7 +42,7 @@ export function DownloadCard({ item, onRemove }: DownloadCardProps): ReactElemen
   return (
     <Card accessibilityLabel={language} className="grow justify-center gap-3">
       <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="shrink grow basis-32 gap-1">
+        <View className="shrink grow basis-[8rem] gap-1">
           <Text variant="subtitle">{language}</Text>
           <DownloadSummary item={item} />
           {status === 'ready' && (

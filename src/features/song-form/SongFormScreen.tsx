@@ -80,7 +80,9 @@ export function SongFormScreen(props: SongFormScreenProps): ReactElement {
           {initialTool === 'chords' && requiredFields}
           <DetailFields form={form} />
         </View>
-        {isWide && <View className="max-w-form flex-1">{preview}</View>}
+        {isWide && (
+          <View className="max-w-form flex-1 self-start web:sticky web:top-0">{preview}</View>
+        )}
       </View>
     </Screen>
   );

@@ -66,7 +66,7 @@ export function PairSheet({
   );
 
   return (
-    <Sheet title={t('duplicates.question')} isOpen isTall onClose={onClose} footer={footer}>
+    <Sheet isWide title={t('duplicates.question')} isOpen isTall onClose={onClose} footer={footer}>
       <SegmentedControl
         label={t('duplicates.question')}
         options={VIEW_NAMES.map((value) => ({ value, label: t(`duplicates.views.${value}`) }))}

@@ -51,7 +51,7 @@ export function BandChart({ code, frame, isConnected }: BandChartProps): ReactEl
         />
       )}
       <IconButton
-        icon="text-fields"
+        icon="format-size"
         label={t('song:text.title')}
         onPress={() => setOpenSheet('text')}
       />

@@ -1,7 +1,8 @@
+import { REFERENCE_ASPECT_RATIO } from '@stuti/core/slides/slide-deck';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { getDisplayTitles } from '@/features/song/song-titles';
 import { useLayout } from '@/theme/useLayout';
@@ -19,6 +20,9 @@ import { UnplannedSongButton } from './UnplannedSongButton';
 import type { Hosting } from './useHostedSession';
 import type { PresentationControl } from './usePresentation';
 
+/** The bars, the slide's label and a row of section chips, which the preview must leave room for. */
+const RESERVED_HEIGHT = 240;
+
 interface PresenterConsoleProps {
   control: PresentationControl;
   hosting: Hosting;
@@ -35,6 +39,7 @@ export function PresenterConsole({
   const { t } = useTranslation('projector');
   const { isLandscape, isTablet } = useLayout();
   const { frame } = control;
+  const maxPreviewWidth = (useWindowDimensions().height - RESERVED_HEIGHT) * REFERENCE_ASPECT_RATIO;
 
   return (
     <Screen
@@ -50,7 +55,10 @@ export function PresenterConsole({
     >
       <SessionBanner hosting={hosting} />
       <View className={isLandscape ? 'w-full max-w-6xl flex-row gap-6 self-center' : 'gap-2'}>
-        <View className={clsx(isLandscape && (isTablet ? 'w-3/5' : 'w-2/5'))}>
+        <View
+          className={clsx(isLandscape && (isTablet ? 'w-3/5' : 'w-2/5'))}
+          style={isLandscape && isTablet && { maxWidth: maxPreviewWidth }}
+        >
           <CurrentSlide control={control} />
         </View>
         <View className={clsx('gap-4', isLandscape && 'flex-1')}>

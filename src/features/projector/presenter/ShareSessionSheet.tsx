@@ -48,7 +48,7 @@ export function ShareSessionSheet({
         <Text variant="headline" face="sansBold" selectable className="tracking-[6px]">
           {code}
         </Text>
-        <Text variant="small" color="muted" selectable className="text-center">
+        <Text variant="small" color="muted" selectable className="max-w-full text-center">
           {displayUrl}
         </Text>
       </View>

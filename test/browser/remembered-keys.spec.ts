@@ -1,0 +1,32 @@
+import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
+import { createTestEmail } from '../support/sign-in';
+import { expect, test } from './fixtures';
+import { completeSignInForm } from './sign-in';
+import { closeSheet, getButton } from './song-support';
+
+const [SONG_IN_G, SONG_IN_D] = SAMPLE_SONGS;
+
+async function raiseKey(page, expectedKey) {
+  await getButton(page, 'Transpose up').click({ clickCount: 2 });
+  await expect(getButton(page, `Key ${expectedKey}`)).toBeVisible();
+}
+
+test("two tabs keep each other's keys", async ({ page, context }) => {
+  const otherPage = await context.newPage();
+  await otherPage.goto(`/song/${SONG_IN_D.id}`);
+  await expect(getButton(otherPage, 'Key D')).toBeVisible();
+  await page.goto(`/song/${SONG_IN_G.id}`);
+  await raiseKey(page, 'A');
+  await raiseKey(otherPage, 'E');
+  await page.reload();
+  await expect(getButton(page, 'Key A')).toBeVisible();
+});
+
+test("a guest's key stays after signing in", async ({ page, stack }) => {
+  await page.goto(`/song/${SONG_IN_G.id}`);
+  await raiseKey(page, 'A');
+  await getButton(page, 'Add to setlist').click();
+  await completeSignInForm(page, stack, createTestEmail());
+  await closeSheet(page);
+  await expect(getButton(page, 'Key A')).toBeVisible();
+});
