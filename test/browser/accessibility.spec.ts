@@ -1,72 +1,25 @@
 import AxeBuilder from '@axe-core/playwright';
 import { isChord } from '@stuti/core/music/chord';
 import { LAYOUT } from '@stuti/tokens';
-import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
-import { expect, test } from './fixtures';
-import { signInBrowser } from './sign-in';
+import { strings as englishStrings } from '@/i18n/locales/en';
+import { strings as tamilStrings } from '@/i18n/locales/ta';
+import { test } from './fixtures';
+import { checkEveryScreen } from './screen-tour';
 
-const songId = SAMPLE_SONGS[0].id;
-const PATHS = [
-  '/',
-  '/account',
-  '/browse',
-  '/browse/songs?facet=christmas',
-  '/community',
-  '/contribute',
-  `/contribute?song=${songId}&mode=chords`,
-  '/credits',
-  '/downloads',
-  '/editor/import',
-  `/editor/song/${songId}`,
-  '/favorites',
-  '/history',
-  '/join',
-  '/library',
-  '/nowhere',
-  `/present?song=${songId}`,
-  '/privacy',
-  '/review',
-  '/search?q=shepherd',
-  '/setlists',
-  `/song/${songId}`,
-  '/submissions',
-  '/suggest',
-  '/sync',
-  '/welcome',
-];
+// Sheets open at once, so nothing is measured while it moves or fades.
+test.use({ contextOptions: { reducedMotion: 'reduce' }, serviceWorkers: 'block' });
 
-/** Opens each screen, and expects `findFaults` to return an empty list for it. */
-async function checkEveryScreen(page, stack, findFaults) {
-  async function checkScreen(path) {
-    await page.goto(path);
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.locator('[role=progressbar]:not([aria-valuenow])')).toHaveCount(0);
-    await page.evaluate(() => document.fonts.ready);
-    expect.soft(await findFaults(page), path).toEqual([]);
-  }
-
-  test.slow();
-  await checkScreen('/sign-in');
-  const { api } = await signInBrowser(page, stack, { role: 'editor' });
-  const setlist = await api.userData.createSetlist({
-    name: 'Sunday',
-    visibility: 'public',
-    items: [{ songId }],
-  });
-  for (const path of [...PATHS, `/setlist/${setlist.id}`, `/community/${setlist.id}`])
-    await checkScreen(path);
-}
-
-async function findAxeFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+/** The "region" rule, of moderate impact, finds content outside a landmark. */
+async function findAxeFaults(page, selector) {
+  const { violations } = await new AxeBuilder({ page }).include(selector).setLegacyMode().analyze();
   return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .filter(({ id, impact }) => impact === 'serious' || impact === 'critical' || id === 'region')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
 /** Chords are exempt, as WCAG exempts targets inside a line of text. */
-async function findSmallTargets(page) {
-  const controls = page.locator('button, input, [role=tab], [role=radio], [role=checkbox]');
+async function findSmallTargets(root) {
+  const controls = root.locator('button, input, [role=tab], [role=radio], [role=checkbox]');
   const names = await controls
     .filter({ visible: true })
     .evaluateAll(
@@ -80,8 +33,8 @@ async function findSmallTargets(page) {
 }
 
 /** Finds text that runs off the side of the window, except in a row that scrolls sideways. */
-function findOverflowingText(page) {
-  return page.locator('[dir=auto]').evaluateAll((elements) => {
+function findOverflowingText(root) {
+  return root.locator('[dir=auto]').evaluateAll((elements) => {
     const isInScrollingRow = (element) =>
       element !== null &&
       (getComputedStyle(element).overflowX === 'auto' || isInScrollingRow(element.parentElement));
@@ -100,10 +53,11 @@ for (const [colorScheme, width] of [
     test.use({ colorScheme, viewport: { width, height: 900 } });
 
     test('no screen has a serious axe fault or a small touch target', async ({ page, stack }) => {
-      await checkEveryScreen(page, stack, async () => [
-        ...(await findAxeFaults(page)),
-        ...(await findSmallTargets(page)),
-      ]);
+      const findFaults = async (selector) => [
+        ...(await findAxeFaults(page, selector)),
+        ...(await findSmallTargets(page.locator(selector))),
+      ];
+      await checkEveryScreen({ page, stack, strings: englishStrings, findFaults });
     });
   });
 }
@@ -112,9 +66,10 @@ test.describe('in Tamil at 360 pixels', () => {
   test.use({ preferences: { uiLanguage: 'ta' }, viewport: { width: 360, height: 740 } });
 
   test('no screen overflows at 200% text', async ({ page, stack }) => {
-    await checkEveryScreen(page, stack, async () => {
+    async function findFaults(selector) {
       await page.addStyleTag({ content: 'html { font-size: 200% }' });
-      return findOverflowingText(page);
-    });
+      return findOverflowingText(page.locator(selector));
+    }
+    await checkEveryScreen({ page, stack, strings: tamilStrings, findFaults });
   });
 });
