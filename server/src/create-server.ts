@@ -13,6 +13,8 @@ import { scheduleCleanup } from './operations/expired-rows';
 import { attachProjectorServer } from './projector/projector-server';
 
 const MAX_JSON_BODY_SIZE = '1mb';
+// curl and fetch send the last two by default. An unparsed PATCH would succeed and change nothing.
+const JSON_BODY_TYPES = ['json', '+json', 'urlencoded', 'text/plain'];
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 // Longer than the 60 s idle timeout of common reverse proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
@@ -45,7 +47,7 @@ function createApp(dependencies: ServerDependencies): Express {
     createRequestRateLimit(settings.requestsPerMinute),
     disableCaching,
     createResponseCompression(),
-    express.json({ limit: MAX_JSON_BODY_SIZE }),
+    express.json({ limit: MAX_JSON_BODY_SIZE, type: JSON_BODY_TYPES }),
     createApiRouter(dependencies),
   );
   if (settings.webDirectory) app.use(createWebAppRouter(settings.webDirectory));

@@ -1,3 +1,4 @@
+import './http/validation-locale';
 import path from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { createSmtpCodeDelivery } from './accounts/smtp-code-delivery';

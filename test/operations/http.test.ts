@@ -53,6 +53,17 @@ test('a body over 1 MB is refused with 413', async () => {
   expect([response.status, (await response.json()).error.code]).toEqual([413, 'payload_too_large']);
 });
 
+test('a JSON body is read when the caller omits its content type', async () => {
+  const server = await startServer();
+  const { accessToken } = await signInByApi(server);
+  const response = await fetch(`${server.url}/api/me`, {
+    method: 'PATCH',
+    headers: { Authorization: `Bearer ${accessToken}` },
+    body: JSON.stringify({ displayName: 'Asha' }),
+  });
+  expect(await response.json()).toMatchObject({ displayName: 'Asha' });
+});
+
 test('malformed JSON is refused with 400', async () => {
   const { url } = await startServer();
   const response = await postJson(`${url}/api/auth/code`, '{"email":');

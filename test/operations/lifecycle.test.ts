@@ -82,3 +82,15 @@ test('SIGTERM lets a request in progress finish', async () => {
   expect((await response).status).toBe(200);
   expect(await exitCode).toBe(0);
 });
+
+test('production does not echo a value of the wrong type', async () => {
+  const server = await startServerProcess({ databaseUrl: testDatabase.databaseUrl, smtpUrl });
+  const response = await fetch(`${server.url}/api/auth/refresh`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ refreshToken: [[['nested']]] }),
+  });
+  const { error } = await response.json();
+  await server.stop();
+  expect(error.message).toBe('refreshToken must be of type string');
+});
