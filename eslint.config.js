@@ -59,4 +59,9 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    // Only Metro inlines environment variables; Node reads them at run time.
+    files: ['server/**', 'dev/load-songs.ts'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
 ]);
