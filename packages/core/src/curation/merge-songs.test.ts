@@ -25,6 +25,12 @@ test('"Unknown" does not count as a songwriter', () => {
   expect(mergeSongs(kept, duplicate).songwriters).toEqual(['Asha Rao']);
 });
 
+test('a full name is kept over initials', () => {
+  const kept = { ...lyricSong, songwriters: ['A. Rao'] };
+  const duplicate = { ...chordSong, songwriters: ['Asha Rao'] };
+  expect(mergeSongs(kept, duplicate).songwriters).toEqual(['Asha Rao']);
+});
+
 test.each([
   [lyricSong, chordSong],
   [chordSong, lyricSong],

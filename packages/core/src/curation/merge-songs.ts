@@ -64,7 +64,10 @@ function chooseSongwriters(kept: Song, duplicate: Song): string[] {
   const [keptNames, duplicateNames] = [kept, duplicate].map(({ songwriters }) =>
     songwriters.filter((name) => name.toLowerCase() !== 'unknown'),
   );
-  return duplicateNames.length > keptNames.length ? duplicateNames : keptNames;
+  const difference =
+    duplicateNames.length - keptNames.length ||
+    duplicateNames.join().length - keptNames.join().length;
+  return difference > 0 ? duplicateNames : keptNames;
 }
 
 function getBookKey({ name, number }: BookEntry): string {
