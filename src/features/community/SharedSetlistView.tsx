@@ -11,6 +11,7 @@ import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 import { joinDetails } from '@/features/song/song-labels';
 import { useDateFormat } from '@/i18n/useDateFormat';
+import { useCanStartOffline } from '@/services/network/useCanStartOffline';
 import { useSongs } from '@/services/songs/useSong';
 import { SetlistTags } from './SetlistTags';
 import { listAvailableSongIds } from './shared-items';
@@ -22,12 +23,13 @@ interface SetlistContentProps {
   params: SharedSetlistParams;
 }
 
-/** Appears once every song of a private link has reached the device. */
+/** Appears once the app and every song of a private link have reached the device. */
 function SavedTag({ setlist }: { setlist: SharedSetlist }): ReactElement | null {
   const { t } = useTranslation('community');
   const songIds = listAvailableSongIds(setlist);
   const songs = useSongs(songIds);
-  if (!songIds.every((id) => songs.has(id))) return null;
+  const canStartOffline = useCanStartOffline();
+  if (!canStartOffline || !songIds.every((id) => songs.has(id))) return null;
   return <Tag tone="success" icon="offline-pin" label={t('links.saved')} />;
 }
 

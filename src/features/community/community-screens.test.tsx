@@ -62,10 +62,13 @@ describe('detail', () => {
     });
   }
 
-  test("a song opens in the setlist's key", async () => {
-    await renderDetail();
+  test('a song opens as an item of the setlist', async () => {
+    const { database } = await renderDetail();
+    const [item] = findMemorySetlist(database, SETLIST.id).items;
     fireEvent.press(await screen.findByText(FIRST_SONG.title));
-    expect(screen).toHavePathnameWithParams(`/song/${FIRST_SONG.id}?key=Bb`);
+    expect(screen).toHavePathnameWithParams(
+      `/song/${FIRST_SONG.id}?community=${SETLIST.id}&item=${item.id}`,
+    );
   });
 
   test('pressing Copy again after a lost reply makes one copy', async () => {
