@@ -93,3 +93,15 @@ test('scrolling past 30 songs loads the next page', async ({ page, stack }) => {
     await expect(page.getByText('Cantoral 969')).toBeVisible({ timeout: 1000 });
   }).toPass();
 });
+
+test('a list keeps its position while a song covers it', async ({ page, stack }) => {
+  await page.goto(await addHymnBook(stack, 'Alabanzas', 90));
+  const row = getRows(page).filter({ hasText: 'Alabanzas 982' });
+  await getRows(page).first().hover();
+  await page.mouse.wheel(0, 1100);
+  await row.click();
+  await expect(page.getByRole('heading', { name: 'Alabanzas 982' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(row).toBeInViewport();
+});

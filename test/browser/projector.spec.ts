@@ -11,6 +11,7 @@ import {
   TELUGU_SONG,
   test,
 } from './projector-fixtures';
+import { openStoredSetlist } from './setlist-support';
 import { completeSignInForm, signInBrowser } from './sign-in';
 
 const [CHORUS_TEXT, VERSE_1_TEXT, VERSE_2_TEXT] = ['వేకువ వెలుగులో', 'రాతిరి అంతా', 'ఈ దినమంతా'];
@@ -21,6 +22,37 @@ test('a guest who signs in from the presenter gets a session code', async ({ pag
   await page.getByRole('button', { name: 'Sign in for a session code' }).click();
   await completeSignInForm(page, stack, createTestEmail());
   expect(await readSessionCode(page)).toHaveLength(6);
+});
+
+test('a guest who signs in from the presenter stays on the same slide', async ({ page, stack }) => {
+  await page.goto(`/present?song=${SHEPHERD_SONG.id}`);
+  await clickButton(page, 'Chorus');
+  await page.getByRole('button', { name: 'Sign in for a session code' }).click();
+  await completeSignInForm(page, stack, createTestEmail());
+  await readSessionCode(page);
+  await expect(page.getByText('Now · Chorus')).toBeVisible();
+});
+
+test.describe("Present on a setlist's second song", () => {
+  const getRunningSong = (page) => page.getByRole('radio', { checked: true });
+
+  test.beforeEach(async ({ page, stack }) => {
+    await openStoredSetlist(page, stack);
+    await clickButton(page, LANTERNS_SONG.title);
+    await expect(page.getByText('2 of 3')).toBeVisible();
+    await clickButton(page, 'Present');
+  });
+
+  test('presents the setlist from that song', async ({ page }) => {
+    await expect(getRunningSong(page)).toContainText(LANTERNS_SONG.title);
+  });
+
+  test('does not return to that song after a reload', async ({ page }) => {
+    await page.getByRole('radio', { name: SHEPHERD_SONG.title }).click();
+    await expect(getRunningSong(page)).toContainText(SHEPHERD_SONG.title);
+    await page.reload();
+    await expect(getRunningSong(page)).toContainText(SHEPHERD_SONG.title);
+  });
 });
 
 test.describe('a session for one song', () => {

@@ -46,6 +46,13 @@ describe('the welcome screen', () => {
     expect(usePreferences.getState().songLanguages).toEqual(['ta', 'hi']);
   });
 
+  test('saves the chosen lyric script', async () => {
+    await renderRoutes(ROUTES, '/', FIRST_RUN);
+    await pressControl('button', 'Continue');
+    await pressControl('tab', 'Latin');
+    expect(usePreferences.getState().lyricScript).toBe('latin');
+  });
+
   test.each(['/song/1', '/search?q=praise'])('does not block the link %s', async (url) => {
     await renderRoutes(ROUTES, url, FIRST_RUN);
     expect(await screen.findByText('Linked screen')).toBeOnTheScreen();
