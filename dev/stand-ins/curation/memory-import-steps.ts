@@ -8,7 +8,7 @@ import { listMemorySetlists } from '../memory-user-data';
 import {
   isMemorySongEdited,
   listMemoryMerges,
-  mergeImportedMemorySongs,
+  mergeMemorySongs,
   undoMemoryMerge,
 } from './memory-merges';
 
@@ -42,10 +42,11 @@ export function importMemoryEntries(
   const pendingEntries = entries.filter(({ record }) => record);
   for (const entry of pendingEntries) importEntry(database, entry, permission);
   const writtenEntries = pendingEntries.filter(({ outcome }) => outcome !== 'unchanged');
-  mergeImportedMemorySongs(
-    database,
-    writtenEntries.map(({ songId }) => songId!),
+  const newEntries = writtenEntries.filter(
+    ({ previousSong }) => previousSong?.status !== 'published',
   );
+  const getSongId = ({ songId }: MemoryEntry): string => songId!;
+  mergeMemorySongs(database, writtenEntries.map(getSongId), newEntries.map(getSongId));
   for (const entry of writtenEntries) {
     if (database.mergedSongIds.has(entry.songId!)) entry.outcome = 'merged';
   }

@@ -96,19 +96,29 @@ export function undoMemoryMerge(
   database.songs.set(duplicateId, { ...duplicate, status: kept.status });
 }
 
-export function mergeImportedMemorySongs(database: MemoryDatabase, songIds: string[]): void {
-  const profiles = Array.from(database.songs.values(), (song) => new SongProfile(song));
+/** Compares newly written songs with the catalog, and applies the resulting plan. */
+export function mergeMemorySongs(
+  database: MemoryDatabase,
+  songIds: string[],
+  hideableIds: string[] = [],
+): void {
+  const profiles = [...database.songs.values()]
+    .filter(({ id }) => !database.mergedSongIds.has(id))
+    .map((song) => new SongProfile(song));
   const fingerprints = new Map(
     profiles.map((profile) => [profile.song.id, createFingerprint(profile)]),
   );
   const candidateIds = findCandidateIds(fingerprints, new Map());
-  const { merges, keptIds, doubtfulPairs } = planMerges({
+  const { merges, keptIds, doubtfulPairs, hiddenCopies } = planMerges({
     profiles,
     candidateIds: new Map(songIds.map((id) => [id, candidateIds.get(id)!])),
+    hideableIds: new Set(hideableIds),
     isEdited: (id) => isMemorySongEdited(database, id),
     areDistinct: (...ids) => getMergeTables(database).pairs.get(getPairKey(ids))?.reason === null,
   });
   for (const merge of merges) saveMemoryMerge(database, merge, null);
+  for (const song of hiddenCopies)
+    writeMemorySong(database, song, { kind: 'hide', editorId: null });
   for (const { firstSongId, secondSongId, reason } of doubtfulPairs) {
     saveMemoryPair(database, [firstSongId, keptIds.get(secondSongId) ?? secondSongId], reason);
   }

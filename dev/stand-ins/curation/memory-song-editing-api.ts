@@ -5,7 +5,11 @@ import {
   songEditSchema,
   songRestoreSchema,
 } from '@stuti/core/curation/curation-schemas';
-import { createRestoredSong, createRevertedSong } from '@stuti/core/curation/song-changes';
+import {
+  createRestoredSong,
+  createRevertedSong,
+  isRestoration,
+} from '@stuti/core/curation/song-changes';
 import { applySongDraft } from '@stuti/core/submissions/song-draft';
 import type { EditorSong, RevisionKind, Song, SongChangeRequest } from '@stuti/types';
 import type { SongEditingApi } from '@/services/api/curation-api';
@@ -14,7 +18,12 @@ import { createCurationError } from '../memory-curation-error';
 import { getRevisionTables, writeMemorySong } from '../memory-song-revisions';
 import { findMemorySong } from '../memory-songs';
 import { parseInput } from '../memory-validation';
-import { listMemoryMerges, saveMemoryPair, undoMemoryMerge } from './memory-merges';
+import {
+  listMemoryMerges,
+  mergeMemorySongs,
+  saveMemoryPair,
+  undoMemoryMerge,
+} from './memory-merges';
 import { getCurationPage } from './memory-page';
 
 export function createMemorySongEditingApi({
@@ -44,7 +53,8 @@ export function createMemorySongEditingApi({
     const song = findMemorySong(database, songId, { includeHidden: true });
     if (!song) throw createNotFoundError('Song');
     if (song.updatedAt !== baseUpdatedAt) throw createCurationError('stale_song');
-    writeMemorySong(database, changeSong(song, editorId), { kind, editorId });
+    const savedSong = writeMemorySong(database, changeSong(song, editorId), { kind, editorId });
+    if (isRestoration(song, savedSong)) mergeMemorySongs(database, [song.id]);
     return getSong(songId);
   }
 

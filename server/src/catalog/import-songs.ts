@@ -17,6 +17,8 @@ export interface ImportedSong {
   needsPermission: boolean;
   /** The song as it was written. Absent when the outcome is "unchanged". */
   song?: Song;
+  /** True when the outcome is "updated" and the replaced version was published. */
+  wasPublished?: boolean;
 }
 
 export interface ImportOptions {
@@ -26,12 +28,19 @@ export interface ImportOptions {
   onWrite?(songs: Song[]): void;
   /** Awaited inside each batch's transaction, after its songs are written. */
   afterBatch?(client: Queryable, songs: ImportedSong[]): Promise<void>;
-  /** Called after each committed batch, with the totals so far and that batch's songs. */
-  onProgress?(counts: ImportCounts, songs: ImportedSong[]): void;
+  /** Called after each committed batch, with the totals so far. */
+  onProgress?(counts: ImportCounts): void;
 }
 
-interface StoredSong {
+interface BatchOptions extends Pick<ImportOptions, 'permission' | 'onWrite'> {
+  /** Of several records with one id, the first is imported. This set carries that across batches. */
+  seenIds?: Set<string>;
+}
+
+/** What an import needs to know about a stored song. */
+interface ImportState {
   id: string;
+  status: Song['status'];
   permission: string | null;
   importHash: string | null;
   /** The digest of the song after its latest merge. */
@@ -40,9 +49,12 @@ interface StoredSong {
   isCurated: boolean;
 }
 
-async function findStoredSongs(client: Queryable, ids: string[]): Promise<Map<string, StoredSong>> {
-  const { rows } = await client.query<StoredSong>(
-    `SELECT id, permission, import_hash AS "importHash",
+async function loadImportStates(
+  client: Queryable,
+  ids: string[],
+): Promise<Map<string, ImportState>> {
+  const { rows } = await client.query<ImportState>(
+    `SELECT id, status, permission, import_hash AS "importHash",
        (SELECT result_hash FROM song_merges WHERE kept_id = id ORDER BY sequence DESC LIMIT 1)
          AS "mergedHash",
        import_hash IS NULL OR merged_into_id IS NOT NULL
@@ -67,23 +79,18 @@ function createSongWrite(record: SongRecord, permission?: string): SongWrite {
   };
 }
 
-/**
- * Imports records inside the caller's transaction, and returns one result per record.
- * Of several records with one id, the first is imported; `seenIds` carries that across batches.
- */
+/** Imports records inside the caller's transaction, and returns one result per record. */
 export async function importSongBatch(
   client: Queryable,
   records: SongRecord[],
-  permission?: string,
-  seenIds = new Set<string>(),
-  onWrite?: ImportOptions['onWrite'],
+  { permission, onWrite, seenIds = new Set() }: BatchOptions,
 ): Promise<ImportedSong[]> {
   const ids = records.map(getSongId);
   await lockCatalog(client);
-  const storedSongs = await findStoredSongs(client, ids);
+  const statesById = await loadImportStates(client, ids);
   const writes: SongWrite[] = [];
   const results = ids.map((id, index): ImportedSong => {
-    const stored = storedSongs.get(id);
+    const stored = statesById.get(id);
     if (stored?.isCurated || seenIds.has(id)) {
       return { id, outcome: 'unchanged', needsPermission: false };
     }
@@ -94,9 +101,12 @@ export async function importSongBatch(
       return { id, outcome: 'unchanged', needsPermission };
     }
     writes.push(write);
-    return { id, outcome: stored ? 'updated' : 'added', needsPermission, song: write };
+    const outcome = stored ? 'updated' : 'added';
+    const wasPublished = stored?.status === 'published';
+    return { id, outcome, needsPermission, song: write, wasPublished };
   });
-  await Promise.all([saveSongs(client, writes), Promise.resolve(writes).then(onWrite)]);
+  const notifyWrite = async (): Promise<void> => onWrite?.(writes);
+  await Promise.all([saveSongs(client, writes), notifyWrite()]);
   return results;
 }
 
@@ -105,7 +115,8 @@ async function* readBatches<Item>(
 ): AsyncGenerator<Item[]> {
   let batch: Item[] = [];
   for await (const item of items) {
-    if (batch.push(item) < BATCH_SIZE) continue;
+    batch.push(item);
+    if (batch.length < BATCH_SIZE) continue;
     yield batch;
     batch = [];
   }
@@ -122,7 +133,7 @@ export async function importSongs(
   const seenIds = new Set<string>();
   for await (const batch of readBatches(records)) {
     const songs = await runTransaction(database, async (client) => {
-      const importedSongs = await importSongBatch(client, batch, permission, seenIds, onWrite);
+      const importedSongs = await importSongBatch(client, batch, { permission, onWrite, seenIds });
       await afterBatch?.(client, importedSongs);
       return importedSongs;
     });
@@ -130,7 +141,7 @@ export async function importSongs(
       counts[outcome]++;
       if (needsPermission) counts.hidden++;
     }
-    onProgress?.({ ...counts }, songs);
+    onProgress?.({ ...counts });
   }
   // Until autovacuum runs, statements would keep plans that were made for a small table.
   if (counts.added >= BATCH_SIZE)

@@ -50,9 +50,15 @@ export function formatImportCounts({ added, updated, unchanged }: ImportCounts):
     .join(', ');
 }
 
-export function printMergeCounts({ mergedCount, pendingPairCount }: MergeCounts): void {
+export function printMergeCounts(counts: MergeCounts): void {
+  const { mergedCount, hiddenCopyCount, pendingPairCount } = counts;
   if (mergedCount > 0) {
     console.log(`Merged ${formatCount(mergedCount, 'duplicate')}. Their ids open the kept songs.`);
+  }
+  if (hiddenCopyCount > 0) {
+    console.log(
+      `${formatCount(hiddenCopyCount, 'song')} hidden from the app, because an editor hid a song with the same words.`,
+    );
   }
   if (pendingPairCount > 0) {
     console.log(

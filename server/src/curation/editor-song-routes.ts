@@ -6,7 +6,11 @@ import {
   songRestoreSchema,
   songRevertSchema,
 } from '@stuti/core/curation/curation-schemas';
-import { createRestoredSong, createRevertedSong } from '@stuti/core/curation/song-changes';
+import {
+  createRestoredSong,
+  createRevertedSong,
+  isRestoration,
+} from '@stuti/core/curation/song-changes';
 import { applySongDraft } from '@stuti/core/submissions/song-draft';
 import type { RevisionKind, Song, SongChangeRequest } from '@stuti/types';
 import { Router, type RequestHandler } from 'express';
@@ -18,6 +22,7 @@ import { createNotFoundError } from '../http/http-error';
 import { getIdParameter, parseInput } from '../http/validation';
 import { runCatalogTransaction } from './catalog-transaction';
 import { createCurationError } from './curation-error';
+import { mergeRestoredSong } from './duplicates/automatic-merges';
 import { separateLaterDuplicates, separateDuplicate } from './duplicates/undo-merge';
 import {
   getEditorSong,
@@ -46,10 +51,9 @@ export function createEditorSongRouter(database: Database, requireEditor: Reques
       const editorSong = await runCatalogTransaction(database, async (client) => {
         const { song } = await getEditorSong(client, getIdParameter(request));
         if (song.updatedAt !== input.baseUpdatedAt) throw createCurationError('stale_song');
-        await writeSong(client, await changeSong({ client, song, input, editorId }), {
-          kind,
-          editorId,
-        });
+        const changedSong = await changeSong({ client, song, input, editorId });
+        const savedSong = await writeSong(client, changedSong, { kind, editorId });
+        if (isRestoration(song, savedSong)) await mergeRestoredSong(client, savedSong);
         return getEditorSong(client, song.id);
       });
       response.json(editorSong);

@@ -27,6 +27,7 @@ export async function saveSongRevisions(
   songs: SongWrite[],
   options: RevisionOptions,
 ): Promise<void> {
+  if (songs.length === 0) return;
   const songIds = songs.map(({ id }) => id);
   // An import records no revision, so its version is recorded just before it is replaced.
   await recordRevisions(client, songIds, { kind: 'import', editorId: null });

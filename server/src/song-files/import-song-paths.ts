@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
+import { getExportedId } from '@stuti/core/curation/import-entries';
 import type { ReadOptions } from '@stuti/formats/file-report';
 import { readSongPaths } from '@stuti/formats/read-song-paths';
 import type { FileReport, SongRecord } from '@stuti/types';
@@ -34,7 +35,10 @@ export async function importSongPaths(
 ): Promise<ImportCounts & MergeCounts & ReadSummary> {
   const exportedIds = new Set<string>();
   const { songs, summary } = streamSongs(readSongPaths(paths, options), (report) => {
-    for (const { id } of report.songs) if (id && report.isExport) exportedIds.add(id);
+    for (const song of report.songs) {
+      const exportedId = getExportedId(report, song);
+      if (exportedId) exportedIds.add(exportedId);
+    }
     options.onReport?.(report);
   });
   const counts = await importAndMergeSongs(database, readAhead(songs), options, exportedIds);

@@ -1,10 +1,10 @@
 import type { DoubtReason, Song } from '@stuti/types';
 import { getChordSymbols } from '../chart/chart-chords';
+import { getLineText } from '../chart/lyrics';
 import { parseChart } from '../chart/parse-chart';
 import { parseChord } from '../music/chord';
 import { countSemitones } from '../music/pitch';
 import { createShingles, getCoverage, getTextSymbols, type Shingles } from './shingles';
-import { getLineText } from '../chart/lyrics';
 import { getSimilarity } from './similarity';
 import type { SongProfile } from './song-profile';
 import { haveDifferentTitleNumbers, haveSameTitle, isTitleSung } from './titles';
@@ -31,10 +31,10 @@ function getOpening({ symbols }: SongProfile): Shingles {
 }
 
 /** A doxology or a chorus that a longer hymn also holds, as opposed to that hymn's first verse. */
-function isExcerpt(shorter: SongProfile, longer: SongProfile, hasSameTitle: boolean): boolean {
+function isExcerpt(shorter: SongProfile, longer: SongProfile): boolean {
   if (shorter.shingles.length >= MIN_LENGTH_RATIO * longer.shingles.length) return false;
   if (shorter.shingles.length < MIN_EXCERPT_SHINGLE_COUNT) return true;
-  if (hasSameTitle) return false;
+  if (haveSameTitle(shorter.song, longer.song)) return false;
   const hasSameOpening =
     getCoverage(getOpening(shorter), getOpening(longer)) >= MIN_OPENING_COVERAGE;
   return !hasSameOpening || !isTitleSung(longer.song, shorter);
@@ -68,7 +68,9 @@ function hasOtherTune(left: Song, right: Song): boolean {
   if (left.timeSignature && right.timeSignature && left.timeSignature !== right.timeSignature) {
     return true;
   }
-  const [fewer, more] = [left, right].map(getProgressions).sort((a, b) => a.length - b.length);
+  const [fewer, more] = [left, right]
+    .map(getProgressions)
+    .sort((first, second) => first.length - second.length);
   return fewer.length > 0 && getCoverage(fewer, more) < MIN_PROGRESSION_COVERAGE;
 }
 
@@ -80,15 +82,20 @@ function haveTwoNumbersInOneBook(left: Song, right: Song): boolean {
   );
 }
 
+/** Whether two songs are versions of one text, whatever their titles, scripts and tunes. */
+export function haveSameWords(left: SongProfile, right: SongProfile): boolean {
+  const [shorter, longer] =
+    left.shingles.length <= right.shingles.length ? [left, right] : [right, left];
+  return getSimilarity(left, right) >= MIN_CERTAIN_SIMILARITY && !isExcerpt(shorter, longer);
+}
+
 /** Why two similar songs need an editor's decision, or null when they are certainly one song. */
 export function findDoubt(left: SongProfile, right: SongProfile): DoubtReason | null {
-  const [shorter, longer] = [left, right].sort((a, b) => a.shingles.length - b.shingles.length);
   const hasSameTitle = haveSameTitle(left.song, right.song);
   const isSungInBoth = ({ song }: SongProfile): boolean =>
     isTitleSung(song, left) && isTitleSung(song, right);
 
-  if (getSimilarity(left, right) < MIN_CERTAIN_SIMILARITY) return 'partial_match';
-  if (isExcerpt(shorter, longer, hasSameTitle)) return 'partial_match';
+  if (!haveSameWords(left, right)) return 'partial_match';
   if (left.song.language !== right.song.language) return 'language';
   if (isInLatinScript(left) !== isInLatinScript(right)) return 'language';
   if (haveDifferentTitleNumbers(left.song, right.song)) return 'title';

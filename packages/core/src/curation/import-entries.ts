@@ -1,4 +1,10 @@
-import type { FileReport, ImportEntryDetail, ImportEntryOutcome, ImportStatus } from '@stuti/types';
+import type {
+  FileReport,
+  ImportEntryDetail,
+  ImportEntryOutcome,
+  ImportStatus,
+  SongRecord,
+} from '@stuti/types';
 
 /** The songs and problems of one batch. */
 export const MAX_IMPORT_ENTRY_COUNT = 50_000;
@@ -6,7 +12,7 @@ export const MAX_IMPORT_ENTRY_COUNT = 50_000;
 export const IMPORT_STEP_SIZE = 200;
 
 export type NewImportEntry = Omit<ImportEntryDetail, 'index' | 'outcome' | 'songId'> & {
-  /** The id of a song that comes from an export of a catalog. */
+  /** See `getExportedId`. */
   exportedId?: string;
 };
 
@@ -16,8 +22,19 @@ export interface EntryCounts {
   unknownRightsCount: number;
 }
 
+/**
+ * The id of a song that a catalog published and exported, and so has compared with its other
+ * songs. A hidden song was never compared, and is exported with unknown rights.
+ */
+export function getExportedId(
+  { isExport }: FileReport,
+  { id, rights = 'unknown' }: Pick<SongRecord, 'id' | 'rights'>,
+): string | undefined {
+  return isExport && rights !== 'unknown' ? id : undefined;
+}
+
 export function createImportEntries(report: FileReport): NewImportEntry[] {
-  const { path, format, isExport } = report;
+  const { path, format } = report;
   const entry = { path, format, language: null, candidates: null, problem: null, record: null };
   return [
     ...[...report.errors, ...report.skips].map((problem) => ({
@@ -36,7 +53,7 @@ export function createImportEntries(report: FileReport): NewImportEntry[] {
       title: record.title,
       language,
       record,
-      exportedId: isExport ? record.id : undefined,
+      exportedId: getExportedId(report, record),
     })),
   ];
 }

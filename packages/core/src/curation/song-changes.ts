@@ -10,6 +10,10 @@ export function createRestoredSong(
   return permission ? { ...song, status: 'published', rights: 'permission', permission } : null;
 }
 
+export function isRestoration(before: Song, after: Song): boolean {
+  return before.status === 'hidden' && after.status === 'published';
+}
+
 /** Takes back the editable fields only, so going back never publishes or hides a song. */
 export function createRevertedSong(song: Song, revisionSong: Song): Song {
   return applySongDraft(song, revisionSong);

@@ -1,5 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { writeSongFile } from '@stuti/formats/write-song-file';
 import { EXPORT_FORMATS } from '@stuti/types';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
@@ -21,6 +19,18 @@ beforeEach(() => {
 });
 
 const importVersions = (...records) => importAndMergeSongs(server.database, records);
+
+function exportSongs(records, format) {
+  const files = records.map((record) => writeSongFile(record, format));
+  return createTemporaryDirectory(
+    Object.fromEntries(files.map(({ name, content }) => [name, content])),
+  );
+}
+
+async function hideSong({ id }) {
+  const { updatedAt } = await api.catalog.getSong(id);
+  await api.curation.hideSong(id, { baseUpdatedAt: updatedAt });
+}
 
 async function createSetlistItem(item) {
   const { id } = await api.userData.createSetlist({ name: 'Sunday', items: [item] });
@@ -104,13 +114,34 @@ test('two imports at once make one song', async () => {
 });
 
 test.each(EXPORT_FORMATS)('songs that were exported apart as %s stay apart', async (format) => {
-  const directory = createTemporaryDirectory();
-  for (const record of [hymn.lyricVersion, hymn.chordVersion]) {
-    const { name, content } = writeSongFile(record, format);
-    writeFileSync(path.join(directory, name), content);
-  }
+  const directory = exportSongs([hymn.lyricVersion, hymn.chordVersion], format);
   expect(await importSongPaths(server.database, [directory])).toMatchObject({
     added: 2,
     mergedCount: 0,
   });
+});
+
+test('a song that was exported hidden is merged once it has a permission', async () => {
+  const directory = exportSongs(
+    [hymn.lyricVersion, { ...hymn.chordVersion, rights: 'unknown' }],
+    'jsonl',
+  );
+  const counts = await importSongPaths(server.database, [directory], { permission: 'Letter' });
+  expect(counts.mergedCount).toBe(1);
+});
+
+test('an import counts its copies of songs that an editor hid', async () => {
+  await importVersions(hymn.lyricVersion);
+  await hideSong(hymn.lyricVersion);
+  const counts = await importVersions(hymn.chordVersion, hymn.createVersion([0, 1, 2, 3]));
+  expect(counts).toMatchObject({ added: 2, hiddenCopyCount: 2 });
+});
+
+test('an update does not hide a published song whose duplicate an editor hid', async () => {
+  await importSongPaths(server.database, [
+    exportSongs([hymn.lyricVersion, hymn.chordVersion], 'jsonl'),
+  ]);
+  await hideSong(hymn.lyricVersion);
+  await importVersions({ ...hymn.chordVersion, year: 1901 });
+  expect(await api.catalog.getSong(hymn.chordVersion.id)).toMatchObject({ year: 1901 });
 });

@@ -1,12 +1,15 @@
 import type { SongRecord } from '@stuti/types';
 import { importSongs, type ImportCounts, type ImportOptions } from '../../catalog/import-songs';
 import type { Database } from '../../database/pool';
-import { analyzeSongs, mergeImportedSongs } from './merge-imported-songs';
+import { mergeImportedSongs } from './automatic-merges';
+import { analyzeSongs } from './find-duplicates';
 import { countPendingPairs } from './pair-queries';
 
 export interface MergeCounts {
   /** The added and updated songs that became part of another song. */
   mergedCount: number;
+  /** The songs that were imported hidden, because an editor hid a song with their words. */
+  hiddenCopyCount: number;
   /** The pairs of the whole catalog that await an editor. */
   pendingPairCount: number;
 }
@@ -19,15 +22,18 @@ export async function importAndMergeSongs(
   exportedIds = new Set<string>(),
 ): Promise<ImportCounts & MergeCounts> {
   let mergedCount = 0;
+  let hiddenCopyCount = 0;
   const counts = await importSongs(database, records, {
     ...options,
     onWrite: analyzeSongs,
     async afterBatch(client, songs) {
-      const keptIds = await mergeImportedSongs(client, songs, exportedIds);
+      const { keptIds, hiddenCopies } = await mergeImportedSongs(client, songs, exportedIds);
+      hiddenCopyCount += hiddenCopies.length;
       mergedCount += songs.filter(
         ({ id, outcome }) => outcome !== 'unchanged' && keptIds.has(id),
       ).length;
     },
   });
-  return { ...counts, mergedCount, pendingPairCount: await countPendingPairs(database) };
+  const pendingPairCount = await countPendingPairs(database);
+  return { ...counts, mergedCount, hiddenCopyCount, pendingPairCount };
 }

@@ -5,7 +5,7 @@ import { importSongBatch } from '../../catalog/import-songs';
 import { lockCatalog } from '../../catalog/save-songs';
 import type { Queryable } from '../../database/pool';
 import { createCurationError } from '../curation-error';
-import { mergeImportedSongs } from '../duplicates/merge-imported-songs';
+import { mergeImportedSongs } from '../duplicates/automatic-merges';
 import { findStoredSongs } from '../editor-song-queries';
 import { getBatch, lockBatch, updateBatch } from './batch-queries';
 
@@ -38,8 +38,9 @@ async function importEntries(
 ): Promise<void> {
   const records = entries.map(({ record, language }) => ({ ...record, language }));
   const previousSongs = await findStoredSongs(client, records.map(getSongId));
-  const songs = await importSongBatch(client, records, permission ?? undefined);
-  const keptIds = await mergeImportedSongs(client, songs, await listExportedIds(client, batchId));
+  const songs = await importSongBatch(client, records, { permission: permission ?? undefined });
+  const exportedIds = await listExportedIds(client, batchId);
+  const { keptIds } = await mergeImportedSongs(client, songs, exportedIds);
   const results = songs.map(({ id, outcome }, position) => ({
     index: entries[position].index,
     id,
