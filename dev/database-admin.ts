@@ -40,6 +40,14 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   });
 }
 
+/** PostgreSQL copies a database only while it has no connections. */
+export function copyDatabase(templateUrl: string, databaseUrl: string): Promise<void> {
+  return runMaintenanceStatement(
+    databaseUrl,
+    `CREATE DATABASE ${getQuotedDatabaseName(databaseUrl)} TEMPLATE ${getQuotedDatabaseName(templateUrl)}`,
+  );
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   return runMaintenanceStatement(
     databaseUrl,

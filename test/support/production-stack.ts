@@ -2,16 +2,21 @@ import { importSongs } from '@stuti/server/catalog/import-songs';
 import type { SongRecord } from '@stuti/types';
 import { startMailbox } from '../../dev/mailbox/mailbox';
 import { startServerProcess } from './server-process';
-import { createTestDatabase } from './test-database';
+import { createTestDatabase, type TestDatabase } from './test-database';
 
-export type ProductionStack = Awaited<ReturnType<typeof startProductionStack>>;
+export type ProductionStack = Awaited<ReturnType<typeof startStackOnDatabase>>;
+
+const IMPORT_OPTIONS = { permission: 'Test data' };
 
 /** Starts the production build on a throwaway database that holds `songs`. */
 export async function startProductionStack(songs: Iterable<SongRecord>, postgresUrl?: string) {
-  const { database, databaseUrl, drop } = await createTestDatabase(postgresUrl);
-  const addSongs = (records: Iterable<SongRecord>) =>
-    importSongs(database, records, { permission: 'Test data' });
-  await addSongs(songs);
+  const testDatabase = await createTestDatabase(postgresUrl);
+  await importSongs(testDatabase.database, songs, IMPORT_OPTIONS);
+  return startStackOnDatabase(testDatabase);
+}
+
+/** Starts the production build and a mailbox. Closing the stack drops the database. */
+export async function startStackOnDatabase({ database, databaseUrl, drop }: TestDatabase) {
   const mailbox = await startMailbox();
   const { smtpUrl } = mailbox;
   let server = await startServerProcess({ databaseUrl, smtpUrl });
@@ -20,7 +25,7 @@ export async function startProductionStack(songs: Iterable<SongRecord>, postgres
     database,
     databaseUrl,
     mailbox,
-    addSongs,
+    addSongs: (records: Iterable<SongRecord>) => importSongs(database, records, IMPORT_OPTIONS),
     getServerPid: () => server.pid,
     killServer: () => server.stop('SIGKILL'),
     async restartServer() {

@@ -2,18 +2,19 @@ import { randomBytes } from 'node:crypto';
 import { getDatabaseUrl } from '@stuti/server/database/database-url';
 import { openDatabase } from '@stuti/server/database/open-database';
 import {
+  copyDatabase,
   createDatabaseIfMissing,
   dropDatabase,
   replaceDatabaseName,
 } from '../../dev/database-admin';
 
-/** Creates a migrated, throwaway database on the PostgreSQL server of `serverUrl`. */
-export async function createTestDatabase(serverUrl = getDatabaseUrl()) {
-  const databaseUrl = replaceDatabaseName(
-    serverUrl,
-    `stuti_test_${randomBytes(6).toString('hex')}`,
-  );
-  await createDatabaseIfMissing(databaseUrl);
+export type TestDatabase = Awaited<ReturnType<typeof openTestDatabase>>;
+
+function createTestDatabaseUrl(serverUrl: string) {
+  return replaceDatabaseName(serverUrl, `stuti_test_${randomBytes(6).toString('hex')}`);
+}
+
+async function openTestDatabase(databaseUrl: string) {
   const database = await openDatabase(databaseUrl);
   return {
     databaseUrl,
@@ -23,4 +24,18 @@ export async function createTestDatabase(serverUrl = getDatabaseUrl()) {
       await dropDatabase(databaseUrl);
     },
   };
+}
+
+/** Creates a migrated, throwaway database on the PostgreSQL server of `serverUrl`. */
+export async function createTestDatabase(serverUrl = getDatabaseUrl()) {
+  const databaseUrl = createTestDatabaseUrl(serverUrl);
+  await createDatabaseIfMissing(databaseUrl);
+  return openTestDatabase(databaseUrl);
+}
+
+/** Creates a throwaway copy of the database at `templateUrl`. */
+export async function copyTestDatabase(templateUrl: string) {
+  const databaseUrl = createTestDatabaseUrl(templateUrl);
+  await copyDatabase(templateUrl, databaseUrl);
+  return openTestDatabase(databaseUrl);
 }
