@@ -1,3 +1,4 @@
+import { createSinglePage } from '@stuti/core/api/paging';
 import { findChordShapes } from '@stuti/core/music/chord-diagrams';
 import type { ChordApi } from '@/services/api/chord-api';
 import { createNotFoundError, type MemoryContext } from './memory-context';
@@ -7,7 +8,7 @@ export function createMemoryChordApi(_context: MemoryContext): ChordApi {
     async listShapes(symbol) {
       const items = findChordShapes(symbol);
       if (items.length === 0) throw createNotFoundError('Chord');
-      return { items, total: items.length, page: 1 };
+      return createSinglePage(items);
     },
   };
 }

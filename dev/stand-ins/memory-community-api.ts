@@ -1,4 +1,4 @@
-import { COMMUNITY_PAGE_SIZE } from '@stuti/core/community/community-rules';
+import { slicePage } from '@stuti/core/api/paging';
 import {
   communityQuerySchema,
   copyRequestSchema,
@@ -58,14 +58,11 @@ export function createMemoryCommunityApi({ database, requireMember }: MemoryCont
   return {
     async listSetlists(query = {}) {
       const { sort, lang, page } = parseInput(communityQuerySchema, query);
-      const matches = listPublicSetlists(sort).filter(
-        ({ language }) => lang.length === 0 || lang.includes(language ?? ''),
-      );
-      const items = matches
-        .slice((page - 1) * COMMUNITY_PAGE_SIZE, page * COMMUNITY_PAGE_SIZE)
+      const items = listPublicSetlists(sort)
+        .filter(({ language }) => lang.length === 0 || lang.includes(language ?? ''))
         .map((setlist) => addOwnerName(database, setlist))
         .map((setlist) => createCommunitySetlist(setlist, loadSetlistSongs(database, setlist)));
-      return { items, total: matches.length, page };
+      return slicePage(items, page);
     },
 
     async getSetlist(setlistId) {

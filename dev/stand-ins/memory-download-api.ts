@@ -1,3 +1,4 @@
+import { createSinglePage } from '@stuti/core/api/paging';
 import {
   DOWNLOAD_PAGE_SIZE,
   estimateDownloadBytes,
@@ -32,7 +33,7 @@ export function createMemoryDownloadApi({ database }: MemoryContext): DownloadAp
         .map(describeLanguage)
         .filter(({ songCount }) => songCount > 0)
         .sort((left, right) => right.songCount - left.songCount);
-      return { items, total: items.length, page: 1 };
+      return createSinglePage(items);
     },
     async getChanges(language, cursor) {
       const request = parseInput(songChangesRequestSchema, { language, cursor });

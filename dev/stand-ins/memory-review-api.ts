@@ -17,9 +17,10 @@ import {
 import { createNotFoundError, type MemoryContext } from './memory-context';
 import { createMemoryId } from './memory-id';
 import { findMemoryLikelyDuplicates } from './memory-likely-duplicates';
+import { getRequestedPage } from './memory-page';
 import { writeMemorySong } from './memory-song-revisions';
 import { findMemorySong } from './memory-songs';
-import { createSubmissionTable, getSubmissionPage, lookUpMemorySong } from './memory-submissions';
+import { createSubmissionTable, lookUpMemorySong } from './memory-submissions';
 import { parseInput } from './memory-validation';
 
 export function createMemoryReviewApi({ database, requireEditor }: MemoryContext): ReviewApi {
@@ -63,7 +64,7 @@ export function createMemoryReviewApi({ database, requireEditor }: MemoryContext
         ({ status, kind }) => status === filter?.status && kind === (filter.kind ?? kind),
       );
       const setlists = listMemoryReportedSetlists(database);
-      return createReviewPage(query, getSubmissionPage(matches, query.page), setlists);
+      return createReviewPage(query, getRequestedPage(matches, query.page), setlists);
     },
 
     async getDetail(id) {

@@ -13,11 +13,11 @@ import { ApiError } from '@/services/api/api-error';
 import type { SubmissionApi } from '@/services/api/submission-api';
 import { createNotFoundError, type MemoryContext } from './memory-context';
 import { createMemoryId } from './memory-id';
+import { getRequestedPage } from './memory-page';
 import { findMemorySong } from './memory-songs';
 import {
   createPendingSubmission,
   createSubmissionTable,
-  getSubmissionPage,
   listOwnSubmissions,
   lookUpMemorySong,
 } from './memory-submissions';
@@ -75,14 +75,14 @@ export function createMemorySubmissionApi(context: MemoryContext): SubmissionApi
       });
     },
 
-    async listSubmissions(page = 1) {
-      return getSubmissionPage((await listOwnSubmissions(context)).reverse(), page);
+    async listSubmissions(page) {
+      return getRequestedPage((await listOwnSubmissions(context)).reverse(), page);
     },
 
-    async listSuggestions(page = 1) {
+    async listSuggestions(page) {
       const ownSubmissions = (await listOwnSubmissions(context)).reverse();
       const suggestions = ownSubmissions.filter((submission) => submission.kind === 'suggestion');
-      return getSubmissionPage(suggestions, page);
+      return getRequestedPage(suggestions, page);
     },
 
     async getContribution(contributionId) {

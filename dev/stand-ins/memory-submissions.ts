@@ -1,6 +1,5 @@
 import { lookUpTitle } from '@stuti/core/submissions/song-lookup';
-import { SUBMISSION_PAGE_SIZE } from '@stuti/core/submissions/submission-rules';
-import type { LookupQuery, LookupResult, Page, Submission, User } from '@stuti/types';
+import type { LookupQuery, LookupResult, Submission, User } from '@stuti/types';
 import { getMemoryCatalog } from './memory-catalog';
 import type { MemoryContext } from './memory-context';
 import type { MemoryDatabase } from './memory-database';
@@ -29,11 +28,6 @@ export function createPendingSubmission(
     songId: null,
     createdAt: new Date().toISOString(),
   } as Submission;
-}
-
-export function getSubmissionPage<Item>(items: Item[], page: number): Page<Item> {
-  const start = (page - 1) * SUBMISSION_PAGE_SIZE;
-  return { items: items.slice(start, start + SUBMISSION_PAGE_SIZE), total: items.length, page };
 }
 
 export async function listOwnSubmissions(context: MemoryContext): Promise<Submission[]> {

@@ -1,20 +1,18 @@
+import { createSinglePage } from '@stuti/core/api/paging';
 import { planSetlistPatch } from '@stuti/core/setlists/setlist-changes';
 import { SETLIST_PAGE_SIZE } from '@stuti/core/setlists/setlist-limits';
 import { getVisibleSetlist } from '@stuti/core/setlists/setlist-privacy';
 import { setlistInputSchema, setlistPatchSchema } from '@stuti/core/setlists/setlist-schema';
 import { getFavorites } from '@stuti/core/sync/favorites';
 import { createHistoryEdits, getHistoryEntries } from '@stuti/core/sync/history';
-import {
-  historyInputSchema,
-  setlistQuerySchema,
-  syncRequestSchema,
-} from '@stuti/core/sync/request-schemas';
+import { historyInputSchema, syncRequestSchema } from '@stuti/core/sync/request-schemas';
 import { removeMergeMetadata, type UserData } from '@stuti/core/sync/user-data';
 import type { HistoryEntry, HistoryKind, Page } from '@stuti/types';
 import { ApiError } from '@/services/api/api-error';
 import type { UserDataApi } from '@/services/api/user-data-api';
 import { createNotFoundError, type MemoryContext } from './memory-context';
 import { createMemoryId } from './memory-id';
+import { getRequestedPage } from './memory-page';
 import { syncMemoryAccount } from './memory-sync';
 import {
   createMemorySetlist,
@@ -46,7 +44,7 @@ export function createMemoryUserDataApi({
     const items = getHistoryEntries(
       [...histories.values()].filter((history) => !kind || history.kind === kind),
     );
-    return { items, total: items.length, page: 1 };
+    return createSinglePage(items);
   }
 
   return {
@@ -58,13 +56,11 @@ export function createMemoryUserDataApi({
       return syncMemoryAccount(database, input);
     },
 
-    async listSetlists(requestedPage) {
-      const { setlists } = await getUserData();
-      const { page } = parseInput(setlistQuerySchema, { page: requestedPage });
-      const items = [...setlists.values()]
+    async listSetlists(page) {
+      const items = [...(await getUserData()).setlists.values()]
         .sort((left, right) => right.updatedAt.localeCompare(left.updatedAt))
-        .slice((page - 1) * SETLIST_PAGE_SIZE, page * SETLIST_PAGE_SIZE);
-      return { items: items.map(removeMergeMetadata), total: setlists.size, page };
+        .map(removeMergeMetadata);
+      return getRequestedPage(items, page, SETLIST_PAGE_SIZE);
     },
 
     async getSetlist(id) {
@@ -97,7 +93,7 @@ export function createMemoryUserDataApi({
     async listFavorites() {
       const { favorites } = await getUserData();
       const items = getFavorites(favorites.values());
-      return { items, total: items.length, page: 1 };
+      return createSinglePage(items);
     },
     addFavorite: (songId) => setFavorite(songId, true),
     removeFavorite: (songId) => setFavorite(songId, false),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { COMMUNITY_PAGE_SIZE } from '@stuti/core/community/community-rules';
+import { PAGE_SIZE } from '@stuti/core/api/paging';
 import { describe, expect, test } from 'vitest';
 import { createTestSongRecord } from '../support/test-song';
 import { describeContract } from './backends';
@@ -64,10 +64,9 @@ describeContract('community', (getBackend) => {
 
     test('continues on the next page', async () => {
       const { id, input, owner } = await publishSetlist({ language: 'ne' });
-      for (let index = 0; index < COMMUNITY_PAGE_SIZE; index++)
-        await owner.api.userData.createSetlist(input);
+      for (let index = 0; index < PAGE_SIZE; index++) await owner.api.userData.createSetlist(input);
       const page = await getGuestCommunity().listSetlists({ lang: ['ne'], page: 2 });
-      expect(page).toMatchObject({ items: [{ id }], total: COMMUNITY_PAGE_SIZE + 1, page: 2 });
+      expect(page).toMatchObject({ items: [{ id }], total: PAGE_SIZE + 1, page: 2 });
     });
 
     test("gives the owner's display name and the first songs", async () => {

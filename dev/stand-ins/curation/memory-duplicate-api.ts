@@ -4,8 +4,8 @@ import type { DuplicatePair } from '@stuti/types';
 import type { DuplicateApi } from '@/services/api/curation-api';
 import { createNotFoundError, type MemoryContext } from '../memory-context';
 import { createCurationError } from '../memory-curation-error';
+import { getRequestedPage } from '../memory-page';
 import { getMergeTables, saveMemoryMerge, saveMemoryPair } from './memory-merges';
-import { getCurationPage } from './memory-page';
 import { createMemorySongEditingApi } from './memory-song-editing-api';
 
 export function createMemoryDuplicateApi(context: MemoryContext): DuplicateApi {
@@ -28,7 +28,7 @@ export function createMemoryDuplicateApi(context: MemoryContext): DuplicateApi {
   return {
     async listPairs(page) {
       await requireEditor();
-      return getCurationPage(listPendingPairs(), page);
+      return getRequestedPage(listPendingPairs(), page);
     },
 
     async mergePair(pairId, keptSongId) {

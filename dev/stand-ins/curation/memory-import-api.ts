@@ -22,9 +22,9 @@ import type { ImportApi } from '@/services/api/curation-api';
 import { createNotFoundError, type MemoryContext } from '../memory-context';
 import { createCurationError } from '../memory-curation-error';
 import { createMemoryId } from '../memory-id';
+import { getRequestedPage } from '../memory-page';
 import { parseInput } from '../memory-validation';
 import { importMemoryEntries, undoMemoryEntries, type MemoryEntry } from './memory-import-steps';
-import { getCurationPage } from './memory-page';
 import { readMemoryFile } from './read-memory-file';
 
 type MemoryBatch = ImportBatch & EntryCounts & { entries: MemoryEntry[] };
@@ -83,7 +83,7 @@ export function createMemoryImportApi({ database, requireEditor }: MemoryContext
 
     async listBatches(page) {
       await requireEditor();
-      return getCurationPage([...batches.values()].reverse().map(createBatchDetail), page);
+      return getRequestedPage([...batches.values()].reverse().map(createBatchDetail), page);
     },
 
     async createBatch(name) {
@@ -121,7 +121,7 @@ export function createMemoryImportApi({ database, requireEditor }: MemoryContext
       const items = entries
         .filter(ENTRY_FILTERS[filter])
         .map(({ record: _record, ...entry }) => entry);
-      return getCurationPage(items, page);
+      return getRequestedPage(items, page);
     },
 
     async getEntry(batchId, index) {

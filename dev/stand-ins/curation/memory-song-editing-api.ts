@@ -15,6 +15,7 @@ import type { EditorSong, RevisionKind, Song, SongChangeRequest } from '@stuti/t
 import type { SongEditingApi } from '@/services/api/curation-api';
 import { createNotFoundError, type MemoryContext } from '../memory-context';
 import { createCurationError } from '../memory-curation-error';
+import { getRequestedPage } from '../memory-page';
 import { getRevisionTables, writeMemorySong } from '../memory-song-revisions';
 import { findMemorySong } from '../memory-songs';
 import { parseInput } from '../memory-validation';
@@ -24,7 +25,6 @@ import {
   saveMemoryPair,
   undoMemoryMerge,
 } from './memory-merges';
-import { getCurationPage } from './memory-page';
 
 export function createMemorySongEditingApi({
   database,
@@ -119,7 +119,7 @@ export function createMemorySongEditingApi({
           editorName: database.users.get(editorId ?? '')?.displayName || null,
           previousSong: songRevisions[index - 1]?.song ?? null,
         }));
-      return getCurationPage(items.reverse(), page);
+      return getRequestedPage(items.reverse(), page);
     },
 
     async listHiddenSongs(query = {}) {
@@ -131,7 +131,7 @@ export function createMemorySongEditingApi({
         )
         .sort((left, right) => right.updatedAt.localeCompare(left.updatedAt))
         .map((song) => ({ ...getSongSummary(song), rights: song.rights }));
-      return getCurationPage(items, page);
+      return getRequestedPage(items, page);
     },
 
     async exportSongs() {

@@ -1,3 +1,4 @@
+import { createSinglePage } from '@stuti/core/api/paging';
 import { findChordShapes } from '@stuti/core/music/chord-diagrams';
 import { Router } from 'express';
 import type { ServerDependencies } from '../dependencies';
@@ -8,6 +9,6 @@ export function createChordRouter({ database }: ServerDependencies): Router {
   return Router().get('/chords/:symbol', async (request, response) => {
     const items = findChordShapes(request.params.symbol, await listStoredShapes(database));
     if (items.length === 0) throw createNotFoundError('Chord');
-    response.json({ items, total: items.length, page: 1 });
+    response.json(createSinglePage(items));
   });
 }

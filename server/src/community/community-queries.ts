@@ -1,4 +1,5 @@
-import { COMMUNITY_PAGE_SIZE, HIDING_REPORT_COUNT } from '@stuti/core/community/community-rules';
+import { getPageOffset, PAGE_SIZE } from '@stuti/core/api/paging';
+import { HIDING_REPORT_COUNT } from '@stuti/core/community/community-rules';
 import {
   createCommunitySetlist,
   createSharedSetlist,
@@ -34,14 +35,14 @@ export async function listCommunitySetlists(
   database: Queryable,
   { sort, lang, page }: Required<CommunityQuery>,
 ): Promise<Page<CommunitySetlist>> {
-  const offset = (page - 1) * COMMUNITY_PAGE_SIZE;
+  const offset = getPageOffset(page);
   const [setlists, count] = await Promise.all([
     // The subquery selects the page first, so the items of skipped rows are never read.
     database.query<AttributedSetlist>(
       `SELECT ${ATTRIBUTED_SETLIST_COLUMNS} FROM (
          SELECT * FROM setlists WHERE ${LIST_FILTER} ORDER BY ${SORT_ORDERS[sort]} LIMIT $2 OFFSET $3
        ) setlists ORDER BY ${SORT_ORDERS[sort]}`,
-      [lang, COMMUNITY_PAGE_SIZE, offset],
+      [lang, PAGE_SIZE, offset],
     ),
     database.query<{ total: number }>(
       `SELECT count(*) AS total FROM (SELECT FROM setlists WHERE ${LIST_FILTER} LIMIT $2) matches`,

@@ -8,9 +8,9 @@ import type {
   SongSummary,
 } from '@stuti/types';
 import { findSong, SONG_COLUMNS, SONG_SUMMARY_COLUMNS } from '../catalog/song-queries';
-import type { Queryable } from '../database/pool';
+import type { Database, Queryable } from '../database/pool';
+import { queryPage } from '../database/query-page';
 import { createNotFoundError } from '../http/http-error';
-import { queryPage } from './query-page';
 
 /** A row of `songs`, whether published, hidden or merged. */
 export interface StoredSong {
@@ -59,7 +59,7 @@ export async function getEditorSong(client: Queryable, id: string): Promise<Edit
 }
 
 export function listHiddenSongs(
-  database: Queryable,
+  database: Database,
   { q, page }: Required<HiddenSongQuery>,
 ): Promise<Page<HiddenSong>> {
   const query = {
@@ -73,7 +73,7 @@ export function listHiddenSongs(
 }
 
 export function listRevisions(
-  database: Queryable,
+  database: Database,
   songId: string,
   page: number,
 ): Promise<Page<SongRevision>> {

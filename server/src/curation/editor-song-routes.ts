@@ -1,6 +1,6 @@
+import { pageQuerySchema } from '@stuti/core/api/paging';
 import {
   hiddenSongQuerySchema,
-  pageQuerySchema,
   songChangeSchema,
   songEditSchema,
   songRestoreSchema,

@@ -1,3 +1,4 @@
+import { createSinglePage } from '@stuti/core/api/paging';
 import { DOWNLOAD_PAGE_SIZE, songChangesRequestSchema } from '@stuti/core/catalog/download-rules';
 import { Router } from 'express';
 import { listSongChanges } from '../catalog/song-changes';
@@ -12,7 +13,7 @@ export function createDownloadRouter({ database }: ServerDependencies): Router {
 
   router.get('/downloads', async (_request, response) => {
     const items = await listLanguages();
-    response.json({ items, total: items.length, page: 1 });
+    response.json(createSinglePage(items));
   });
 
   router.get('/downloads/:language', async (request, response) => {

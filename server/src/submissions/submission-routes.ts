@@ -1,9 +1,9 @@
+import { pageQuerySchema } from '@stuti/core/api/paging';
 import { lookUpTitle } from '@stuti/core/submissions/song-lookup';
 import { createContributionContent } from '@stuti/core/submissions/submission-rules';
 import {
   contributionSchema,
   lookupQuerySchema,
-  pageQuerySchema,
   suggestionSchema,
 } from '@stuti/core/submissions/submission-schemas';
 import type { SubmissionKind } from '@stuti/types';

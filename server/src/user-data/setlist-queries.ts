@@ -1,7 +1,8 @@
 import { SETLIST_PAGE_SIZE } from '@stuti/core/setlists/setlist-limits';
 import { getVisibleSetlist } from '@stuti/core/setlists/setlist-privacy';
 import type { Page, Setlist, SyncedSetlist } from '@stuti/types';
-import type { Queryable } from '../database/pool';
+import type { Database, Queryable } from '../database/pool';
+import { queryPage } from '../database/query-page';
 
 /** A select list over `setlists` that yields a whole setlist, so any number takes one statement. */
 export const SETLIST_COLUMNS = `
@@ -18,8 +19,8 @@ export const SETLIST_COLUMNS = `
     ) item ORDER BY position
   )) AS items`;
 
-const OWNED_SETLISTS_SQL = `
-  SELECT ${SETLIST_COLUMNS} FROM setlists WHERE owner_id = $1 ORDER BY updated_at DESC, id`;
+const OWNED_SETLISTS = 'FROM setlists WHERE owner_id = $1';
+const LATEST_EDIT_FIRST = 'updated_at DESC, id';
 
 export async function findSetlist(queryable: Queryable, id: string): Promise<SyncedSetlist | null> {
   const { rows } = await queryable.query<SyncedSetlist>(
@@ -39,25 +40,24 @@ export async function findVisibleSetlist(
 }
 
 export async function listSetlists(queryable: Queryable, ownerId: string): Promise<Setlist[]> {
-  const { rows } = await queryable.query<Setlist>(OWNED_SETLISTS_SQL, [ownerId]);
+  const { rows } = await queryable.query<Setlist>(
+    `SELECT ${SETLIST_COLUMNS} ${OWNED_SETLISTS} ORDER BY ${LATEST_EDIT_FIRST}`,
+    [ownerId],
+  );
   return rows;
 }
 
-export async function listSetlistPage(
-  queryable: Queryable,
+export function listSetlistPage(
+  database: Database,
   ownerId: string,
   page: number,
 ): Promise<Page<Setlist>> {
-  const [setlists, count] = await Promise.all([
-    queryable.query<Setlist>(`${OWNED_SETLISTS_SQL} LIMIT $2 OFFSET $3`, [
-      ownerId,
-      SETLIST_PAGE_SIZE,
-      (page - 1) * SETLIST_PAGE_SIZE,
-    ]),
-    queryable.query<{ total: number }>(
-      'SELECT count(*) AS total FROM setlists WHERE owner_id = $1',
-      [ownerId],
-    ),
-  ]);
-  return { items: setlists.rows, total: count.rows[0].total, page };
+  const query = {
+    columns: SETLIST_COLUMNS,
+    source: OWNED_SETLISTS,
+    order: LATEST_EDIT_FIRST,
+    values: [ownerId],
+    pageSize: SETLIST_PAGE_SIZE,
+  };
+  return queryPage(database, query, page);
 }

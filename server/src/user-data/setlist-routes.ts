@@ -1,5 +1,5 @@
+import { pageQuerySchema } from '@stuti/core/api/paging';
 import { setlistInputSchema, setlistPatchSchema } from '@stuti/core/setlists/setlist-schema';
-import { setlistQuerySchema } from '@stuti/core/sync/request-schemas';
 import { Router } from 'express';
 import { createAuthentication, findCaller, getCaller } from '../accounts/authentication';
 import { runTransaction } from '../database/pool';
@@ -15,7 +15,7 @@ export function createSetlistRouter(dependencies: ServerDependencies): Router {
   const router = Router();
 
   router.get('/setlists', requireMember, async (request, response) => {
-    const { page } = parseInput(setlistQuerySchema, request.query);
+    const { page } = parseInput(pageQuerySchema, request.query);
     response.json(await listSetlistPage(database, getCaller(response).userId, page));
   });
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { createSinglePage } from '@stuti/core/api/paging';
 import { createHistoryEdits } from '@stuti/core/sync/history';
 import {
   historyInputSchema,
   historyQuerySchema,
   syncRequestSchema,
 } from '@stuti/core/sync/request-schemas';
-import type { Page } from '@stuti/types';
 import { Router, type RequestHandler } from 'express';
 import { createAuthentication, getCaller } from '../accounts/authentication';
 import { runTransaction, type Database } from '../database/pool';
@@ -18,10 +18,6 @@ import { lockUserData } from './revisions';
 import { createSetlistRouter } from './setlist-routes';
 import { syncUserData } from './sync-user-data';
 import { writeChanges, writeEdits } from './write-path';
-
-function createSinglePage<Item>(items: Item[]): Page<Item> {
-  return { items, total: items.length, page: 1 };
-}
 
 function createFavoriteHandler(database: Database, isFavorite: boolean): RequestHandler {
   return async (request, response) => {

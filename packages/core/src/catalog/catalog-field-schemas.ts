@@ -1,7 +1,10 @@
 import { number, string } from 'yup';
 import { foldDigits } from '../search/fold-text';
+import { createTextSchema } from '../text/text-schema';
 
 export const MIN_SONG_YEAR = 1500;
+const MAX_NAME_LENGTH = 300;
+const MAX_NOTATION_LENGTH = 20;
 
 function isSongYear(year: number): boolean {
   return Number.isInteger(year) && year >= MIN_SONG_YEAR && year <= new Date().getFullYear();
@@ -34,3 +37,9 @@ export const languageCodeSchema = string()
   .trim()
   .lowercase()
   .matches(/^[a-z]{2,3}$/, '${path} must be an ISO 639 code, such as "hi"');
+
+/** A title, or the name of a person, a book, a topic or a section. */
+export const nameSchema = createTextSchema({ max: MAX_NAME_LENGTH });
+
+/** A key, a time signature or a hymn number. */
+export const notationSchema = createTextSchema({ max: MAX_NOTATION_LENGTH });

@@ -1,5 +1,6 @@
 import type { FacetListing, Song, SongFilters, ValueCount } from '@stuti/types';
 import { TypedFastBitSet } from 'typedfastbitset';
+import { createSinglePage } from '../api/paging';
 import { normalizeKey } from '../music/key';
 import { FACETS, findFacet } from './facets';
 import { normalizeTimeSignature } from './time-signature';
@@ -93,9 +94,7 @@ export class FilterIndex {
       return count ? { ...facet, songCount: count.songCount } : [];
     });
     return {
-      items,
-      total: items.length,
-      page: 1,
+      ...createSinglePage(items),
       keys: countAlternatives('key'),
       timeSignatures: countAlternatives('time'),
       books: countAlternatives('book'),

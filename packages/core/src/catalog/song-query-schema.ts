@@ -1,26 +1,32 @@
 import { SEARCH_SCOPES, SONG_SORTS, type SongQuery } from '@stuti/types';
 import { array, object, string, type ObjectSchema, type Schema, type StringSchema } from 'yup';
+import { pageNumberSchema } from '../api/paging';
 import { createTextSchema } from '../text/text-schema';
 import {
-  integerSchema,
   languageCodeSchema,
   MIN_SONG_YEAR,
+  nameSchema,
+  notationSchema,
   parseSongYear,
   songYearSchema,
 } from './catalog-field-schemas';
 
 export const MAX_QUERY_LENGTH = 500;
 const MAX_FILTER_VALUE_COUNT = 50;
-const MAX_PAGE = 100_000;
+const MAX_FACET_LENGTH = 50;
 
 function omitEmpty(value: unknown): unknown {
   return value === '' ? undefined : value;
 }
 
-/** A parameter that is repeated, or holds comma-separated values. */
-function createListSchema(valueSchema: StringSchema): Schema<string[] | undefined> {
+/** Reads a parameter that is repeated, or holds comma-separated values. */
+export function splitParameterValues(input: unknown): string[] {
+  return String(input).split(',').filter(Boolean);
+}
+
+function createParameterListSchema(valueSchema: StringSchema): Schema<string[] | undefined> {
   return array(valueSchema.required())
-    .transform((_value, input) => String(input).split(',').filter(Boolean))
+    .transform((_value, input) => splitParameterValues(input))
     .max(MAX_FILTER_VALUE_COUNT);
 }
 
@@ -32,12 +38,12 @@ export const songQuerySchema: ObjectSchema<SongQuery> = object({
     test: (text, { parent }) => parent.scope !== 'year' || !text || parseSongYear(text) !== null,
   }),
   scope: string().transform(omitEmpty).oneOf(SEARCH_SCOPES),
-  lang: createListSchema(languageCodeSchema),
+  lang: createParameterListSchema(languageCodeSchema),
   year: songYearSchema,
-  facet: createListSchema(createTextSchema({ max: 50 })),
-  key: createTextSchema({ max: 20 }),
-  time: createTextSchema({ max: 20 }),
-  book: createTextSchema({ max: 300 }),
+  facet: createParameterListSchema(createTextSchema({ max: MAX_FACET_LENGTH })),
+  key: notationSchema,
+  time: notationSchema,
+  book: nameSchema,
   sort: string().transform(omitEmpty).oneOf(SONG_SORTS),
-  page: integerSchema.min(1).max(MAX_PAGE),
+  page: pageNumberSchema,
 });

@@ -3,11 +3,18 @@ import { array, object, string, type ObjectSchema, type Schema } from 'yup';
 import { getLyricLines } from '../chart/lyrics';
 import { idSchema } from '../text/id-schema';
 import { createTextSchema } from '../text/text-schema';
-import { integerSchema, languageCodeSchema, songYearSchema } from './catalog-field-schemas';
+import {
+  integerSchema,
+  languageCodeSchema,
+  nameSchema,
+  notationSchema,
+  songYearSchema,
+} from './catalog-field-schemas';
 
 export const MAX_BODY_LENGTH = 20_000;
 export const MAX_SONG_CAPO = 11;
-const MAX_NAME_LENGTH = 300;
+export const MIN_TEMPO_BPM = 20;
+export const MAX_TEMPO_BPM = 400;
 const MAX_CREDIT_LENGTH = 1000;
 const MAX_LINE_LENGTH = 1000;
 const MAX_VARIANT_LINE_COUNT = 500;
@@ -15,20 +22,20 @@ const MAX_LIST_LENGTH = 100;
 
 /** A list of names. A single name is a list of one, and null is an absent list. */
 function createNameListSchema(): Schema<string[] | undefined> {
-  return array(createTextSchema({ max: MAX_NAME_LENGTH }).defined())
+  return array(nameSchema.defined())
     .transform((_value, input) => (input === null ? undefined : [input].flat().filter(Boolean)))
     .max(MAX_LIST_LENGTH);
 }
 
 const bookEntrySchema = object({
-  name: createTextSchema({ max: MAX_NAME_LENGTH }).required(),
-  number: createTextSchema({ max: 20 }).ensure(),
+  name: nameSchema.required(),
+  number: notationSchema.ensure(),
 });
 
 /** One line of a song file. Validate with `stripUnknown`, so that exported fields are ignored. */
 export const songRecordSchema: ObjectSchema<SongRecord> = object({
   id: idSchema.transform((id) => id || undefined),
-  title: createTextSchema({ max: MAX_NAME_LENGTH }).required(),
+  title: nameSchema.required(),
   language: languageCodeSchema
     .transform((tag) => (typeof tag === 'string' ? tag.split(/[-_]/)[0] : tag))
     .required(),
@@ -48,12 +55,12 @@ export const songRecordSchema: ObjectSchema<SongRecord> = object({
   topics: createNameListSchema(),
   order: createNameListSchema(),
   year: songYearSchema.nullable(),
-  originalKey: createTextSchema({ max: 20 }).nullable(),
-  timeSignature: createTextSchema({ max: 20 }).nullable(),
+  originalKey: notationSchema.nullable(),
+  timeSignature: notationSchema.nullable(),
   tempoBpm: integerSchema
     .transform((tempo) => (tempo === 0 ? null : tempo && Math.round(tempo)))
-    .min(20)
-    .max(400)
+    .min(MIN_TEMPO_BPM)
+    .max(MAX_TEMPO_BPM)
     .nullable(),
   capo: integerSchema
     .transform((fret) => (fret === 0 ? null : fret))

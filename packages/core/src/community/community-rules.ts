@@ -7,7 +7,5 @@ export function isHiddenByReports({ reportCount }: Pick<Setlist, 'reportCount'>)
   return reportCount >= HIDING_REPORT_COUNT;
 }
 
-export const COMMUNITY_PAGE_SIZE = 30;
-
 /** The number of song titles on a community card. */
 export const PREVIEW_SONG_COUNT = 3;

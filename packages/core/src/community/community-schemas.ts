@@ -1,18 +1,16 @@
 import { COMMUNITY_SORTS } from '@stuti/types';
-import { number, object, string } from 'yup';
+import { object, string } from 'yup';
 import { languageListSchema } from '../accounts/account-schemas';
+import { pageQuerySchema } from '../api/paging';
+import { splitParameterValues } from '../catalog/song-query-schema';
 import { idSchema } from '../text/id-schema';
 import { createTextSchema } from '../text/text-schema';
 
-const MAX_PAGE = 10_000;
 const MAX_REASON_LENGTH = 300;
 
-export const communityQuerySchema = object({
+export const communityQuerySchema = pageQuerySchema.shape({
   sort: string().oneOf(COMMUNITY_SORTS).default('newest'),
-  lang: languageListSchema
-    .transform((_value, input) => String(input).split(',').filter(Boolean))
-    .default([]),
-  page: number().integer().min(1).max(MAX_PAGE).default(1),
+  lang: languageListSchema.transform((_value, input) => splitParameterValues(input)).default([]),
 });
 
 export const copyRequestSchema = object({ id: idSchema });

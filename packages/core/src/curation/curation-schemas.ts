@@ -1,5 +1,6 @@
 import { IMPORT_ENTRY_FILTERS } from '@stuti/types';
 import { number, object, string } from 'yup';
+import { pageQuerySchema } from '../api/paging';
 import { languageCodeSchema } from '../catalog/catalog-field-schemas';
 import { songDraftSchema } from '../submissions/song-draft-schema';
 import { idSchema } from '../text/id-schema';
@@ -7,12 +8,10 @@ import { createListSchema } from '../text/list-schema';
 import { createTextSchema } from '../text/text-schema';
 import { MAX_IMPORT_ENTRY_COUNT } from './import-entries';
 
-export const CURATION_PAGE_SIZE = 30;
 const MAX_PERMISSION_LENGTH = 1000;
 export const MAX_TITLE_QUERY_LENGTH = 300;
 const MAX_BATCH_NAME_LENGTH = 300;
 const MAX_CANDIDATE_COUNT = 50;
-const MAX_PAGE = 10_000;
 
 const timestampSchema = string()
   .required()
@@ -23,8 +22,6 @@ const timestampSchema = string()
   );
 export const permissionSchema = createTextSchema({ max: MAX_PERMISSION_LENGTH });
 const entryIndexSchema = number().integer().min(0).max(MAX_IMPORT_ENTRY_COUNT);
-
-export const pageQuerySchema = object({ page: number().integer().min(1).max(MAX_PAGE).default(1) });
 
 export const songChangeSchema = object({ baseUpdatedAt: timestampSchema });
 export const songEditSchema = songChangeSchema.shape({

@@ -9,7 +9,6 @@ import { createSongDraft } from './song-draft';
 
 /** Counted over the last 24 hours, so the limit is the same in every time zone. */
 export const DAILY_LIMITS: Record<SubmissionKind, number> = { suggestion: 10, contribution: 50 };
-export const SUBMISSION_PAGE_SIZE = 30;
 
 /** The status, code and message of each error that is particular to submissions. */
 export const SUBMISSION_ERRORS = {

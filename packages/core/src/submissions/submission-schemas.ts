@@ -1,22 +1,21 @@
 import { REVIEW_FILTERS, RIGHTS_STATEMENTS } from '@stuti/types';
 import { object, string } from 'yup';
-import { languageCodeSchema, songYearSchema } from '../catalog/catalog-field-schemas';
+import { pageQuerySchema } from '../api/paging';
+import { languageCodeSchema, nameSchema, songYearSchema } from '../catalog/catalog-field-schemas';
 import { MAX_QUERY_LENGTH } from '../catalog/song-query-schema';
 import { MAX_BODY_LENGTH } from '../catalog/song-record-schema';
-import { communityQuerySchema } from '../community/community-schemas';
 import { idSchema } from '../text/id-schema';
 import { createTextSchema } from '../text/text-schema';
 import { songDraftSchema, storedDraftSchema } from './song-draft-schema';
 
 const MAX_TITLE_LENGTH = 120;
-const MAX_ARTIST_LENGTH = 300;
 const MAX_NOTE_LENGTH = 2000;
 const MAX_REASON_LENGTH = 500;
 
 export const suggestionSchema = object({
   id: idSchema,
   title: createTextSchema({ max: MAX_TITLE_LENGTH }).required(),
-  artist: createTextSchema({ max: MAX_ARTIST_LENGTH })
+  artist: nameSchema
     .transform((artist) => artist || null)
     .nullable()
     .default(null),
@@ -43,8 +42,6 @@ export const lookupQuerySchema = object({
   title: createTextSchema({ max: MAX_QUERY_LENGTH }).required(),
   artist: createTextSchema({ max: MAX_QUERY_LENGTH }),
 });
-
-export const pageQuerySchema = communityQuerySchema.pick(['page']);
 
 export const reviewQuerySchema = pageQuerySchema.shape({
   filter: string().oneOf(REVIEW_FILTERS).default('all'),

@@ -53,7 +53,3 @@ export const historyInputSchema: Schema<{ entries: HistoryEntryInput[] }> = obje
 });
 
 export const historyQuerySchema = object({ kind: string().oneOf(HISTORY_KINDS) });
-
-export const setlistQuerySchema = object({
-  page: number().integer().min(1).max(100_000).default(1),
-});

@@ -1,4 +1,5 @@
 import { parseSongYear } from '@stuti/core/catalog/catalog-field-schemas';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '@stuti/core/catalog/song-record-schema';
 import { normalizeTimeSignature } from '@stuti/core/catalog/time-signature';
 import type { BookEntry, SongRecord, SongRights } from '@stuti/types';
 import { assertFormatVersion } from '../format-version';
@@ -12,8 +13,6 @@ export type ParsedSong = Partial<SongRecord> & Pick<SongRecord, 'body'>;
 
 const PUBLIC_DOMAIN_PATTERN = /^(?:© ?)?public domain\.?$/i;
 const UNNAMED_BOOK = 'Hymnal';
-const MIN_TEMPO_BPM = 20;
-const MAX_TEMPO_BPM = 400;
 
 /** Applies the rules that all formats share. Values that the file lacks are left out. */
 export function buildSong(draft: SongDraft): ParsedSong {

@@ -1,4 +1,5 @@
-import { pageQuerySchema, pairMergeSchema } from '@stuti/core/curation/curation-schemas';
+import { pageQuerySchema } from '@stuti/core/api/paging';
+import { pairMergeSchema } from '@stuti/core/curation/curation-schemas';
 import { Router, type RequestHandler } from 'express';
 import { getCaller } from '../../accounts/authentication';
 import type { Database } from '../../database/pool';

@@ -1,9 +1,9 @@
 import type { DoubtfulPair } from '@stuti/core/curation/plan-merges';
 import type { DoubtReason, DuplicatePair, Page } from '@stuti/types';
-import type { Queryable } from '../../database/pool';
+import type { Database, Queryable } from '../../database/pool';
+import { queryPage } from '../../database/query-page';
 import { createNotFoundError } from '../../http/http-error';
 import { findStoredSongs } from '../editor-song-queries';
-import { queryPage } from '../query-page';
 
 export interface PairRow {
   id: string;
@@ -24,7 +24,7 @@ const PENDING_PAIRS = `
 const PAIR_KEY = '(least(first_song_id, second_song_id), greatest(first_song_id, second_song_id))';
 
 export async function listPendingPairs(
-  database: Queryable,
+  database: Database,
   page: number,
 ): Promise<Page<DuplicatePair>> {
   const query = { columns: PAIR_COLUMNS, source: PENDING_PAIRS, order: 'similarity DESC, id' };

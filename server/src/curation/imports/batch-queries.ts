@@ -1,8 +1,8 @@
 import type { ImportBatch, ImportBatchDetail, ImportStatus, Page } from '@stuti/types';
-import type { Queryable } from '../../database/pool';
+import type { Database, Queryable } from '../../database/pool';
+import { queryPage } from '../../database/query-page';
 import { createNotFoundError } from '../../http/http-error';
 import { createCurationError } from '../curation-error';
-import { queryPage } from '../query-page';
 
 export interface LockedBatch {
   status: ImportStatus;
@@ -42,7 +42,7 @@ export async function createBatch(
   return rows[0].id;
 }
 
-export function listBatches(database: Queryable, page: number): Promise<Page<ImportBatch>> {
+export function listBatches(database: Database, page: number): Promise<Page<ImportBatch>> {
   const query = { columns: BATCH_COLUMNS, source: 'FROM import_batches', order: 'created_at DESC' };
   return queryPage(database, query, page);
 }

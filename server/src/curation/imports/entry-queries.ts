@@ -11,10 +11,10 @@ import type {
   LanguageAnswer,
   Page,
 } from '@stuti/types';
-import type { Queryable } from '../../database/pool';
+import type { Database, Queryable } from '../../database/pool';
+import { queryPage } from '../../database/query-page';
 import { createNotFoundError } from '../../http/http-error';
 import { createCurationError } from '../curation-error';
-import { queryPage } from '../query-page';
 import { lockBatch } from './batch-queries';
 
 const ENTRY_COLUMNS =
@@ -62,7 +62,7 @@ export async function addEntries(
 }
 
 export function listEntries(
-  database: Queryable,
+  database: Database,
   batchId: string,
   { filter, page }: Required<ImportEntryQuery>,
 ): Promise<Page<ImportEntry>> {

@@ -1,10 +1,10 @@
+import { pageQuerySchema } from '@stuti/core/api/paging';
 import {
   batchCreationSchema,
   batchImportSchema,
   entryParameterSchema,
   entryQuerySchema,
   languageAnswerSchema,
-  pageQuerySchema,
 } from '@stuti/core/curation/curation-schemas';
 import { MAX_FILE_BYTES } from '@stuti/formats/limits';
 import { raw, Router, type Request, type RequestHandler } from 'express';
