@@ -6,8 +6,8 @@ import {
 import { CODE_LENGTH, MAX_CODE_ATTEMPTS } from '@stuti/core/accounts/sign-in-rules';
 import { ACCOUNT_EXPORT_VERSION, type AuthSession, type User } from '@stuti/types';
 import type { AccountApi } from '@/services/api/account-api';
-import { ApiError } from '@/services/api/api-error';
 import type { MemoryContext } from './memory-context';
+import { createApiError } from './memory-errors';
 import { createMemoryId } from './memory-id';
 import { exportMemorySubmissions } from './memory-submissions';
 import { createMemoryUserDataApi } from './memory-user-data-api';
@@ -73,14 +73,14 @@ export function createMemoryAccountApi(context: MemoryContext): AccountApi {
 
     async createSession(request) {
       const { email, code, initialProfile } = parseInput(sessionRequestSchema, request);
-      if (!consumeCode(email, code)) throw new ApiError(401, 'invalid_code', 'code is not valid.');
+      if (!consumeCode(email, code)) throw createApiError('invalid_code');
       return issueTokens(findOrCreateMemoryUser(database, email, initialProfile), createMemoryId());
     },
 
     async refreshSession(refreshToken) {
       const accessToken = accessTokensByRefreshToken.get(refreshToken) ?? '';
       const user = database.users.get(database.userIdsByAccessToken.get(accessToken) ?? '');
-      if (!user) throw new ApiError(401, 'unauthorized', 'refreshToken is not valid.');
+      if (!user) throw createApiError('unauthorized');
       return issueTokens(user, accessToken);
     },
 

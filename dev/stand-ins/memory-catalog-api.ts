@@ -1,7 +1,8 @@
 import { songQuerySchema } from '@stuti/core/catalog/song-query-schema';
 import type { CatalogApi } from '@/services/api/catalog-api';
 import { getMemoryCatalog } from './memory-catalog';
-import { createNotFoundError, type MemoryContext } from './memory-context';
+import { type MemoryContext } from './memory-context';
+import { createNotFoundError } from './memory-errors';
 import { findMemorySong } from './memory-songs';
 import { parseInput } from './memory-validation';
 

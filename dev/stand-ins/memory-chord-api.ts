@@ -1,7 +1,8 @@
 import { createSinglePage } from '@stuti/core/api/paging';
 import { findChordShapes } from '@stuti/core/music/chord-diagrams';
 import type { ChordApi } from '@/services/api/chord-api';
-import { createNotFoundError, type MemoryContext } from './memory-context';
+import { type MemoryContext } from './memory-context';
+import { createNotFoundError } from './memory-errors';
 
 export function createMemoryChordApi(_context: MemoryContext): ChordApi {
   return {

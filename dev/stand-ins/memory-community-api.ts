@@ -8,7 +8,6 @@ import { createCommunitySetlist } from '@stuti/core/community/setlist-views';
 import { createCopyInput } from '@stuti/core/setlists/setlist-copy';
 import { getVisibleSetlist } from '@stuti/core/setlists/setlist-privacy';
 import type { CommunitySort, Setlist } from '@stuti/types';
-import { ApiError } from '@/services/api/api-error';
 import type { CommunityApi } from '@/services/api/community-api';
 import {
   addOwnerName,
@@ -17,7 +16,8 @@ import {
   listOpenReports,
   loadSetlistSongs,
 } from './memory-community';
-import { createNotFoundError, type MemoryContext } from './memory-context';
+import { type MemoryContext } from './memory-context';
+import { createApiError, createNotFoundError } from './memory-errors';
 import { createMemoryId } from './memory-id';
 import {
   createMemorySetlist,
@@ -93,7 +93,7 @@ export function createMemoryCommunityApi({ database, requireMember }: MemoryCont
       if (reports.some((report) => report.setlistId === setlistId && report.userId === userId))
         return;
       if (requireVisibleSetlist(setlistId, userId).ownerId === userId) {
-        throw new ApiError(400, 'invalid_input', 'An owner cannot report their own setlist.');
+        throw createApiError('invalid_input', 'An owner cannot report their own setlist.');
       }
       reports.push({ setlistId, userId, reason, isDismissed: false });
       const reportCount = listOpenReports(database, setlistId).length;

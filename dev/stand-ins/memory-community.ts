@@ -6,8 +6,8 @@ import {
 } from '@stuti/core/community/setlist-views';
 import { planSetlistPatch } from '@stuti/core/setlists/setlist-changes';
 import type { ReportedSetlist, Setlist, SharedSetlist, SongSummary } from '@stuti/types';
-import { createNotFoundError } from './memory-context';
 import type { MemoryDatabase } from './memory-database';
+import { createNotFoundError } from './memory-errors';
 import { createMemoryId } from './memory-id';
 import { findMemorySong } from './memory-songs';
 import {

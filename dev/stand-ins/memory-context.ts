@@ -1,17 +1,13 @@
 import type { User } from '@stuti/types';
-import { ApiError } from '@/services/api/api-error';
 import type { AccessTokenProvider } from '@/services/http/http-client';
 import type { MemoryDatabase } from './memory-database';
+import { createApiError, createNotFoundError } from './memory-errors';
 
 export interface MemoryContext {
   database: MemoryDatabase;
   findUser(): Promise<User | null>;
   requireMember(): Promise<User>;
   requireEditor(): Promise<User>;
-}
-
-export function createNotFoundError(resourceName: string): ApiError {
-  return new ApiError(404, 'not_found', `${resourceName} not found.`);
 }
 
 export function createMemoryContext(
@@ -26,7 +22,7 @@ export function createMemoryContext(
 
   async function requireMember(): Promise<User> {
     const user = await findUser();
-    if (!user) throw new ApiError(401, 'unauthorized', 'A valid access token is required.');
+    if (!user) throw createApiError('unauthorized');
     return user;
   }
 

@@ -11,11 +11,11 @@ import {
 } from '@stuti/core/projector/session-schemas';
 import { applyStateUpdate, createInitialState } from '@stuti/core/projector/session-state';
 import type { ProjectorHandlers, ProjectorState } from '@stuti/types';
-import { ApiError } from '@/services/api/api-error';
 import type { AccessTokenProvider } from '@/services/http/http-client';
 import type { Realtime, RealtimeConnection, RealtimeListener } from '@/services/realtime/realtime';
 import { createMemoryContext, type MemoryContext } from './memory-context';
 import type { MemoryDatabase } from './memory-database';
+import { createApiError } from './memory-errors';
 import { parseInput } from './memory-validation';
 
 interface MemorySession {
@@ -40,7 +40,7 @@ function openMemoryConnection(
     const isOtherHost = hostUserId !== undefined && session?.hostUserId !== hostUserId;
     if (!session || session.expiresAt <= Date.now() || isOtherHost) {
       listener.onSessionNotFound();
-      throw new ApiError(404, SESSION_NOT_FOUND, 'The session code is unknown or has expired.');
+      throw createApiError(SESSION_NOT_FOUND);
     }
     session.listeners.add(listener);
     return session;

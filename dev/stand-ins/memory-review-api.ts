@@ -1,20 +1,20 @@
 import { planApproval } from '@stuti/core/submissions/plan-approval';
 import { createReviewPage, getSubmissionFilter } from '@stuti/core/submissions/review-page';
-import { isOpenSubmission, SUBMISSION_ERRORS } from '@stuti/core/submissions/submission-rules';
+import { isOpenSubmission } from '@stuti/core/submissions/submission-rules';
 import {
   approvalSchema,
   rejectionSchema,
   reviewQuerySchema,
 } from '@stuti/core/submissions/submission-schemas';
 import type { Song, SongSummary, Submission } from '@stuti/types';
-import { ApiError } from '@/services/api/api-error';
 import type { ReviewApi } from '@/services/api/review-api';
 import {
   listMemoryReportedSetlists,
   restoreMemoryReportedSetlist,
   unpublishMemoryReportedSetlist,
 } from './memory-community';
-import { createNotFoundError, type MemoryContext } from './memory-context';
+import { type MemoryContext } from './memory-context';
+import { createApiError, createNotFoundError } from './memory-errors';
 import { createMemoryId } from './memory-id';
 import { findMemoryLikelyDuplicates } from './memory-likely-duplicates';
 import { getRequestedPage } from './memory-page';
@@ -34,7 +34,7 @@ export function createMemoryReviewApi({ database, requireEditor }: MemoryContext
 
   function getOpenSubmission(id: string): Submission {
     const submission = getSubmission(id);
-    if (!isOpenSubmission(submission)) throw new ApiError(...SUBMISSION_ERRORS.alreadyReviewed);
+    if (!isOpenSubmission(submission)) throw createApiError('already_reviewed');
     return submission;
   }
 
@@ -87,7 +87,7 @@ export function createMemoryReviewApi({ database, requireEditor }: MemoryContext
       }
       const targetSong = findTargetSong(submission);
       const plan = planApproval({ submission, approval, targetSong, newSongId: createMemoryId() });
-      if (!plan) throw new ApiError(...SUBMISSION_ERRORS.staleCorrection);
+      if (!plan) throw createApiError('stale_correction');
       const { song, ...decision } = plan;
       const kind = targetSong ? 'correction' : 'contribution';
       if (song) writeMemorySong(database, song, { kind, editorId });

@@ -1,7 +1,7 @@
 import { pruneVariantLines } from '@stuti/core/curation/variant-lines';
 import type { RevisionKind, RevisionOptions, Song } from '@stuti/types';
-import { createCurationError } from './memory-curation-error';
 import type { MemoryDatabase } from './memory-database';
+import { createApiError } from './memory-errors';
 
 interface MemoryRevision {
   kind: RevisionKind;
@@ -32,7 +32,7 @@ export function writeMemorySong(
   const { revisions, permissionsBySongId } = getRevisionTables(database);
   const storedSong = database.songs.get(song.id);
   const isStale = baseUpdatedAt && baseUpdatedAt !== storedSong?.updatedAt;
-  if (isStale || database.mergedSongIds.has(song.id)) throw createCurationError('stale_song');
+  if (isStale || database.mergedSongIds.has(song.id)) throw createApiError('stale_song');
   if (storedSong && !revisions.some((revision) => revision.song === storedSong)) {
     revisions.push({ kind: 'import', editorId: null, song: storedSong });
   }

@@ -1,17 +1,13 @@
-import {
-  createContributionContent,
-  DAILY_LIMITS,
-  SUBMISSION_ERRORS,
-} from '@stuti/core/submissions/submission-rules';
+import { createContributionContent, DAILY_LIMITS } from '@stuti/core/submissions/submission-rules';
 import {
   contributionSchema,
   lookupQuerySchema,
   suggestionSchema,
 } from '@stuti/core/submissions/submission-schemas';
 import type { Contribution, Submission, SubmissionKind, Suggestion, User } from '@stuti/types';
-import { ApiError } from '@/services/api/api-error';
 import type { SubmissionApi } from '@/services/api/submission-api';
-import { createNotFoundError, type MemoryContext } from './memory-context';
+import { type MemoryContext } from './memory-context';
+import { createApiError, createNotFoundError } from './memory-errors';
 import { createMemoryId } from './memory-id';
 import { getRequestedPage } from './memory-page';
 import { findMemorySong } from './memory-songs';
@@ -41,13 +37,13 @@ export function createMemorySubmissionApi(context: MemoryContext): SubmissionApi
     { id = createMemoryId(), ...content }: { id?: string; kind: Result['kind'] },
   ): Result {
     const { kind } = content;
-    if (!submissions.has(id) && countRecentSubmissions(user, kind) >= DAILY_LIMITS[kind]) {
-      const [status, code, message] = SUBMISSION_ERRORS.dailyLimit[kind];
-      throw new ApiError(status, code, message);
+    const { maxCount, errorCode } = DAILY_LIMITS[kind];
+    if (!submissions.has(id) && countRecentSubmissions(user, kind) >= maxCount) {
+      throw createApiError(errorCode);
     }
     const submission = submissions.get(id) ?? createPendingSubmission(user, { ...content, id });
     if (submission.userId !== user.id || submission.kind !== kind) {
-      throw new ApiError(...SUBMISSION_ERRORS.idInUse);
+      throw createApiError('invalid_input', 'id belongs to another record.');
     }
     submissions.set(id, submission as Result);
     return submission as Result;

@@ -8,9 +8,9 @@ import { createHistoryEdits, getHistoryEntries } from '@stuti/core/sync/history'
 import { historyInputSchema, syncRequestSchema } from '@stuti/core/sync/request-schemas';
 import { removeMergeMetadata, type UserData } from '@stuti/core/sync/user-data';
 import type { HistoryEntry, HistoryKind, Page } from '@stuti/types';
-import { ApiError } from '@/services/api/api-error';
 import type { UserDataApi } from '@/services/api/user-data-api';
-import { createNotFoundError, type MemoryContext } from './memory-context';
+import { type MemoryContext } from './memory-context';
+import { createApiError, createNotFoundError } from './memory-errors';
 import { createMemoryId } from './memory-id';
 import { getRequestedPage } from './memory-page';
 import { syncMemoryAccount } from './memory-sync';
@@ -51,8 +51,7 @@ export function createMemoryUserDataApi({
     async sync(request) {
       const user = await requireMember();
       const input = parseInput(syncRequestSchema, request);
-      if (input.userId !== user.id)
-        throw new ApiError(409, 'account_mismatch', "userId must be the caller's id.");
+      if (input.userId !== user.id) throw createApiError('account_mismatch');
       return syncMemoryAccount(database, input);
     },
 

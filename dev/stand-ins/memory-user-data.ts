@@ -1,6 +1,5 @@
 import { planSetlistCreation } from '@stuti/core/setlists/setlist-changes';
 import { mergeBatch, type MergedBatch, type ReceivedEdit } from '@stuti/core/sync/merge-batch';
-import { REFUSAL_RESPONSES } from '@stuti/core/sync/refusals';
 import {
   createUserData,
   removeMergeMetadata,
@@ -10,9 +9,8 @@ import {
   type UserData,
 } from '@stuti/core/sync/user-data';
 import type { EditReceipt, Setlist, SetlistInput, UserDataChange } from '@stuti/types';
-import { ApiError } from '@/services/api/api-error';
-import { createNotFoundError } from './memory-context';
 import type { MemoryDatabase } from './memory-database';
+import { createApiError, createNotFoundError } from './memory-errors';
 import { createMemoryId } from './memory-id';
 
 export interface MemoryAccount {
@@ -92,9 +90,7 @@ export function writeMemoryChanges(
   const edits = changes.map((change) => ({ id: createMemoryId(), updatedAt: Date.now(), change }));
   const { records, receipts } = mergeEdits(database, userId, edits);
   for (const { refusalCode } of receipts) {
-    if (!refusalCode) continue;
-    const { status, message } = REFUSAL_RESPONSES[refusalCode];
-    throw new ApiError(status, refusalCode, message);
+    if (refusalCode) throw createApiError(refusalCode);
   }
   saveRecords(database, userId, records);
 }

@@ -1,11 +1,11 @@
 import type { Schema } from 'yup';
-import { ApiError } from '@/services/api/api-error';
+import { createApiError } from './memory-errors';
 
 /** Validates like the server does, and reports a failure like the HTTP client does. */
 export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value {
   try {
     return schema.validateSync(input, { stripUnknown: true });
   } catch (error) {
-    throw new ApiError(400, 'invalid_input', (error as Error).message);
+    throw createApiError('invalid_input', (error as Error).message);
   }
 }

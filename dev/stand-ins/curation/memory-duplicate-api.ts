@@ -2,8 +2,8 @@ import { isWithinSongLimits } from '@stuti/core/catalog/song-record-schema';
 import { mergeSongs } from '@stuti/core/curation/merge-songs';
 import type { DuplicatePair } from '@stuti/types';
 import type { DuplicateApi } from '@/services/api/curation-api';
-import { createNotFoundError, type MemoryContext } from '../memory-context';
-import { createCurationError } from '../memory-curation-error';
+import { type MemoryContext } from '../memory-context';
+import { createApiError, createNotFoundError } from '../memory-errors';
 import { getRequestedPage } from '../memory-page';
 import { getMergeTables, saveMemoryMerge, saveMemoryPair } from './memory-merges';
 import { createMemorySongEditingApi } from './memory-song-editing-api';
@@ -37,7 +37,7 @@ export function createMemoryDuplicateApi(context: MemoryContext): DuplicateApi {
       const [kept, duplicate] = songs[0].id === keptSongId ? songs : songs.reverse();
       if (kept.id !== keptSongId) throw createNotFoundError('Song');
       const merged = mergeSongs(kept, duplicate);
-      if (!isWithinSongLimits(merged)) throw createCurationError('merge_too_large');
+      if (!isWithinSongLimits(merged)) throw createApiError('merge_too_large');
       saveMemoryMerge(database, { kept, duplicates: [duplicate], merged }, editor.id);
       return createMemorySongEditingApi(context).getSong(keptSongId);
     },

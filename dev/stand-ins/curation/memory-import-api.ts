@@ -19,8 +19,8 @@ import type {
   LanguageQuestion,
 } from '@stuti/types';
 import type { ImportApi } from '@/services/api/curation-api';
-import { createNotFoundError, type MemoryContext } from '../memory-context';
-import { createCurationError } from '../memory-curation-error';
+import { type MemoryContext } from '../memory-context';
+import { createApiError, createNotFoundError } from '../memory-errors';
 import { createMemoryId } from '../memory-id';
 import { getRequestedPage } from '../memory-page';
 import { parseInput } from '../memory-validation';
@@ -74,7 +74,7 @@ export function createMemoryImportApi({ database, requireEditor }: MemoryContext
     const batch = batches.get(batchId);
     if (!batch) throw createNotFoundError('Import');
     if (allowedStatuses && !allowedStatuses.includes(batch.status))
-      throw createCurationError('wrong_import_status');
+      throw createApiError('wrong_import_status');
     return batch;
   }
 
@@ -146,7 +146,7 @@ export function createMemoryImportApi({ database, requireEditor }: MemoryContext
       const batch = await findBatch(batchId, IMPORTABLE_STATUSES);
       const { permission } = parseInput(batchImportSchema, { permission: permissionText });
       if (batch.entries.some(({ record, language }) => record && !language)) {
-        throw createCurationError('language_required');
+        throw createApiError('language_required');
       }
       if (batch.status === 'preview') batch.permission = permission || null;
       importMemoryEntries(database, batch.entries, permission);

@@ -13,8 +13,8 @@ import {
 import { applySongDraft } from '@stuti/core/submissions/song-draft';
 import type { EditorSong, RevisionKind, Song, SongChangeRequest } from '@stuti/types';
 import type { SongEditingApi } from '@/services/api/curation-api';
-import { createNotFoundError, type MemoryContext } from '../memory-context';
-import { createCurationError } from '../memory-curation-error';
+import { type MemoryContext } from '../memory-context';
+import { createApiError, createNotFoundError } from '../memory-errors';
 import { getRequestedPage } from '../memory-page';
 import { getRevisionTables, writeMemorySong } from '../memory-song-revisions';
 import { findMemorySong } from '../memory-songs';
@@ -52,7 +52,7 @@ export function createMemorySongEditingApi({
     const { baseUpdatedAt } = parseInput(songChangeSchema, request);
     const song = findMemorySong(database, songId, { includeHidden: true });
     if (!song) throw createNotFoundError('Song');
-    if (song.updatedAt !== baseUpdatedAt) throw createCurationError('stale_song');
+    if (song.updatedAt !== baseUpdatedAt) throw createApiError('stale_song');
     const savedSong = writeMemorySong(database, changeSong(song, editorId), { kind, editorId });
     if (isRestoration(song, savedSong)) mergeMemorySongs(database, [song.id]);
     return getSong(songId);
@@ -85,7 +85,7 @@ export function createMemorySongEditingApi({
           song,
           parseInput(songRestoreSchema, request).permission,
         );
-        if (!restoredSong) throw createCurationError('permission_required');
+        if (!restoredSong) throw createApiError('permission_required');
         return restoredSong;
       }),
 

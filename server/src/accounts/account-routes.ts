@@ -7,9 +7,10 @@ import {
 import type { User } from '@stuti/types';
 import { Router, type Response } from 'express';
 import type { ServerDependencies } from '../dependencies';
+import { createHttpError } from '../http/http-error';
 import { parseInput } from '../http/validation';
 import { exportAccount } from './account-export';
-import { createAuthentication, createUnauthorizedError, getCaller } from './authentication';
+import { createAuthentication, getCaller } from './authentication';
 import { createSessionService } from './sessions';
 import { createCodeService } from './sign-in-codes';
 import { deleteUser, findOrCreateUser, findUser, updateProfile } from './user-queries';
@@ -23,7 +24,7 @@ export function createAccountRouter(dependencies: ServerDependencies): Router {
 
   async function getCurrentUser(response: Response): Promise<User> {
     const user = await findUser(database, getCaller(response).userId);
-    if (!user) throw createUnauthorizedError();
+    if (!user) throw createHttpError('unauthorized');
     return user;
   }
 
@@ -58,7 +59,7 @@ export function createAccountRouter(dependencies: ServerDependencies): Router {
   router.patch('/me', requireMember, async (request, response) => {
     const changes = parseInput(profileSchema, request.body);
     const user = await updateProfile(database, getCaller(response).userId, changes);
-    if (!user) throw createUnauthorizedError();
+    if (!user) throw createHttpError('unauthorized');
     response.json(user);
   });
 

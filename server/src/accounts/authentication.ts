@@ -1,6 +1,6 @@
 import type { Request, RequestHandler, Response } from 'express';
 import type { ServerDependencies } from '../dependencies';
-import { createNotFoundError, HttpError } from '../http/http-error';
+import { createHttpError, createNotFoundError } from '../http/http-error';
 import { findSessionCaller, type Caller } from './session-queries';
 import { createTokenSigner } from './tokens';
 
@@ -16,10 +16,6 @@ export interface Authentication {
   resolveAccessToken(token: string): Promise<Caller | null>;
 }
 
-export function createUnauthorizedError(): HttpError {
-  return new HttpError(401, 'unauthorized', 'A valid token is required.');
-}
-
 /** Returns null for a guest. */
 export function findCaller(response: Response): Caller | null {
   return response.locals.caller ?? null;
@@ -27,7 +23,7 @@ export function findCaller(response: Response): Caller | null {
 
 export function getCaller(response: Response): Caller {
   const caller = findCaller(response);
-  if (!caller) throw createUnauthorizedError();
+  if (!caller) throw createHttpError('unauthorized');
   return caller;
 }
 

@@ -1,6 +1,6 @@
 import type { AuthSession, User } from '@stuti/types';
 import type { Queryable } from '../database/pool';
-import { createUnauthorizedError } from './authentication';
+import { createHttpError } from '../http/http-error';
 import { deleteSession, insertSession, recordRefresh } from './session-queries';
 import { createTokenSigner } from './tokens';
 import { findUser } from './user-queries';
@@ -23,13 +23,13 @@ export function createSessionService(database: Queryable, tokenSecret: string): 
 
     async refreshSession(refreshToken) {
       const claims = await signer.verifyRefreshToken(refreshToken);
-      if (!claims) throw createUnauthorizedError();
+      if (!claims) throw createHttpError('unauthorized');
       const userId = await recordRefresh(database, claims);
       const user = userId && (await findUser(database, userId));
       if (!user) {
         // A retired token in use means that it was copied, so the session ends for both holders.
         await deleteSession(database, claims.sessionId);
-        throw createUnauthorizedError();
+        throw createHttpError('unauthorized');
       }
       return { ...(await signer.signTokens(claims.sessionId, claims.generation + 1)), user };
     },

@@ -2,7 +2,7 @@ import { createHmac, randomInt } from 'node:crypto';
 import { CODE_LENGTH } from '@stuti/core/accounts/sign-in-rules';
 import type { UiLanguage } from '@stuti/types';
 import type { ServerDependencies } from '../dependencies';
-import { HttpError } from '../http/http-error';
+import { createHttpError, HttpError } from '../http/http-error';
 import { consumeCode, deleteCodes, insertCode } from './code-queries';
 import { createSendQuota } from './send-quota';
 
@@ -49,7 +49,7 @@ export function createCodeService(dependencies: ServerDependencies): CodeService
     async redeemCode(email, code) {
       const emailHash = hashValue(email);
       if (!(await consumeCode(database, emailHash, hashValue(`${email}:${code}`)))) {
-        throw new HttpError(401, 'invalid_code', 'code is wrong, expired or already used.');
+        throw createHttpError('invalid_code');
       }
       await quota.reset(emailHash);
     },

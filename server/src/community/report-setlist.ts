@@ -1,5 +1,5 @@
 import { runTransaction, type Database, type Queryable } from '../database/pool';
-import { createNotFoundError, HttpError } from '../http/http-error';
+import { createHttpError, createNotFoundError } from '../http/http-error';
 import { findVisibleSetlist } from '../user-data/setlist-queries';
 import { markSetlistChanged } from '../user-data/setlist-writes';
 
@@ -24,7 +24,7 @@ async function insertReport(
   const setlist = await findVisibleSetlist(client, setlistId, userId);
   if (!setlist) throw createNotFoundError('Setlist');
   if (setlist.ownerId === userId) {
-    throw new HttpError(400, 'invalid_input', 'An owner cannot report their own setlist.');
+    throw createHttpError('invalid_input', 'An owner cannot report their own setlist.');
   }
   await client.query(
     'INSERT INTO setlist_reports (setlist_id, user_id, reason) VALUES ($1, $2, $3)',

@@ -18,10 +18,9 @@ import type { Schema } from 'yup';
 import { getCaller } from '../accounts/authentication';
 import type { SongWrite } from '../catalog/save-songs';
 import type { Database, Queryable } from '../database/pool';
-import { createNotFoundError } from '../http/http-error';
+import { createHttpError, createNotFoundError } from '../http/http-error';
 import { getIdParameter, parseInput } from '../http/validation';
 import { runCatalogTransaction } from './catalog-transaction';
-import { createCurationError } from './curation-error';
 import { mergeRestoredSong } from './duplicates/automatic-merges';
 import { separateLaterDuplicates, separateDuplicate } from './duplicates/undo-merge';
 import {
@@ -50,7 +49,7 @@ export function createEditorSongRouter(database: Database, requireEditor: Reques
       const editorId = getCaller(response).userId;
       const editorSong = await runCatalogTransaction(database, async (client) => {
         const { song } = await getEditorSong(client, getIdParameter(request));
-        if (song.updatedAt !== input.baseUpdatedAt) throw createCurationError('stale_song');
+        if (song.updatedAt !== input.baseUpdatedAt) throw createHttpError('stale_song');
         const changedSong = await changeSong({ client, song, input, editorId });
         const savedSong = await writeSong(client, changedSong, { kind, editorId });
         if (isRestoration(song, savedSong)) await mergeRestoredSong(client, savedSong);
@@ -97,7 +96,7 @@ export function createEditorSongRouter(database: Database, requireEditor: Reques
     requireEditor,
     createChangeHandler('restore', songRestoreSchema, ({ song, input }) => {
       const restoredSong = createRestoredSong(song, input.permission);
-      if (!restoredSong) throw createCurationError('permission_required');
+      if (!restoredSong) throw createHttpError('permission_required');
       return restoredSong;
     }),
   );

@@ -3,7 +3,7 @@ import type { RevisionOptions, Song } from '@stuti/types';
 import { lockCatalog, saveSongs, type SongWrite } from '../catalog/save-songs';
 import { findSong, SONG_COLUMNS } from '../catalog/song-queries';
 import type { Queryable } from '../database/pool';
-import { createCurationError } from './curation-error';
+import { createHttpError } from '../http/http-error';
 import { getFingerprint, saveFingerprints } from './fingerprint-queries';
 
 /** Stores the current version of each song, unless it is already a revision. */
@@ -47,7 +47,7 @@ export async function writeSong(
   const storedSong = await findStoredSong();
   const isMerged = storedSong !== null && storedSong.id !== song.id;
   const isStale = options.baseUpdatedAt && options.baseUpdatedAt !== storedSong?.updatedAt;
-  if (isMerged || isStale) throw createCurationError('stale_song');
+  if (isMerged || isStale) throw createHttpError('stale_song');
   const variantLines = pruneVariantLines(song, storedSong?.body);
   await saveSongRevisions(client, [{ ...song, variantLines }], options);
   await saveFingerprints(client, [getFingerprint(song)]);

@@ -2,7 +2,7 @@ import type { ErrorResponse } from '@stuti/types';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ValidationError } from 'yup';
-import { HttpError } from './http-error';
+import { createHttpError, HttpError } from './http-error';
 
 type ThrownError = Error & { code?: string; status?: number };
 
@@ -17,11 +17,11 @@ const INVALID_TEXT_CODES = ['22021', '22P05'];
 function convertToHttpError(error: ThrownError): HttpError {
   if (error instanceof HttpError) return error;
   const { code = '', status = 500, message } = error;
-  if (ValidationError.isError(error)) return new HttpError(400, 'invalid_input', message);
+  if (ValidationError.isError(error)) return createHttpError('invalid_input', message);
   if (status === 413) return new HttpError(413, 'payload_too_large', message);
   if (status < 500) return new HttpError(status, 'invalid_input', message);
   if (INVALID_TEXT_CODES.includes(code)) {
-    return new HttpError(400, 'invalid_input', 'Text must not contain NUL characters.');
+    return createHttpError('invalid_input', 'Text must not contain NUL characters.');
   }
   if (UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message)) {
     return new HttpError(503, 'unavailable', 'The database is unavailable. Retry the request.');

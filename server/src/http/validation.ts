@@ -1,6 +1,6 @@
 import type { Request } from 'express';
 import { ValidationError, type Schema } from 'yup';
-import { createNotFoundError, HttpError } from './http-error';
+import { createHttpError, createNotFoundError } from './http-error';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
@@ -11,7 +11,7 @@ export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value 
   } catch (error) {
     // yup's casts throw a TypeError on some wrongly typed JSON, such as an object for a string.
     const message = ValidationError.isError(error) ? error.message : 'A field has the wrong type.';
-    throw new HttpError(400, 'invalid_input', message);
+    throw createHttpError('invalid_input', message);
   }
 }
 

@@ -7,9 +7,9 @@ import {
 import { createInitialState } from '@stuti/core/projector/session-state';
 import type { ProjectorHandlers, ProjectorState } from '@stuti/types';
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
-import { createUnauthorizedError, type Authentication } from '../accounts/authentication';
+import { type Authentication } from '../accounts/authentication';
 import type { Database } from '../database/pool';
-import { HttpError } from '../http/http-error';
+import { createHttpError, HttpError } from '../http/http-error';
 import { tryConsumeQuota } from '../http/rate-limiter';
 import { parseInput } from '../http/validation';
 import type { JoinThrottle } from './join-throttle';
@@ -43,7 +43,7 @@ export function createSessionHandlers(
   async function authenticateHost(): Promise<string> {
     const { token } = socket.handshake.auth;
     const caller = typeof token === 'string' && (await authentication.resolveAccessToken(token));
-    if (!caller) throw createUnauthorizedError();
+    if (!caller) throw createHttpError('unauthorized');
     socket.data.userId = caller.userId;
     return caller.userId;
   }

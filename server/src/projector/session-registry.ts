@@ -2,7 +2,7 @@ import { isSessionCode } from '@stuti/core/projector/session-code';
 import type { StateUpdate } from '@stuti/core/projector/session-schemas';
 import { applyStateUpdate } from '@stuti/core/projector/session-state';
 import type { Database } from '../database/pool';
-import { SESSION_NOT_FOUND_ERROR } from './session-errors';
+import { createSessionNotFoundError, getErrorPayload } from './session-errors';
 import { deleteSession, findSessions, type ProjectorSession } from './session-queries';
 import type { SocketServer } from './socket-types';
 import type { StateWriter } from './state-writer';
@@ -91,7 +91,7 @@ export class SessionRegistry {
 
   private closeRoom(code: string): void {
     this.sessions.delete(code);
-    this.io.local.to(code).emit('session:error', SESSION_NOT_FOUND_ERROR);
+    this.io.local.to(code).emit('session:error', getErrorPayload(createSessionNotFoundError()));
     this.io.local.in(code).socketsLeave(code);
   }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DAILY_LIMITS, SUBMISSION_ERRORS } from '@stuti/core/submissions/submission-rules';
+import { DAILY_LIMITS } from '@stuti/core/submissions/submission-rules';
 import type {
   ContributionContent,
   Submission,
@@ -7,7 +7,7 @@ import type {
   SuggestionContent,
 } from '@stuti/types';
 import { runTransaction, type Database, type Queryable } from '../database/pool';
-import { HttpError } from '../http/http-error';
+import { createHttpError } from '../http/http-error';
 import { findSubmission } from './submission-queries';
 
 interface NewSubmission {
@@ -43,13 +43,12 @@ export function createSubmission(
        ON CONFLICT (id) DO NOTHING`,
       [id, userId, kind, content],
     );
-    if ((await countRecentSubmissions(client, userId, kind)) > DAILY_LIMITS[kind]) {
-      const [status, code, message] = SUBMISSION_ERRORS.dailyLimit[kind];
-      throw new HttpError(status, code, message);
-    }
+    const { maxCount, errorCode } = DAILY_LIMITS[kind];
+    const recentCount = await countRecentSubmissions(client, userId, kind);
+    if (recentCount > maxCount) throw createHttpError(errorCode);
     const submission = await findSubmission(client, id);
     if (submission?.userId !== userId || submission.kind !== kind) {
-      throw new HttpError(...SUBMISSION_ERRORS.idInUse);
+      throw createHttpError('invalid_input', 'id belongs to another record.');
     }
     return submission;
   });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { planApproval } from '@stuti/core/submissions/plan-approval';
-import { isOpenSubmission, SUBMISSION_ERRORS } from '@stuti/core/submissions/submission-rules';
+import { isOpenSubmission } from '@stuti/core/submissions/submission-rules';
 import type { Approval, Submission } from '@stuti/types';
 import { lockCatalog } from '../catalog/save-songs';
 import { findSong } from '../catalog/song-queries';
 import { writeSong } from '../curation/write-song';
 import { runTransaction, type Database, type Queryable } from '../database/pool';
-import { createNotFoundError, HttpError } from '../http/http-error';
+import { createHttpError, createNotFoundError } from '../http/http-error';
 import { findTargetSong } from './review-queue';
 import { findSubmission } from './submission-queries';
 
@@ -23,7 +23,7 @@ async function lockOpenSubmission(client: Queryable, id: string): Promise<Submis
   await client.query('SELECT FROM submissions WHERE id = $1 FOR UPDATE', [id]);
   const submission = await findSubmission(client, id);
   if (!submission) throw createNotFoundError('Submission');
-  if (!isOpenSubmission(submission)) throw new HttpError(...SUBMISSION_ERRORS.alreadyReviewed);
+  if (!isOpenSubmission(submission)) throw createHttpError('already_reviewed');
   return submission;
 }
 
@@ -51,7 +51,7 @@ export function approveSubmission(
 
     const targetSong = await findTargetSong(client, submission);
     const plan = planApproval({ submission, approval, targetSong, newSongId: randomUUID() });
-    if (!plan) throw new HttpError(...SUBMISSION_ERRORS.staleCorrection);
+    if (!plan) throw createHttpError('stale_correction');
     const kind = targetSong ? 'correction' : 'contribution';
     if (plan.song) await writeSong(client, plan.song, { kind, editorId });
     return saveDecision(client, submission, { ...plan, reason: null });

@@ -1,6 +1,6 @@
 import type { SetlistRecord } from '@stuti/core/sync/user-data';
 import type { Queryable } from '../database/pool';
-import { createRefusalError } from './refusal-error';
+import { createHttpError } from '../http/http-error';
 import type { UserTransaction } from './revisions';
 import { SETLIST_COLUMNS } from './setlist-queries';
 
@@ -78,7 +78,7 @@ export async function saveSetlistRecords(
     JSON.stringify(setlistRows),
   ]);
   // Another user created a setlist with the same id after this transaction looked for it.
-  if (rowCount !== setlists.length) throw createRefusalError('setlist_id_taken');
+  if (rowCount !== setlists.length) throw createHttpError('setlist_id_taken');
   const itemRows = setlists.flatMap(({ id, items }) =>
     items.map((item) => ({ ...item, setlistId: id })),
   );

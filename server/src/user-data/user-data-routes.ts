@@ -10,7 +10,7 @@ import { Router, type RequestHandler } from 'express';
 import { createAuthentication, getCaller } from '../accounts/authentication';
 import { runTransaction, type Database } from '../database/pool';
 import type { ServerDependencies } from '../dependencies';
-import { HttpError } from '../http/http-error';
+import { createHttpError } from '../http/http-error';
 import { getIdParameter, parseInput } from '../http/validation';
 import { listFavorites } from './favorite-queries';
 import { listHistory } from './history-queries';
@@ -39,7 +39,7 @@ export function createUserDataRouter(dependencies: ServerDependencies): Router {
     const input = parseInput(syncRequestSchema, request.body);
     // Another browser tab can switch accounts while this one still holds queued edits.
     if (input.userId !== getCaller(response).userId) {
-      throw new HttpError(409, 'account_mismatch', "userId must be the caller's id.");
+      throw createHttpError('account_mismatch');
     }
     response.json(await syncUserData(database, input));
   });

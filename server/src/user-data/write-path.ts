@@ -8,9 +8,9 @@ import {
 import { createUserData, replaceRecords } from '@stuti/core/sync/user-data';
 import type { UserDataChange } from '@stuti/types';
 import type { Queryable } from '../database/pool';
+import { createHttpError } from '../http/http-error';
 import { loadFavoriteRecords, saveFavoriteRecords } from './favorite-queries';
 import { loadHistoryRecords, saveHistoryRecords } from './history-queries';
-import { createRefusalError } from './refusal-error';
 import type { UserTransaction } from './revisions';
 import {
   deleteSetlistRecords,
@@ -94,7 +94,7 @@ export async function writeChanges(
   const edits = changes.map((change) => ({ id: randomUUID(), updatedAt: transaction.now, change }));
   const batch = await writeEdits(transaction, edits);
   for (const { refusalCode } of batch.receipts) {
-    if (refusalCode) throw createRefusalError(refusalCode);
+    if (refusalCode) throw createHttpError(refusalCode);
   }
   return batch;
 }

@@ -2,8 +2,7 @@ import { listReplacements } from '@stuti/core/curation/adjust-setlist-item';
 import { isWithinSongLimits } from '@stuti/core/catalog/song-record-schema';
 import { mergeSongs } from '@stuti/core/curation/merge-songs';
 import type { Queryable } from '../../database/pool';
-import { createNotFoundError } from '../../http/http-error';
-import { createCurationError } from '../curation-error';
+import { createHttpError, createNotFoundError } from '../../http/http-error';
 import { findStoredSongs } from '../editor-song-queries';
 import { getFingerprint, saveFingerprints } from '../fingerprint-queries';
 import { adjustSetlists } from './adjust-setlists';
@@ -22,7 +21,7 @@ export async function mergePair(
   const kept = storedSongs.get(keptSongId)!.song;
   const duplicate = storedSongs.get(songIds.find((id) => id !== keptSongId)!)!.song;
   const merge = { kept, duplicates: [duplicate], merged: mergeSongs(kept, duplicate) };
-  if (!isWithinSongLimits(merge.merged)) throw createCurationError('merge_too_large');
+  if (!isWithinSongLimits(merge.merged)) throw createHttpError('merge_too_large');
   await adjustSetlists(client, listReplacements(merge));
   await saveMerges(client, [merge], editorId);
   await saveFingerprints(client, [{ ...getFingerprint(duplicate), songId: keptSongId }]);

@@ -4,14 +4,14 @@ import { isSystemFile, readSongFile } from '@stuti/formats/read-song-file';
 import { listArchiveEntries } from '@stuti/formats/readers/read-archive';
 import type { FileReport } from '@stuti/types';
 import type { Queryable } from '../../database/pool';
-import { HttpError } from '../../http/http-error';
+import { createHttpError } from '../../http/http-error';
 import { lockBatch } from './batch-queries';
 import { addEntries } from './entry-queries';
 
 const ENTRIES_PER_STATEMENT = 200;
 
 function refuseBundle({ message }: Error): never {
-  throw new HttpError(400, 'invalid_input', `The body must be a zip of files: ${message}`);
+  throw createHttpError('invalid_input', `The body must be a zip of files: ${message}`);
 }
 
 async function* readBundle(bundle: Buffer): AsyncGenerator<FileReport> {

@@ -1,8 +1,7 @@
 import type { ImportBatch, ImportBatchDetail, ImportStatus, Page } from '@stuti/types';
 import type { Database, Queryable } from '../../database/pool';
 import { queryPage } from '../../database/query-page';
-import { createNotFoundError } from '../../http/http-error';
-import { createCurationError } from '../curation-error';
+import { createHttpError, createNotFoundError } from '../../http/http-error';
 
 export interface LockedBatch {
   status: ImportStatus;
@@ -71,7 +70,7 @@ export async function lockBatch(
     [batchId],
   );
   if (rows.length === 0) throw createNotFoundError('Import');
-  if (!allowedStatuses.includes(rows[0].status)) throw createCurationError('wrong_import_status');
+  if (!allowedStatuses.includes(rows[0].status)) throw createHttpError('wrong_import_status');
   return rows[0];
 }
 

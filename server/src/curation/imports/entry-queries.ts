@@ -13,8 +13,7 @@ import type {
 } from '@stuti/types';
 import type { Database, Queryable } from '../../database/pool';
 import { queryPage } from '../../database/query-page';
-import { createNotFoundError } from '../../http/http-error';
-import { createCurationError } from '../curation-error';
+import { createHttpError, createNotFoundError } from '../../http/http-error';
 import { lockBatch } from './batch-queries';
 
 const ENTRY_COLUMNS =
@@ -41,7 +40,7 @@ export async function addEntries(
 ): Promise<void> {
   const { entryCount } = await lockBatch(client, batchId, ['preview']);
   if (entryCount + entries.length > MAX_IMPORT_ENTRY_COUNT)
-    throw createCurationError('import_too_large');
+    throw createHttpError('import_too_large');
   const rows = entries.map((entry, offset) => ({ ...entry, index: entryCount + offset }));
   await client.query(
     `INSERT INTO import_entries

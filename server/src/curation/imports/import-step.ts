@@ -4,7 +4,7 @@ import type { SongRecord } from '@stuti/types';
 import { importSongBatch } from '../../catalog/import-songs';
 import { lockCatalog } from '../../catalog/save-songs';
 import type { Queryable } from '../../database/pool';
-import { createCurationError } from '../curation-error';
+import { createHttpError } from '../../http/http-error';
 import { mergeImportedSongs } from '../duplicates/automatic-merges';
 import { findStoredSongs } from '../editor-song-queries';
 import { getBatch, lockBatch, updateBatch } from './batch-queries';
@@ -18,7 +18,7 @@ interface PendingEntry {
 async function assertLanguagesKnown(client: Queryable, batchId: string): Promise<void> {
   const { languageQuestions } = await getBatch(client, batchId);
   if (languageQuestions.some(({ unansweredCount }) => unansweredCount > 0)) {
-    throw createCurationError('language_required');
+    throw createHttpError('language_required');
   }
 }
 

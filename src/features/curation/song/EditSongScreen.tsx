@@ -1,4 +1,4 @@
-import { CURATION_ERRORS } from '@stuti/core/curation/curation-errors';
+import { API_ERRORS } from '@stuti/core/api/api-errors';
 import { mergeSongDrafts } from '@stuti/core/submissions/merge-drafts';
 import { listChangedFields } from '@stuti/core/submissions/song-draft';
 import type { Song, SongDraft } from '@stuti/types';
@@ -54,7 +54,7 @@ function EditSongForm({ song }: { song: Song }): ReactElement {
     const { draft } = mergeSongDrafts({ base, edited: latestSong, current: songDraft });
     await form.setValues({ ...toSongFormValues(draft), initialDraft: latestSong });
     setOtherEdit({ before: base, after: latestSong });
-    const [status, message] = CURATION_ERRORS.stale_song;
+    const [status, message] = API_ERRORS.stale_song;
     throw new ApiError(status, 'stale_song', message);
   }
 
