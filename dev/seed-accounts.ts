@@ -6,8 +6,6 @@ import { createSetlist } from '@stuti/server/user-data/setlist-writes';
 import { DEV_LOGINS, SAMPLE_SETLISTS, type SampleAccount } from './sample-accounts';
 import { SAMPLE_SUBMISSIONS } from './sample-submissions';
 
-export { DEV_LOGINS };
-
 async function seedAccount(
   database: Database,
   { email, displayName, role }: SampleAccount,

@@ -16,7 +16,7 @@ export function createMemoryApi(database: MemoryDatabase, tokens?: AccessTokenPr
   const context = createMemoryContext(database, tokens);
   return {
     catalog: createMemoryCatalogApi(context),
-    chords: createMemoryChordApi(context),
+    chords: createMemoryChordApi(),
     downloads: createMemoryDownloadApi(context),
     account: createMemoryAccountApi(context),
     userData: createMemoryUserDataApi(context),

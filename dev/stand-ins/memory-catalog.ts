@@ -3,14 +3,14 @@ import { createResultPage } from '@stuti/core/catalog/song-results';
 import type { FacetListing, Page, Song, SongFilters, SongQuery, SongResult } from '@stuti/types';
 import type { MemoryDatabase } from './memory-database';
 
-export interface MemorySongChange {
+interface MemorySongChange {
   revision: number;
   song: Song;
   isRemoval: boolean;
 }
 
 /** Follows `database.songs` by object identity, as the server follows its table by revision. */
-export class MemoryCatalog {
+class MemoryCatalog {
   private readonly index = new CatalogIndex();
   private readonly indexedSongs = new Map<string, Song>();
   private readonly changes: MemorySongChange[] = [];

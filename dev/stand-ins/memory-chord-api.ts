@@ -1,10 +1,9 @@
 import { createSinglePage } from '@stuti/core/api/paging';
 import { findChordShapes } from '@stuti/core/music/chord-diagrams';
 import type { ChordApi } from '@/services/api/chord-api';
-import { type MemoryContext } from './memory-context';
 import { createNotFoundError } from './memory-errors';
 
-export function createMemoryChordApi(_context: MemoryContext): ChordApi {
+export function createMemoryChordApi(): ChordApi {
   return {
     async listShapes(symbol) {
       const items = findChordShapes(symbol);

@@ -8,11 +8,10 @@ import { findMemorySong } from './memory-songs';
 export function findMemoryLikelyDuplicates(
   database: MemoryDatabase,
   draft: SongText,
-  excludedSongId?: string | null,
 ): Promise<SongSummary[]> {
   const catalog: CatalogReader = {
     listSongs: (query) => getMemoryCatalog(database).listSongs(query),
     findSong: (id) => findMemorySong(database, id),
   };
-  return searchLikelyDuplicates(catalog, draft, excludedSongId);
+  return searchLikelyDuplicates(catalog, draft);
 }

@@ -27,12 +27,11 @@ export function getRevisionTables(database: MemoryDatabase): RevisionTables {
 export function writeMemorySong(
   database: MemoryDatabase,
   { permission, ...song }: Song & { permission?: string | null },
-  { kind, editorId, baseUpdatedAt }: RevisionOptions,
+  { kind, editorId }: RevisionOptions,
 ): Song {
   const { revisions, permissionsBySongId } = getRevisionTables(database);
   const storedSong = database.songs.get(song.id);
-  const isStale = baseUpdatedAt && baseUpdatedAt !== storedSong?.updatedAt;
-  if (isStale || database.mergedSongIds.has(song.id)) throw createApiError('stale_song');
+  if (database.mergedSongIds.has(song.id)) throw createApiError('stale_song');
   if (storedSong && !revisions.some((revision) => revision.song === storedSong)) {
     revisions.push({ kind: 'import', editorId: null, song: storedSong });
   }

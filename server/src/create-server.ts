@@ -20,7 +20,7 @@ const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const IDLE_CONNECTION_POLL_MS = 50;
 
-export interface StutiServer {
+interface StutiServer {
   httpServer: HttpServer;
   /** Stops accepting connections, and resolves when the requests in progress have finished. */
   close(): Promise<void>;

@@ -14,7 +14,7 @@ import {
 } from '../support/sign-in';
 import { startTestServer } from '../support/test-server';
 
-export interface Backend {
+interface Backend {
   guestApi: Api;
   addSongs(songs: SongRecord[]): Promise<unknown>;
   /** Signs a new user in. */

@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { SessionManager } from '@/services/session/session-manager';
 import { createSessionState } from '@/services/session/session-state';
 
-export const FIXED_ACCESS_TOKEN = 'fixed-access-token';
+const FIXED_ACCESS_TOKEN = 'fixed-access-token';
 
-export const FIXED_USER: User = {
+const FIXED_USER: User = {
   id: '5f0c1d52-7c1e-4b6a-9a43-0d3e8b7a6c21',
   email: 'asha@stuti.test',
   displayName: 'Asha',

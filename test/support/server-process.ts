@@ -13,8 +13,6 @@ const { scripts } = JSON.parse(readFileSync('package.json', 'utf8'));
 const NODE_FLAGS: string[] = scripts.start.match(/--\S+/g);
 const PINO_ERROR_LEVEL = 50;
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 export async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');
   await once(listener, 'listening');

@@ -4,7 +4,7 @@ import { createTestMember } from './test-member';
 
 const ITEMS_PER_LISTED_SETLIST = 6;
 
-export interface WorkloadSize {
+interface WorkloadSize {
   setlistCount: number;
   itemCount: number;
 }

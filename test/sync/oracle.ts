@@ -25,7 +25,7 @@ function prefixFields(prefix: string, fields: object) {
 }
 
 /** An absent register stands for false. */
-export function readRegisters({ setlists, favorites, histories }) {
+function readRegisters({ setlists, favorites, histories }) {
   const entries = [];
   for (const { id, items, ...fields } of setlists.values()) {
     entries.push([`exists/${id}`, true], ...prefixFields(id, fields));

@@ -3,7 +3,7 @@ import { writeChordPro } from './writers/write-chordpro';
 import { writeJsonLine } from './writers/write-json-line';
 import { writeOpenLyrics } from './writers/write-openlyrics';
 
-export interface SongFile {
+interface SongFile {
   name: string;
   mimeType: string;
   content: string;

@@ -1,6 +1,6 @@
 export type FontFace = 'sans' | 'sansBold' | 'serif' | 'serifBold' | 'serifItalic';
 
-export interface TypeStyle {
+interface TypeStyle {
   face: FontFace;
   fontSize: number;
   lineHeight: number;

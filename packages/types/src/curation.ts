@@ -17,8 +17,6 @@ export interface RevisionOptions {
   kind: RevisionKind;
   /** Null for a change that a command or a rule made. */
   editorId: string | null;
-  /** The `updatedAt` of the version that the change was made to. A stale one is refused. */
-  baseUpdatedAt?: string;
 }
 
 export interface SongRevision {

@@ -6,7 +6,7 @@ const EMAIL_DAILY_LIMIT = { name: 'code-daily', maxCount: 20, windowSeconds: 24 
 // Sized for a congregation that signs in on one Wi-Fi network.
 export const ADDRESS_LIMIT = { name: 'code-address', maxCount: 1000, windowSeconds: 60 * 60 };
 
-export interface SendQuota {
+interface SendQuota {
   tryConsume(emailHash: string, addressHash: string): Promise<boolean>;
   /** Returns the email's quota for a mail that was not sent. */
   refund(emailHash: string): Promise<void>;

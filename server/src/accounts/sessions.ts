@@ -7,7 +7,7 @@ import { findUser } from './user-queries';
 
 const FIRST_GENERATION = 1;
 
-export interface SessionService {
+interface SessionService {
   startSession(user: User): Promise<AuthSession>;
   refreshSession(refreshToken: string): Promise<AuthSession>;
   revokeSession(refreshToken: string): Promise<void>;

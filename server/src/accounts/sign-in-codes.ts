@@ -6,7 +6,7 @@ import { createHttpError, HttpError } from '../http/http-error';
 import { consumeCode, deleteCodes, insertCode } from './code-queries';
 import { createSendQuota } from './send-quota';
 
-export interface CodeService {
+interface CodeService {
   sendCode(email: string, language: UiLanguage, clientAddress: string): Promise<void>;
   /** Throws unless `code` is valid for `email`. */
   redeemCode(email: string, code: string): Promise<void>;

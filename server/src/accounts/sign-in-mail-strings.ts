@@ -1,7 +1,7 @@
 import { CODE_LIFETIME_MINUTES as MINUTES } from '@stuti/core/accounts/sign-in-rules';
 import type { UiLanguage } from '@stuti/types';
 
-export interface SignInMailStrings {
+interface SignInMailStrings {
   heading: string;
   instruction: string;
   footnote: string;

@@ -4,7 +4,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 const ACCESS_TOKEN_LIFETIME = '15 minutes';
 const ALGORITHM = 'HS256';
 
-export interface AccessClaims {
+interface AccessClaims {
   sessionId: string;
 }
 
@@ -14,12 +14,12 @@ export interface RefreshClaims extends AccessClaims {
   tokenId: string;
 }
 
-export interface TokenPair {
+interface TokenPair {
   accessToken: string;
   refreshToken: string;
 }
 
-export interface TokenSigner {
+interface TokenSigner {
   signTokens(sessionId: string, generation: number): Promise<TokenPair>;
   verifyAccessToken(token: string): Promise<AccessClaims | null>;
   verifyRefreshToken(token: string): Promise<RefreshClaims | null>;

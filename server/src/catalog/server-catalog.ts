@@ -21,7 +21,7 @@ const RESULTS_STATEMENT = `
   ) AS song`;
 
 /** Answers from an index in this process, which catches up with the database before each answer. */
-export class ServerCatalog {
+class ServerCatalog {
   private readonly index = new CatalogIndex();
   private cursor = 0;
   private pendingUpdate: Promise<boolean> | null = null;

@@ -7,7 +7,7 @@ import { selectCollections } from './collections';
 import { downloadCollection, type DownloadedCollection } from './download-collection';
 import type { DownloadOptions } from './github-repository';
 
-export type InstallResult = ImportCounts & MergeCounts & Pick<DownloadedCollection, 'exclusions'>;
+type InstallResult = ImportCounts & MergeCounts & Pick<DownloadedCollection, 'exclusions'>;
 
 /** Nothing is imported unless every file was downloaded. Repeating an install adds no songs. */
 export async function installCollection(

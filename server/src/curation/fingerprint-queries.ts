@@ -4,7 +4,7 @@ import { SongProfile } from '@stuti/core/curation/song-profile';
 import type { Song } from '@stuti/types';
 import type { Queryable } from '../database/pool';
 
-export interface Fingerprint {
+interface Fingerprint {
   songId: string;
   hashes: number[];
 }

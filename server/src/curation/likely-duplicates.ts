@@ -5,14 +5,10 @@ import { getServerCatalog } from '../catalog/server-catalog';
 import { findSong } from '../catalog/song-queries';
 import type { Database } from '../database/pool';
 
-export function findLikelyDuplicates(
-  database: Database,
-  draft: SongText,
-  excludedSongId?: string | null,
-): Promise<SongSummary[]> {
+export function findLikelyDuplicates(database: Database, draft: SongText): Promise<SongSummary[]> {
   const catalog: CatalogReader = {
     listSongs: (query) => getServerCatalog(database).listSongs(query),
     findSong: (id) => findSong(database, id),
   };
-  return searchLikelyDuplicates(catalog, draft, excludedSongId);
+  return searchLikelyDuplicates(catalog, draft);
 }

@@ -46,8 +46,7 @@ export async function writeSong(
   await lockCatalog(client);
   const storedSong = await findStoredSong();
   const isMerged = storedSong !== null && storedSong.id !== song.id;
-  const isStale = options.baseUpdatedAt && options.baseUpdatedAt !== storedSong?.updatedAt;
-  if (isMerged || isStale) throw createHttpError('stale_song');
+  if (isMerged) throw createHttpError('stale_song');
   const variantLines = pruneVariantLines(song, storedSong?.body);
   await saveSongRevisions(client, [{ ...song, variantLines }], options);
   await saveFingerprints(client, [getFingerprint(song)]);

@@ -5,7 +5,7 @@ import {
 } from 'rate-limiter-flexible';
 import type { Database } from '../database/pool';
 
-export interface RateLimit {
+interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;

@@ -9,7 +9,7 @@ import { importAndMergeSongs, type MergeCounts } from '../curation/duplicates/im
 import type { Database } from '../database/pool';
 import { streamSongs, type ReadSummary } from './read-summary';
 
-export interface ImportPathOptions extends ImportOptions, ReadOptions {
+interface ImportPathOptions extends ImportOptions, ReadOptions {
   onReport?(report: FileReport): void;
 }
 

@@ -8,7 +8,7 @@ export interface ReadSummary {
   errorCount: number;
 }
 
-export interface SongStream {
+interface SongStream {
   songs: AsyncIterable<SongRecord>;
   /** Grows as `songs` is consumed. */
   summary: ReadSummary;

@@ -9,7 +9,7 @@ import { normalizeTimeSignature } from './time-signature';
 
 const SONG_ID_NAMESPACE = '6f1d0c52-8b0e-4a57-9d53-3c7e5a41b9e2';
 
-export interface CreateSongOptions {
+interface CreateSongOptions {
   /** The recorded right to publish. Without it, a song of unknown rights is hidden. */
   permission?: string;
 }

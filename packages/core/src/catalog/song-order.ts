@@ -12,7 +12,7 @@ export interface CatalogEntry {
   books: BookEntry[];
 }
 
-export type EntryComparator = (left: CatalogEntry, right: CatalogEntry) => number;
+type EntryComparator = (left: CatalogEntry, right: CatalogEntry) => number;
 
 const UNKNOWN_YEAR = 9999;
 

@@ -7,7 +7,7 @@ export const BRACKET_PATTERN = /\[(?!\s*\])([^[\]]+)\]/g;
 
 const MARKER_PATTERN = /^\{([^{}]+)\}/;
 
-export interface SectionMarker {
+interface SectionMarker {
   name: string;
   /** Lyrics typed on the marker's own line. */
   remainder: string;

@@ -1,6 +1,6 @@
 import type { SectionKind } from '@stuti/types';
 
-export interface SectionIdentity {
+interface SectionIdentity {
   kind: SectionKind;
   number: number | null;
 }

@@ -1,7 +1,7 @@
 import type { Chart, ChartSection, SectionKind } from '@stuti/types';
 import { parseSectionName } from './section-name';
 
-export interface ParsedOrder {
+interface ParsedOrder {
   /** Section names, as stored in a song's or setlist item's `order`. */
   order: string[];
   /** Typed words that name no section of the chart. */

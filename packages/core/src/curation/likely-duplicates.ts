@@ -26,12 +26,11 @@ function createQueries({ song, lyrics }: SongProfile<SongText>): SongQuery[] {
 export async function searchLikelyDuplicates(
   catalog: CatalogReader,
   draft: SongText,
-  excludedSongId?: string | null,
 ): Promise<SongSummary[]> {
   const profile = new SongProfile(draft);
   const pages = await Promise.all(createQueries(profile).map((query) => catalog.listSongs(query)));
   const results = pages.flatMap(({ items }) => items.slice(0, RESULTS_PER_QUERY));
-  const ids = [...new Set(results.map(({ id }) => id))].filter((id) => id !== excludedSongId);
+  const ids = [...new Set(results.map(({ id }) => id))];
   const songs = await Promise.all(ids.map((id) => catalog.findSong(id)));
   return songs
     .filter((song) => song !== null)

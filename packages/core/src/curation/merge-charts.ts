@@ -16,7 +16,7 @@ const TRUNCATED_LENGTH_RATIO = 0.85;
 const MIN_OWN_SHINGLE_COUNT = 5;
 const KINDS_BEFORE_VERSE: SectionKind[] = ['intro', 'pre-chorus', 'chorus'];
 
-export interface MergedChart {
+interface MergedChart {
   chart: Chart;
   /** The new name of each section of the base chart. */
   baseSectionNames: string[];

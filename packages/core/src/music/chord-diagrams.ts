@@ -6,7 +6,7 @@ import { findBundledGuitarShapes } from './guitar-shapes';
 import { createPianoShape } from './piano';
 import { createVoicingCheck } from './voicing';
 
-export interface ChordDiagrams {
+interface ChordDiagrams {
   guitarShapes: GuitarShape[];
   /** The slash bass, when no shape has it lowest and `guitarShapes` are those of the plain chord. */
   omittedBass: string | null;

@@ -3,7 +3,7 @@ import { inferKey, isMinorKey, normalizeKey } from './key';
 import { toNashvilleNumber } from './nashville';
 import { getSemitoneOffset, transposeChord, transposeKey } from './transpose';
 
-export interface ChordDisplayOptions {
+interface ChordDisplayOptions {
   originalKey: string;
   /** The key to sound in. Null keeps the original. */
   targetKey: string | null;

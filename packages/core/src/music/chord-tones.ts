@@ -3,7 +3,7 @@ import { simplify, transpose } from '@tonaljs/note';
 import { parseChord, type Chord } from './chord';
 import { getPitchClass } from './pitch';
 
-export interface ChordTone {
+interface ChordTone {
   noteName: string;
   /** Whether a voicing may leave the tone out and still be this chord. */
   isOptional: boolean;

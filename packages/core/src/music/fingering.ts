@@ -4,7 +4,7 @@ import { toPitchClass } from './pitch';
 export type Fingering = Pick<GuitarShape, 'frets' | 'fingers' | 'baseFret'>;
 
 /** One finger's press. It is a barre when it spans several strings. */
-export interface FingerPress {
+interface FingerPress {
   finger: number;
   fret: number;
   firstString: number;

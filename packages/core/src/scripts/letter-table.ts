@@ -10,7 +10,7 @@ const LETTER_GROUPS = {
   extra_consonants: 'consonant',
 } as const;
 
-export interface Letter {
+interface Letter {
   /** A chillu is a Malayalam consonant that has no inherent vowel. */
   kind: 'vowel' | 'vowel-sign' | 'coda' | 'consonant' | 'chillu';
   /** ISO 15919 value. A virama's is empty. */

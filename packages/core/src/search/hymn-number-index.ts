@@ -4,7 +4,7 @@ import { createBookNameMatcher, type HymnNumberQuery } from './hymn-number';
 // The number itself, then its lettered variants, then the numbers that one more digit gives.
 const NUMBER_SUFFIXES = ['', ...'abcdefghijklmnopqrstuvwxyz0123456789'];
 
-export interface NumberedSong {
+interface NumberedSong {
   slot: number;
   book: BookEntry;
 }

@@ -25,7 +25,7 @@ export const NASAL_M = 0xec;
 /** Tamil has one letter for the voiced and the voiceless form of each stop. */
 export const TAMIL_STOPS = { க: 0xd8, ச: 0xd9, ட: 0xda, த: 0xdb, ப: 0xdc };
 
-export interface LatinSpelling {
+interface LatinSpelling {
   /** Letters that people write for the sound. The first is its plain letter. */
   usual: string;
   occasional: string;

@@ -18,7 +18,7 @@ export interface ChordSlot extends TextRange {
 
 export type SlotWord = ChordSlot[];
 
-export interface SlotSection extends Omit<ChartSection, 'lines'> {
+interface SlotSection extends Omit<ChartSection, 'lines'> {
   lines: TextRange[];
 }
 

@@ -27,14 +27,14 @@ interface ApprovalContext {
   newSongId: string;
 }
 
-export interface ApprovalPlan {
+interface ApprovalPlan {
   status: SubmissionStatus;
   songId: string | null;
   /** The song to save, if any. */
   song?: Song & { permission?: string };
 }
 
-export interface RebasedCorrection extends MergedDraft {
+interface RebasedCorrection extends MergedDraft {
   /** The song has been edited since the version that the contributor started from. */
   isStale: boolean;
 }

@@ -1,6 +1,6 @@
 import { string, type StringSchema } from 'yup';
 
-export interface TextLimits {
+interface TextLimits {
   min?: number;
   max: number;
 }

@@ -13,7 +13,7 @@ import { nameSections, type NamedSection } from './name-sections';
 import { readSectionCode } from './section-label';
 import type { DraftSection } from './song-draft';
 
-export type SongChart = Pick<Song, 'body' | 'order' | 'originalKey' | 'capo'>;
+type SongChart = Pick<Song, 'body' | 'order' | 'originalKey' | 'capo'>;
 
 /** Matching repeats to their sections takes quadratic time. */
 const MAX_SECTION_COUNT = 500;

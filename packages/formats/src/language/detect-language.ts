@@ -5,7 +5,7 @@ import {
   type MarkerWords,
 } from './marker-words';
 
-export interface LanguageEvidence {
+interface LanguageEvidence {
   /** ISO 639-1 codes, likeliest first. */
   candidates: string[];
   /** "assumed" is a few plain Latin words, which are English unless a person says otherwise. */

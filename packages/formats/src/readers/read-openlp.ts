@@ -7,7 +7,7 @@ import { findElements, parseRootElement } from '../xml/xml-tree';
 type Row = Record<string, string>;
 
 /** A song whose lyrics are parsed on demand, so that one damaged row fails alone. */
-export interface OpenLpSong {
+interface OpenLpSong {
   title: string;
   readDraft(): SongDraft;
 }

@@ -5,7 +5,7 @@ import { queryPage } from '../../database/query-page';
 import { createNotFoundError } from '../../http/http-error';
 import { findStoredSongs } from '../editor-song-queries';
 
-export interface PairRow {
+interface PairRow {
   id: string;
   reason: DoubtReason;
   songIds: [string, string];

@@ -3,7 +3,7 @@ import type { Database, Queryable } from '../../database/pool';
 import { queryPage } from '../../database/query-page';
 import { createHttpError, createNotFoundError } from '../../http/http-error';
 
-export interface LockedBatch {
+interface LockedBatch {
   status: ImportStatus;
   permission: string | null;
   entryCount: number;
