@@ -26,7 +26,7 @@ interface StutiServer {
   close(): Promise<void>;
 }
 
-// Routes whose responses may be cached set their own header.
+// A cached response would outlive a sign-out, a revoked link or an unpublished setlist.
 const disableCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   next();

@@ -1,3 +1,4 @@
+import { toExportRecord } from '@stuti/core/catalog/export-record';
 import { getSongSummary } from '@stuti/core/catalog/song-results';
 import {
   hiddenSongQuerySchema,
@@ -135,9 +136,7 @@ export function createMemorySongEditingApi({
     },
 
     async exportSongs() {
-      const songs = (await listUnmergedSongs()).map((song): Song =>
-        song.status === 'hidden' ? { ...song, rights: 'unknown' } : song,
-      );
+      const songs = (await listUnmergedSongs()).map(toExportRecord);
       return { songs, progress: 1, nextCursor: null };
     },
   };

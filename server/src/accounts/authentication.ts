@@ -42,8 +42,6 @@ export function createAuthentication({ database, settings }: ServerDependencies)
   }
 
   async function loadMember(request: Request, response: Response): Promise<Caller> {
-    // A browser's HTTP cache outlives sign-out.
-    response.set('Cache-Control', 'no-store');
     await loadCaller(request, response);
     return getCaller(response);
   }

@@ -1,5 +1,6 @@
 import type { Song } from '@stuti/types';
 import type { Queryable } from '../database/pool';
+import { formatTimestampSql } from '../database/timestamp-sql';
 
 /** The select list that yields a SongSummary from the table `songs`. */
 export const SONG_SUMMARY_COLUMNS = `
@@ -12,7 +13,7 @@ export const SONG_COLUMNS = `${SONG_SUMMARY_COLUMNS},
   songs.tempo_bpm AS "tempoBpm", songs.body, songs.section_order AS "order", songs.topics,
   songs.capo, songs.variant_lines AS "variantLines",
   songs.facets, songs.source, songs.rights, songs.copyright, songs.status,
-  to_char(songs.updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt"`;
+  ${formatTimestampSql('songs.updated_at')} AS "updatedAt"`;
 
 const MAX_MERGE_DEPTH = 20;
 

@@ -1,15 +1,16 @@
 import { createWriteStream, mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { toExportRecord } from '@stuti/core/catalog/export-record';
 import { idSchema } from '@stuti/core/text/id-schema';
 import { writeSongFile } from '@stuti/formats/write-song-file';
 import type { ExportFormat, SongRecord } from '@stuti/types';
 import { findSong } from '../catalog/song-queries';
 import type { Database } from '../database/pool';
 import { OperatorError } from '../operations/operator-error';
-import { streamCatalog, toExportRecord } from '../song-files/export-songs';
+import { streamCatalog } from '../song-files/export-songs';
 import { formatCount } from '../song-files/report-messages';
-import { runWithDatabase } from './catalog-database';
+import { runWithDatabase } from './run-with-database';
 import { resolveTypedPath } from './catalog-terminal';
 
 type SongPages = AsyncIterable<SongRecord[]> | SongRecord[][];

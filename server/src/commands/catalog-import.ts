@@ -1,6 +1,6 @@
 import { importSongPaths } from '../song-files/import-song-paths';
 import { formatCount } from '../song-files/report-messages';
-import { runWithDatabase } from './catalog-database';
+import { runWithDatabase } from './run-with-database';
 import {
   clearProgress,
   formatImportCounts,

@@ -2,7 +2,7 @@ import type { Collection } from '../collections/collection';
 import { selectCollections } from '../collections/collections';
 import { installCollection } from '../collections/install-collections';
 import type { Database } from '../database/pool';
-import { runWithDatabase } from './catalog-database';
+import { runWithDatabase } from './run-with-database';
 import {
   clearProgress,
   formatImportCounts,

@@ -1,9 +1,8 @@
 import { emailSchema } from '@stuti/core/accounts/account-schemas';
 import { program } from 'commander';
 import { setUserRole } from '../accounts/user-queries';
-import { getDatabaseUrl } from '../database/database-url';
-import { openDatabase } from '../database/open-database';
 import { OperatorError, runCommand } from '../operations/operator-error';
+import { runWithDatabase } from './run-with-database';
 
 async function changeRole(emailArgument: string, options: { remove?: boolean }): Promise<void> {
   if (!emailSchema.isValidSync(emailArgument)) {
@@ -11,8 +10,7 @@ async function changeRole(emailArgument: string, options: { remove?: boolean }):
   }
   const email = emailSchema.cast(emailArgument);
   const role = options.remove ? 'member' : 'editor';
-  const database = await openDatabase(getDatabaseUrl());
-  const hasAccount = await setUserRole(database, email, role).finally(() => database.end());
+  const hasAccount = await runWithDatabase((database) => setUserRole(database, email, role));
   if (!hasAccount) {
     throw new OperatorError(`No account has the email ${email}. Sign in with it once, then retry.`);
   }

@@ -20,8 +20,7 @@ import { reportSetlist } from './report-setlist';
 
 function sendSharedSetlist(response: Response, setlist: SharedSetlist | null): void {
   if (!setlist) throw createNotFoundError('Setlist');
-  // No cache may go on serving a setlist that was revoked, unpublished or hidden.
-  response.set('Cache-Control', 'no-store').json(setlist);
+  response.json(setlist);
 }
 
 export function createCommunityRouter(dependencies: ServerDependencies): Router {

@@ -1,8 +1,7 @@
+import { UUID_PATTERN } from '@stuti/core/text/id-schema';
 import type { Request } from 'express';
 import { ValidationError, type Schema } from 'yup';
 import { createHttpError, createNotFoundError } from './http-error';
-
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 /** Validates a request body or query, and answers 400 when it does not fit the schema. */
 export function parseInput<Value>(schema: Schema<Value>, input: unknown): Value {

@@ -1,9 +1,10 @@
-import { mapTopicsToFacets } from '@stuti/core/catalog/facets';
+import { toExportRecord } from '@stuti/core/catalog/export-record';
 import type { ExportPage, Song, SongRecord } from '@stuti/types';
 import { SONG_COLUMNS } from '../catalog/song-queries';
 import type { Queryable } from '../database/pool';
 
 const PAGE_SIZE = 1000;
+const ID_PREFIX_LENGTH = 4;
 
 /** Yields every song but merged duplicates, a page in memory at a time. */
 export async function* streamCatalog(database: Queryable): AsyncGenerator<SongRecord[]> {
@@ -19,8 +20,7 @@ export async function* streamCatalog(database: Queryable): AsyncGenerator<SongRe
 export async function getExportPage(database: Queryable, cursor?: string): Promise<ExportPage> {
   const songs = await listSongsAfter(database, cursor ?? null);
   const nextCursor = songs.length === PAGE_SIZE ? songs[PAGE_SIZE - 1].id : null;
-  // Ids are spread evenly and exported in order, which spares a count of the whole table.
-  const progress = nextCursor ? parseInt(nextCursor.slice(0, 4), 16) / 0x10000 : 1;
+  const progress = nextCursor ? estimateProgress(nextCursor) : 1;
   return { songs: songs.map(toExportRecord), nextCursor, progress };
 }
 
@@ -34,13 +34,7 @@ async function listSongsAfter(database: Queryable, id: string | null): Promise<S
   return rows;
 }
 
-/** A song file has no status and no facets, so they are expressed as rights and topics. */
-export function toExportRecord(song: Song): SongRecord {
-  const derivedSlugs = mapTopicsToFacets(song.topics).map(({ slug }) => slug);
-  const addedFacets = song.facets.filter(({ slug }) => !derivedSlugs.includes(slug));
-  return {
-    ...song,
-    topics: [...song.topics, ...addedFacets.map(({ name }) => name)],
-    rights: song.status === 'hidden' ? 'unknown' : song.rights,
-  };
+/** Ids are spread evenly and exported in order, which spares a count of the whole table. */
+function estimateProgress(lastId: string): number {
+  return parseInt(lastId.slice(0, ID_PREFIX_LENGTH), 16) / 16 ** ID_PREFIX_LENGTH;
 }

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { planApproval } from '@stuti/core/submissions/plan-approval';
 import { isOpenSubmission } from '@stuti/core/submissions/submission-rules';
 import type { Approval, Submission } from '@stuti/types';
-import { lockCatalog } from '../catalog/save-songs';
 import { findSong } from '../catalog/song-queries';
+import { runCatalogTransaction } from '../curation/catalog-transaction';
 import { writeSong } from '../curation/write-song';
 import { runTransaction, type Database, type Queryable } from '../database/pool';
 import { createHttpError, createNotFoundError } from '../http/http-error';
@@ -43,8 +43,7 @@ export function approveSubmission(
   database: Database,
   { id, approval, editorId }: ApprovalRequest,
 ): Promise<Submission> {
-  return runTransaction(database, async (client) => {
-    await lockCatalog(client);
+  return runCatalogTransaction(database, async (client) => {
     const submission = await lockOpenSubmission(client, id);
     const linkedSong = approval.songId ? await findSong(client, approval.songId) : null;
     if (approval.songId && !linkedSong) throw createNotFoundError('Song');

@@ -1,12 +1,13 @@
 import type { Page, Submission, SubmissionKind, SubmissionStatus } from '@stuti/types';
 import type { Database, Queryable } from '../database/pool';
 import { queryPage } from '../database/query-page';
+import { formatTimestampSql } from '../database/timestamp-sql';
 
 /** Yields a Submission from the table `submissions`. */
 const SUBMISSION_COLUMN = `content || jsonb_build_object(
   'id', id, 'kind', kind, 'userId', user_id, 'status', status, 'reason', reason, 'songId', song_id,
   'submitterName', (SELECT display_name FROM users WHERE users.id = user_id),
-  'createdAt', to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+  'createdAt', ${formatTimestampSql('created_at')}
 ) AS submission`;
 
 interface SubmissionFilter {

@@ -3,6 +3,7 @@ import { getVisibleSetlist } from '@stuti/core/setlists/setlist-privacy';
 import type { Page, Setlist, SyncedSetlist } from '@stuti/types';
 import type { Database, Queryable } from '../database/pool';
 import { queryPage } from '../database/query-page';
+import { formatTimestampSql } from '../database/timestamp-sql';
 
 /** A select list over `setlists` that yields a whole setlist, so any number takes one statement. */
 export const SETLIST_COLUMNS = `
@@ -10,7 +11,7 @@ export const SETLIST_COLUMNS = `
   setlists.notes, setlists.shares_notes AS "sharesNotes", setlists.visibility, setlists.language,
   setlists.copied_from_id AS "copiedFromId", setlists.copy_count AS "copyCount",
   setlists.report_count AS "reportCount",
-  to_char(setlists.updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "updatedAt",
+  ${formatTimestampSql('setlists.updated_at')} AS "updatedAt",
   array_to_json(ARRAY(
     SELECT item FROM (
       SELECT id, song_id AS "songId", position, sort_key AS "sortKey",

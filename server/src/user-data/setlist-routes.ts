@@ -32,7 +32,7 @@ export function createSetlistRouter(dependencies: ServerDependencies): Router {
     const viewerId = findCaller(response)?.userId ?? null;
     const setlist = await findVisibleSetlist(database, getIdParameter(request), viewerId);
     if (!setlist) throw createNotFoundError('Setlist');
-    response.set('Cache-Control', 'no-store').json(setlist);
+    response.json(setlist);
   });
 
   router.patch('/setlists/:id', requireMember, async (request, response) => {

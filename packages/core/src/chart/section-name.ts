@@ -1,4 +1,5 @@
 import type { SectionKind } from '@stuti/types';
+import { foldDigits } from '../search/fold-text';
 
 interface SectionIdentity {
   kind: SectionKind;
@@ -23,9 +24,6 @@ const KIND_BY_LABEL = new Map(
 );
 
 const MAX_NAME_LENGTH = 40;
-const INDIC_DIGIT_PATTERN = /[०-९௦-௯౦-౯೦-೯൦-൯]/g;
-/** Every Indic Unicode block has its digit zero at a code point that ends in 6. */
-const INDIC_ZERO_OFFSET = 6;
 
 /** @example parseSectionName('Verse 2') // { kind: 'verse', number: 2 } */
 export function parseSectionName(name: string): SectionIdentity {
@@ -39,11 +37,8 @@ export function parseSectionName(name: string): SectionIdentity {
 }
 
 function compactName(name: string): string {
-  return name
+  return foldDigits(name)
     .normalize('NFC')
     .toLowerCase()
-    .replace(/[\s\-_.:]/g, '')
-    .replace(INDIC_DIGIT_PATTERN, (digit) =>
-      String((digit.charCodeAt(0) % 16) - INDIC_ZERO_OFFSET),
-    );
+    .replace(/[\s\-_.:]/g, '');
 }

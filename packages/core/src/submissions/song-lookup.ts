@@ -6,6 +6,7 @@ import type {
   SongResult,
   SongSummary,
 } from '@stuti/types';
+import { getSongSummary } from '../catalog/song-results';
 import { encodeSounds } from '../search/encode-sounds';
 import { matchText, type TextMatch } from '../search/match-text';
 import { parseSearchQuery } from '../search/search-query';
@@ -68,11 +69,6 @@ function isCreditedTo(artist: string, { artists, songwriters }: SongSummary): bo
   );
 }
 
-function toSongSummary(result: SongResult): SongSummary {
-  const { snippet: _snippet, titleRanges: _ranges, matchedBook: _book, ...summary } = result;
-  return summary;
-}
-
 /** Picks the songs that the query names from the results of a title search for `query.title`. */
 function selectMatches({ title, artist }: LookupQuery, results: SongResult[]): SongSummary[] {
   const titleMatches = new Set([
@@ -80,7 +76,7 @@ function selectMatches({ title, artist }: LookupQuery, results: SongResult[]): S
     ...results.filter((result) => isMainTitle(title, result)),
     ...results.filter((result) => isTitlePrefix(title, result)),
   ]);
-  const songs = [...titleMatches].map(toSongSummary);
+  const songs = [...titleMatches].map(getSongSummary);
   const creditedSongs = songs.filter((song) => !artist || isCreditedTo(artist, song));
   // Most songs name no artist, and so contradict none.
   const uncreditedSongs = songs.filter((song) => song.artists.length === 0);

@@ -1,6 +1,6 @@
 import { string } from 'yup';
 
-const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 
 /** An optional UUID of any version, in the lowercase form that PostgreSQL returns. */
 export const idSchema = string()

@@ -2,12 +2,12 @@ import { getDatabaseUrl } from '../database/database-url';
 import { openDatabase } from '../database/open-database';
 import type { Database } from '../database/pool';
 
-export async function runWithDatabase(
-  operation: (database: Database) => Promise<void>,
-): Promise<void> {
+export async function runWithDatabase<Result>(
+  operation: (database: Database) => Promise<Result>,
+): Promise<Result> {
   const database = await openDatabase(getDatabaseUrl());
   try {
-    await operation(database);
+    return await operation(database);
   } finally {
     await database.end();
   }
