@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { SHARED_DIRECTORY } from './shared-data';
 
-/** The files of a repository's archive in the shared folder, by their path in the repository. */
+/** The files of a repository's archive in the shared directory, by their path in the repository. */
 export function readSharedCollection(repository: string): Record<string, Buffer> {
   const archivePath = path.join(
     SHARED_DIRECTORY,

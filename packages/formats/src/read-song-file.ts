@@ -16,7 +16,7 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 const SQLITE_SIGNATURE = 'SQLite format 3\0';
 const SYSTEM_FILE_PATTERN = /(?:^|\/)(?:\.[^./]|__MACOSX(?:\/|$)|thumbs\.db$|desktop\.ini$)/i;
 
-/** Hidden files and the ones that operating systems leave in folders and zips. */
+/** Hidden files and the ones that operating systems leave in directories and archives. */
 export function isSystemFile(relativePath: string): boolean {
   return SYSTEM_FILE_PATTERN.test(relativePath);
 }

@@ -30,7 +30,7 @@ export function convertBamini(text: string): string {
       .replace(/ுூ/g, 'ூ')
       // The key for the dot is a real semicolon wherever it does not follow a consonant.
       .replace(/(?<![க-ஹ])்/g, ';')
-      // Inside a word it is a slip of the finger.
+      // Inside a word it is a typo.
       .replace(/(?<=[ா-்]);(?=[க-ஹ])/g, '')
       // A sign typed twice is drawn over itself.
       .replace(/([ா-்])\1+/g, '$1')

@@ -77,6 +77,6 @@ describe('installing in the background', () => {
       settings,
       log: (message) => messages.push(message),
     });
-    expect(messages.at(-1)).toMatch(/HTTP 404\nCarrying on/);
+    expect(messages.at(-1)).toMatch(/HTTP 404\nContinuing/);
   });
 });

@@ -52,7 +52,7 @@ export async function installDefaultCollections(
   } catch (error) {
     if (options.signal?.aborted) return;
     log(
-      `${(error as Error).message}\nCarrying on with the songs already loaded. To try again: npm run catalog -- install`,
+      `${(error as Error).message}\nContinuing with the songs already loaded. To try again: npm run catalog -- install`,
     );
   }
 }

@@ -11,7 +11,7 @@ interface ClusterAdapter {
 /**
  * Socket.IO's PostgreSQL adapter, with its LISTEN connection managed here. The adapter itself does
  * not release a connection that PostgreSQL dropped, or one that was still opening at shutdown.
- * Either would hold a pool slot for good and make `database.end()` hang.
+ * Either would hold a pool slot indefinitely and make `database.end()` hang.
  */
 export function createClusterAdapter(database: Database, logger: Logger): ClusterAdapter {
   let listenClient: PoolClient | undefined;

@@ -10,6 +10,8 @@ const MINOR_KEYS = ['Cm', 'C#m', 'Dm', 'Ebm', 'Em', 'Fm', 'F#m', 'Gm', 'G#m', 'A
 const ENHARMONIC_KEYS = ['C#', 'Gb', 'D#m', 'Abm', 'A#m'];
 
 const KEY_PATTERN = /^([a-g])[\s-]?(#|b|sharp|flat)?[\s-]?(m|min|minor|-|maj|major)?$/i;
+const TONIC_SHARE_WEIGHT = 0.3;
+const KEY_SCORE_BONUS = 0.1;
 
 /** The triads of each mode, by semitones above the tonic. Minor keys also use a major dominant. */
 const MAJOR_KEY_TRIADS: Record<TriadType, number[]> = {
@@ -80,9 +82,9 @@ function scoreKey(key: string, triads: Triad[]): number {
   const isTonic = (triad: Triad): boolean => triad.pitchClass === tonic && isDiatonic(triad);
   const diatonicShare = triads.filter(isDiatonic).length / triads.length;
   const tonicShare = triads.filter(isTonic).length / triads.length;
-  const openingBonus = isTonic(triads[0]) ? 0.1 : 0;
-  const closingBonus = isTonic(triads[triads.length - 1]) ? 0.1 : 0;
+  const openingBonus = isTonic(triads[0]) ? KEY_SCORE_BONUS : 0;
+  const closingBonus = isTonic(triads[triads.length - 1]) ? KEY_SCORE_BONUS : 0;
   // Major keys are far more common, and a minor key accepts one more triad.
-  const majorBonus = isMinorKey(key) ? 0 : 0.1;
-  return diatonicShare + 0.3 * tonicShare + openingBonus + closingBonus + majorBonus;
+  const majorBonus = isMinorKey(key) ? 0 : KEY_SCORE_BONUS;
+  return diatonicShare + TONIC_SHARE_WEIGHT * tonicShare + openingBonus + closingBonus + majorBonus;
 }

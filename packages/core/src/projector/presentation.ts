@@ -63,7 +63,7 @@ export function startPresentation(
   return { ...plan, position, blank: false, joinCode: null, fontScale, script };
 }
 
-/** Takes in edits of the setlist. Unplanned songs and the song on the wall stay in place. */
+/** Applies edits of the setlist. Unplanned songs and the projected song keep their positions. */
 export function applyPlan(presentation: Presentation, plan: PresentationPlan): Presentation {
   const entries = [...plan.entries];
   let insertionIndex = 0;

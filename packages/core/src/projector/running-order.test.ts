@@ -98,7 +98,7 @@ describe('section buttons', () => {
 });
 
 describe('changes during a presentation', () => {
-  it('keep the sung line on the wall when the text size changes', () => {
+  it('keep the current line projected when the text size changes', () => {
     const enlarged = { ...moveNext(startSetlist('long')), fontScale: 1.6 };
     expect(getCue(enlarged).slide.lines).toContain(LONG_VERSE[4]);
   });

@@ -3,6 +3,7 @@ import { boolean, number, object, string, type InferType } from 'yup';
 import { idSchema } from '../text/id-schema';
 import { normalizeSessionCode, SESSION_CODE_PATTERN } from './session-code';
 
+const MAX_TYPED_CODE_LENGTH = 64;
 const MAX_INDEX = 10_000;
 const MAX_ACCEPTED_FONT_SCALE = 10;
 
@@ -37,7 +38,7 @@ const stateSchema = object({
 export type StateUpdate = InferType<typeof stateSchema>;
 
 export const createSessionSchema = stateSchema.shape({ setlistId: optionalIdSchema });
-export const joinSessionSchema = object({ code: codeSchema.required().max(64) });
+export const joinSessionSchema = object({ code: codeSchema.required().max(MAX_TYPED_CODE_LENGTH) });
 export const updateSessionSchema = stateSchema.shape({ code: codeSchema });
 export const endSessionSchema = object({ code: codeSchema });
 

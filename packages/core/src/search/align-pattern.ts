@@ -1,5 +1,5 @@
 import type { TextRange } from '@stuti/types';
-import { SLIP_COST, SPELLING_SKIP_COSTS } from './edit-costs';
+import { MINOR_TYPO_COST, SPELLING_SKIP_COSTS } from './edit-costs';
 import { MAX_PATTERN_LENGTH, type Pattern } from './search-query';
 import { isSeparator, PLAIN_LETTER_CODES } from './sound-codes';
 
@@ -46,7 +46,7 @@ export function alignPattern(
 ): Alignment[] {
   const { substitutionCosts, querySkipCosts, textSkipCosts } = pattern;
   const rowCount = querySkipCosts.length;
-  const swapCost = SLIP_COST << COST_SHIFT;
+  const swapCost = MINOR_TYPO_COST << COST_SHIFT;
   const inactiveCell = (Math.floor(maxCost) + 1) << COST_SHIFT;
   const alignments: Alignment[] = [];
   let [beforePrevious, previous, current] = COLUMNS;

@@ -18,7 +18,7 @@ const WEAK_SOUND_COST = 5;
 /** An occasional spelling, such as "b" for व. */
 export const VARIANT_COST = 8;
 const VOWEL_COST = 10;
-export const SLIP_COST = 14;
+export const MINOR_TYPO_COST = 14;
 export const TYPO_COST = 20;
 const FORBIDDEN_COST = 200;
 
@@ -39,7 +39,7 @@ export function isDigit(code: number): boolean {
 
 /** Latin letters against Latin letters: any difference is a typing or spelling error. */
 export const SPELLING_SKIP_COSTS: SkipCosts = {
-  bySound: createSoundTable((code) => (isSeparator(code) ? WEAK_SOUND_COST : SLIP_COST)),
+  bySound: createSoundTable((code) => (isSeparator(code) ? WEAK_SOUND_COST : MINOR_TYPO_COST)),
   repeated: VARIANT_COST,
 };
 
@@ -70,7 +70,7 @@ function getSubstitutionCost(queryCode: number, textCode: number): number {
   if (queryCode === textCode) return 0;
   const areVowels = isVowel(queryCode) && isVowel(textCode);
   const indicCount = [queryCode, textCode].filter((code) => LATIN_SPELLINGS.has(code)).length;
-  if (indicCount === 0) return areVowels ? SLIP_COST : TYPO_COST;
+  if (indicCount === 0) return areVowels ? MINOR_TYPO_COST : TYPO_COST;
   const cost = Math.min(
     getRomanizationCost(getPlainLetter(queryCode), textCode),
     getRomanizationCost(getPlainLetter(textCode), queryCode),

@@ -3,6 +3,8 @@ import type { Pattern } from './search-query';
 import { EMIT_FLAG, KEY_TRANSITIONS, SYMBOL_MASK } from './sound-key';
 
 const WINDOW_MARGIN = 6;
+/** A matching text can have more sounds than the pattern. */
+const MAX_MATCH_LENGTH_RATIO = 1.3;
 
 /** Finds where the pattern's key ends with the fewest edits, by Myers' bit-parallel algorithm. */
 function findKeyEnds(pattern: Pattern, text: Uint8Array, maxDistance: number): number[] {
@@ -40,7 +42,10 @@ export function findWindows(pattern: Pattern, text: Uint8Array, maxDistance: num
   const soundCount = pattern.sounds.length;
   const windows: TextRange[] = [];
   for (const keyEnd of findKeyEnds(pattern, text, maxDistance)) {
-    const start = Math.max(0, keyEnd - Math.ceil(1.3 * soundCount) - WINDOW_MARGIN);
+    const start = Math.max(
+      0,
+      keyEnd - Math.ceil(MAX_MATCH_LENGTH_RATIO * soundCount) - WINDOW_MARGIN,
+    );
     const end = Math.min(text.length, keyEnd + soundCount - pattern.keyLength + WINDOW_MARGIN);
     const previous = windows.at(-1);
     if (previous && start <= previous.end) previous.end = end;

@@ -1,7 +1,7 @@
 import {
   getSubstitutionCosts,
   isDigit,
-  SLIP_COST,
+  MINOR_TYPO_COST,
   SOUND_SKIP_COSTS,
   SPELLING_SKIP_COSTS,
   TRIVIAL_COST,
@@ -20,6 +20,10 @@ const MAX_QUERY_SOUND_COUNT = 80;
 export const MAX_PATTERN_LENGTH = 2 * MAX_QUERY_SOUND_COUNT;
 /** The key is matched in the bits of one integer. */
 const MAX_KEY_LENGTH = 31;
+const SHORT_QUERY_SOUND_COUNT = 3;
+const SHORT_QUERY_MAX_COST = 6;
+const PHONETIC_COST_PER_SOUND = 2.4;
+const SPELLING_COST_PER_SOUND = 1.3;
 const LETTER_A = 'a'.charCodeAt(0);
 
 /** One reading of a phrase, with the tables that matching needs. */
@@ -58,7 +62,7 @@ function getQuerySkipCosts(sounds: Uint8Array, costs: SkipCosts): number[] {
     // Doubling also spans an "h" or a space: "thth", "ummaith thuthi".
     if (/(.)h? ?\1$/.test(typedLetters)) return costs.repeated;
     if (costs === SPELLING_SKIP_COSTS)
-      return /[aeiouh]$/.test(typedLetters) ? SLIP_COST : TYPO_COST;
+      return /[aeiouh]$/.test(typedLetters) ? MINOR_TYPO_COST : TYPO_COST;
     // "ch" and the southern "th" and "dh" are the usual spellings of unaspirated sounds.
     if (code < FIRST_INDIC_CODE && /[ctd]h$/.test(typedLetters)) return 0;
     return /[^aeiou ]h$/.test(typedLetters) ? TRIVIAL_COST : costs.bySound[code];
@@ -68,9 +72,10 @@ function getQuerySkipCosts(sounds: Uint8Array, costs: SkipCosts): number[] {
 /** Short queries allow no typo, because nearly any few letters are one edit from some word. */
 function getMaxCost(sounds: Uint8Array, costs: SkipCosts): number {
   const soundCount = sounds.filter((code) => code !== SPACE && code !== FINAL_SCHWA).length;
-  if (soundCount <= 3) return 6;
-  if (costs === SOUND_SKIP_COSTS) return Math.floor(2.4 * soundCount);
-  return soundCount === 4 ? SLIP_COST : Math.floor(14 + 1.3 * soundCount);
+  if (soundCount <= SHORT_QUERY_SOUND_COUNT) return SHORT_QUERY_MAX_COST;
+  if (costs === SOUND_SKIP_COSTS) return Math.floor(PHONETIC_COST_PER_SOUND * soundCount);
+  if (soundCount === SHORT_QUERY_SOUND_COUNT + 1) return MINOR_TYPO_COST;
+  return Math.floor(MINOR_TYPO_COST + SPELLING_COST_PER_SOUND * soundCount);
 }
 
 function createPattern(sounds: Uint8Array, costs: SkipCosts): Pattern {

@@ -15,6 +15,10 @@ import { TextIndex } from './text-index';
 const INNER_TITLE_PENALTY = 2;
 
 const COMBINED_CANDIDATE_LIMIT = 60;
+const MIN_COST_MARGIN = 9;
+const LONG_QUERY_KEY_LENGTH = 10;
+const LONG_QUERY_FAILURE_STREAK = 10;
+const SHORT_QUERY_FAILURE_STREAK = 40;
 
 type AllowedSlots = CandidateOptions['allowedSlots'];
 
@@ -36,12 +40,13 @@ export type SongTextSnapshot = Record<SearchFieldName, Uint8Array[]>;
 
 /** Matches that cost this much more than the best one are noise beside it. */
 function getCostMargin(query: SearchQuery): number {
-  return 9 + Math.floor(query.phrase.forIndicText.sounds.length / 2);
+  return MIN_COST_MARGIN + Math.floor(query.phrase.forIndicText.sounds.length / 2);
 }
 
 /** How many candidates in a row may fail. The index orders them better for a longer query. */
 function getMaxFailureStreak(query: SearchQuery): number {
-  return query.phrase.forIndicText.keyLength >= 10 ? 10 : 40;
+  const isLongQuery = query.phrase.forIndicText.keyLength >= LONG_QUERY_KEY_LENGTH;
+  return isLongQuery ? LONG_QUERY_FAILURE_STREAK : SHORT_QUERY_FAILURE_STREAK;
 }
 
 function getRank(field: SearchFieldName, match: TextMatch, text: Uint8Array): number {

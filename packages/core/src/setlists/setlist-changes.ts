@@ -131,7 +131,7 @@ function planItemReplacement(
     const currentItem = currentItems[index];
     if (currentItem)
       return planItemUpdate(setlist, currentItem.id, getItemFields(item, sortKeys[index]));
-    // An item id names one song for good, and a removed id never returns.
+    // An item's songId is immutable, and a removed item id is never reused.
     const itemId = item.id && !usedIds.has(item.id) ? item.id : createId();
     return createAddItemChange(setlist.id, itemId, item, sortKeys[index]);
   });

@@ -5,7 +5,7 @@ import { createSlideDeck } from './slide-deck';
 import { layOutSlides } from './slide-layout';
 import { estimateTextWidth } from './text-width';
 
-const WALL = { width: 1920, height: 1080 };
+const PROJECTOR_SIZE = { width: 1920, height: 1080 };
 const PHONE = { width: 390, height: 844 };
 const VERSE = Array(4).fill('Morning light is on the quiet hills').join('\n');
 
@@ -21,13 +21,13 @@ const getRows = (slides) => slides.flat().flatMap(({ rows }) => rows);
 
 describe('layOutSlides', () => {
   it('uses one size for a long verse and a short ending', () => {
-    const [verse, ending] = layOutBody(`{verse 1}\n${VERSE}\n{ending}\nAmen`, WALL);
+    const [verse, ending] = layOutBody(`{verse 1}\n${VERSE}\n{ending}\nAmen`, PROJECTOR_SIZE);
     expect(ending[0].fontSize).toBe(verse[0].fontSize);
   });
 
   it('fills most of the width of a wall', () => {
-    const [[{ rows, fontSize }]] = layOutBody(VERSE, WALL);
-    expect(estimateTextWidth(rows[0]) * fontSize).toBeGreaterThan(WALL.width * 0.8);
+    const [[{ rows, fontSize }]] = layOutBody(VERSE, PROJECTOR_SIZE);
+    expect(estimateTextWidth(rows[0]) * fontSize).toBeGreaterThan(PROJECTOR_SIZE.width * 0.8);
   });
 
   it('wraps a long line between words', () => {
@@ -38,7 +38,7 @@ describe('layOutSlides', () => {
 
   it('breaks lines alike at 1280×720 and 1920×1080', () => {
     expect(getRows(layOutBody(LONG_TAMIL_LINE, { width: 1280, height: 720 }))).toEqual(
-      getRows(layOutBody(LONG_TAMIL_LINE, WALL)),
+      getRows(layOutBody(LONG_TAMIL_LINE, PROJECTOR_SIZE)),
     );
   });
 
@@ -51,7 +51,7 @@ describe('layOutSlides', () => {
 
   it('prefers to break after punctuation', () => {
     const phrases = ['You walk me where the water rests,', 'and every day the same'];
-    expect(getRows(layOutBody(phrases.join(' '), WALL))).toEqual(phrases);
+    expect(getRows(layOutBody(phrases.join(' '), PROJECTOR_SIZE))).toEqual(phrases);
   });
 
   it('wraps a line that has no spaces', () => {
@@ -60,7 +60,7 @@ describe('layOutSlides', () => {
 
   it('grows the text with each step of the font scale', () => {
     const fontSizes = [0.6, 0.8, 1, 1.2, 1.4, 1.6].map(
-      (fontScale) => layOutBody(VERSE, WALL, { fontScale })[0][0].fontSize,
+      (fontScale) => layOutBody(VERSE, PROJECTOR_SIZE, { fontScale })[0][0].fontSize,
     );
     fontSizes
       .slice(1)
@@ -72,11 +72,15 @@ describe('layOutSlides', () => {
     ['latin', ['vandanam']],
     ['both', ['వందనం', 'vandanam']],
   ])('shows the script "%s"', (script, expectedRows) => {
-    expect(getRows(layOutBody('వందనం', WALL, { language: 'te', script }))).toEqual(expectedRows);
+    expect(getRows(layOutBody('వందనం', PROJECTOR_SIZE, { language: 'te', script }))).toEqual(
+      expectedRows,
+    );
   });
 
   it('does not repeat an English line in both scripts', () => {
-    expect(getRows(layOutBody('Amen', WALL, { language: 'te', script: 'both' }))).toEqual(['Amen']);
+    expect(getRows(layOutBody('Amen', PROJECTOR_SIZE, { language: 'te', script: 'both' }))).toEqual(
+      ['Amen'],
+    );
   });
 
   it('fits any text on any screen', () => {

@@ -14,7 +14,7 @@ export function removeDoubleSpacing(tokens: Token[]): Token[] {
     !isBlank(index) && isBlank(index - 1) && isBlank(index + 1) && !isParagraph(tokens[index]);
   const lineIndexes = tokens.flatMap((_, index) => (isBlank(index) ? [] : index));
   const isDoubleSpaced = lineIndexes.length >= MIN_RUN_LENGTH && lineIndexes.every(isSingleLine);
-  // Where only a part of the text is double-spaced, a run of lyric lines gives it away.
+  // A partly double-spaced text is detected by a run of lyric lines.
   const isInRun = (index: number): boolean =>
     isSingleLine(index) && (isDoubleSpaced || tokens[index].type === 'lyrics');
 

@@ -31,9 +31,11 @@ export async function addFiles(client: Queryable, batchId: string, bundle: Buffe
   for await (const report of readBundle(bundle)) {
     fileCount++;
     for (const entry of createImportEntries(report)) {
-      if (entries.push(entry) < ENTRIES_PER_STATEMENT) continue;
-      await addEntries(client, batchId, entries, 0);
-      entries = [];
+      entries.push(entry);
+      if (entries.length === ENTRIES_PER_STATEMENT) {
+        await addEntries(client, batchId, entries, 0);
+        entries = [];
+      }
     }
   }
   await addEntries(client, batchId, entries, fileCount);
