@@ -5,7 +5,7 @@ import { parseChart } from '@stuti/core/chart/parse-chart';
 import { createSlideDeck, getSectionSlides, MAX_FONT_SCALE } from '@stuti/core/slides/slide-deck';
 import { layOutSlides } from '@stuti/core/slides/slide-layout';
 import { hasSharedData, readSharedSongs } from '../support/shared-data';
-import { createTestSong, LONG_TAMIL_LINE, TWELVE_TELUGU_LINES } from '../support/slide-songs';
+import { createSlideSong, LONG_TAMIL_LINE, TWELVE_TELUGU_LINES } from '../support/slide-songs';
 import { expect, test } from './fixtures';
 
 const VIEWPORTS = [
@@ -83,8 +83,11 @@ for (const viewport of VIEWPORTS) {
     page,
   }) => {
     const sections = [
-      { song: createTestSong(LONG_TAMIL_LINE, { language: 'ta' }), sectionIndex: 0 },
-      { song: createTestSong(TWELVE_TELUGU_LINES.join('\n'), { language: 'te' }), sectionIndex: 0 },
+      { song: createSlideSong(LONG_TAMIL_LINE, { language: 'ta' }), sectionIndex: 0 },
+      {
+        song: createSlideSong(TWELVE_TELUGU_LINES.join('\n'), { language: 'te' }),
+        sectionIndex: 0,
+      },
     ];
     expect(await findOverflowingSlides(page, sections, viewport)).toEqual([]);
   });

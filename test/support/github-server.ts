@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { listenOnPort } from '@stuti/server/http/listen';
 
 interface HostedRepository {
   repository: string;
@@ -48,8 +48,8 @@ export async function startGitHubServer(repositories: HostedRepository[], interc
     const content = findContent(repositories, new URL(request.url!, 'http://127.0.0.1'));
     response.writeHead(content === undefined ? 404 : 200).end(content);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const port = await listenOnPort(server, 0, '127.0.0.1');
+  const url = `http://127.0.0.1:${port}`;
   return {
     requests,
     settings: { apiUrl: `${url}/api`, filesUrl: `${url}/raw`, timeoutMs: 30_000 },

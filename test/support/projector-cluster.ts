@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { createServer } from '@stuti/server/create-server';
 import { createPool } from '@stuti/server/database/pool';
+import { listenOnPort } from '@stuti/server/http/listen';
 import { createLogger } from '@stuti/server/operations/logger';
 import { onTestFinished } from 'vitest';
 import { connectSocket, FIRST_STATE } from './projector-client';
@@ -34,10 +33,9 @@ export async function startPeerServer(server: TestServer) {
   const logger = createLogger('silent');
   const database = createPool(server.databaseUrl);
   const peer = createServer({ ...server.dependencies, database, logger });
-  await once(peer.httpServer.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnPort(peer.httpServer, 0, '127.0.0.1');
   let closing: Promise<void> | undefined;
   const close = () => (closing ??= peer.close().then(() => database.end()));
   onTestFinished(close);
-  const { port } = peer.httpServer.address() as AddressInfo;
   return { url: `http://127.0.0.1:${port}`, database, close };
 }

@@ -1,9 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
+import { listenOnPort } from '@stuti/server/http/listen';
 import { TEST_MAIL_FROM, TEST_TOKEN_SECRET } from './test-settings';
 
 /** The output of `npm run build`. */
@@ -14,9 +15,8 @@ const NODE_FLAGS: string[] = scripts.start.match(/--\S+/g);
 const PINO_ERROR_LEVEL = 50;
 
 export async function findFreePort() {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
+  const listener = createServer();
+  const port = await listenOnPort(listener, 0, '127.0.0.1');
   await once(listener.close(), 'close');
   return port;
 }

@@ -9,6 +9,6 @@ export const TWELVE_TELUGU_LINES = Array.from(
   (_, index) => `${index + 1} ${TELUGU_LINE}`,
 );
 
-export function createTestSong(body: string, fields: object = {}) {
+export function createSlideSong(body: string, fields: object = {}) {
   return createSong({ title: 'Morning Light', language: 'en', body, ...fields });
 }

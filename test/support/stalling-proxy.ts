@@ -1,5 +1,5 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
+import { listenOnPort } from '@stuti/server/http/listen';
 
 /** A TCP proxy on loopback whose open connections can go silent, as those of a sleeping phone do. */
 export async function startStallingProxy(targetUrl: string) {
@@ -9,9 +9,9 @@ export async function startStallingProxy(targetUrl: string) {
     for (const socket of [clientSocket, serverSocket]) sockets.push(socket.on('error', () => {}));
     clientSocket.pipe(serverSocket).pipe(clientSocket);
   });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
+  const proxyPort = await listenOnPort(proxy, 0, '127.0.0.1');
   return {
-    url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${proxyPort}`,
     stallConnections: () => sockets.forEach((socket) => socket.unpipe()),
     close() {
       sockets.forEach((socket) => socket.destroy());

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { getDatabaseUrl } from '@stuti/server/database/database-url';
 import { openDatabase } from '@stuti/server/database/open-database';
+import type { Database } from '@stuti/server/database/pool';
 import {
   copyDatabase,
   createDatabaseIfMissing,
@@ -38,4 +39,12 @@ export async function copyTestDatabase(templateUrl: string) {
   const databaseUrl = createTestDatabaseUrl(templateUrl);
   await copyDatabase(templateUrl, databaseUrl);
   return openTestDatabase(databaseUrl);
+}
+
+/** Counts the statements that wait for a lock. */
+export async function countBlockedStatements(database: Database) {
+  const { rowCount } = await database.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
 }

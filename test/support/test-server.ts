@@ -1,8 +1,7 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { createSmtpCodeDelivery } from '@stuti/server/accounts/smtp-code-delivery';
 import { createServer } from '@stuti/server/create-server';
 import type { ServerSettings } from '@stuti/server/dependencies';
+import { listenOnPort } from '@stuti/server/http/listen';
 import { createLogger } from '@stuti/server/operations/logger';
 import { startMailbox } from '../../dev/mailbox/mailbox';
 import { createTestDatabase } from './test-database';
@@ -30,9 +29,9 @@ export async function startTestServer(
     },
   };
   const server = createServer(dependencies);
-  await once(server.httpServer.listen(0, '127.0.0.1'), 'listening');
+  const port = await listenOnPort(server.httpServer, 0, '127.0.0.1');
   return {
-    url: `http://127.0.0.1:${(server.httpServer.address() as AddressInfo).port}`,
+    url: `http://127.0.0.1:${port}`,
     database,
     databaseUrl,
     dependencies,

@@ -119,11 +119,11 @@ describe('what comes through', () => {
     );
   });
 
-  it('publishes a song only when its whole copyright line says "Public Domain"', async () => {
-    const readRights = async (copyright) =>
-      (await readOneSong(`{copyright: ${copyright}}\n[G]Sing`)).rights;
-    expect(await readRights('Public Domain')).toBe('public-domain');
-    expect(await readRights('Words: Public Domain. Chorus: 2020 Hill Music')).toBeUndefined();
+  it.each([
+    ['Public Domain', 'public-domain'],
+    ['Words: Public Domain. Chorus: 2020 Hill Music', undefined],
+  ])('reads the copyright line "%s" as the rights %s', async (copyright, expectedRights) => {
+    expect((await readOneSong(`{copyright: ${copyright}}\n[G]Sing`)).rights).toBe(expectedRights);
   });
 });
 

@@ -7,7 +7,7 @@ import {
   runSearchCases,
 } from '../../../test/support/search-scoring';
 import { hasSharedData, readSharedSongs } from '../../../test/support/shared-data';
-import { createTestDatabase } from '../../../test/support/test-database';
+import { countBlockedStatements, createTestDatabase } from '../../../test/support/test-database';
 import { createTestSong, createTestSongRecord } from '../../../test/support/test-song';
 import { runTransaction } from '../database/pool';
 import { importSongs } from './import-songs';
@@ -48,17 +48,11 @@ it('finds a song that was hidden and restored between two searches', async () =>
 });
 
 it('never skips a write whose transaction is still open when a later write starts', async () => {
-  const countWaitingLocks = async () =>
-    (
-      await database.query(
-        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
-      )
-    ).rowCount;
   let laterWrite;
   await runTransaction(database, async (client) => {
     await saveSongs(client, [createSong(createTestSongRecord({ title: 'Copper Bells' }))]);
     laterWrite = saveSongs(database, [createSong(createTestSongRecord({ title: 'Copper Bells' }))]);
-    await expect.poll(countWaitingLocks, { timeout: 20_000 }).toBe(1);
+    await expect.poll(() => countBlockedStatements(database), { timeout: 20_000 }).toBe(1);
     await searchSongs('copper bells');
   });
   await laterWrite;

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createTestEmail } from '../../../test/support/sign-in';
+import { countBlockedStatements } from '../../../test/support/test-database';
 import { createTestMember } from '../../../test/support/test-member';
 import { startTestServer, type TestServer } from '../../../test/support/test-server';
 import { createTestSong } from '../../../test/support/test-song';
@@ -17,13 +18,6 @@ afterAll(() => server.close());
 
 function createMembers(memberCount: number) {
   return Promise.all(Array.from({ length: memberCount }, () => createTestMember(server)));
-}
-
-async function countBlockedStatements() {
-  const { rowCount } = await server.database.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-  );
-  return rowCount;
 }
 
 async function publishSetlist() {
@@ -126,7 +120,7 @@ test('a link for a setlist that is being deleted answers 404', async () => {
   await client.query('BEGIN');
   await client.query('DELETE FROM setlists WHERE id = $1', [id]);
   const result = api.community.createLink(id).catch((error) => error);
-  await expect.poll(countBlockedStatements, { timeout: 10_000 }).toBe(1);
+  await expect.poll(() => countBlockedStatements(server.database), { timeout: 10_000 }).toBe(1);
   await client.query('COMMIT');
   client.release();
   expect(await result).toMatchObject({ status: 404 });

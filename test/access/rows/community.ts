@@ -1,20 +1,5 @@
-import type { SetlistVisibility } from '@stuti/types';
-import {
-  allowEveryone,
-  allowMembers,
-  allowOwner,
-  type AccessContext,
-  type AccessRow,
-} from '../access-row';
-
-async function prepareSetlist({ owner, createSong }: AccessContext, visibility: SetlistVisibility) {
-  const items = [{ songId: await createSong() }];
-  const { id } = await owner.api.userData.createSetlist({ name: 'Sunday', visibility, items });
-  return { params: { id } };
-}
-
-const preparePublicSetlist = (context: AccessContext) => prepareSetlist(context, 'public');
-const preparePrivateSetlist = (context: AccessContext) => prepareSetlist(context, 'private');
+import { allowEveryone, allowMembers, allowOwner, type AccessRow } from '../access-row';
+import { preparePrivateSetlist, preparePublicSetlist } from '../setlist-requests';
 
 export const rows: AccessRow[] = [
   { route: 'GET /community/setlists', statuses: allowEveryone(200), prepare: preparePublicSetlist },

@@ -5,12 +5,7 @@ import {
   type AccessContext,
   type AccessRow,
 } from '../access-row';
-
-async function prepareSetlist({ owner, createSong }: AccessContext, visibility = 'public') {
-  const items = [{ songId: await createSong() }];
-  const { id } = await owner.api.userData.createSetlist({ name: 'Sunday', visibility, items });
-  return { params: { id } };
-}
+import { preparePrivateSetlist, preparePublicSetlist } from '../setlist-requests';
 
 async function prepareSong({ createSong }: AccessContext) {
   return { params: { songId: await createSong() } };
@@ -27,20 +22,23 @@ export const rows: AccessRow[] = [
     route: 'GET /setlists/:id',
     description: '(public)',
     statuses: allowEveryone(200),
-    prepare: prepareSetlist,
+    prepare: preparePublicSetlist,
   },
   {
     route: 'GET /setlists/:id',
     description: '(private)',
     statuses: { ...allowEveryone(404), owner: 200 },
-    prepare: (context) => prepareSetlist(context, 'private'),
+    prepare: preparePrivateSetlist,
   },
   {
     route: 'PATCH /setlists/:id',
     statuses: allowOwner(200),
-    prepare: async (context) => ({ ...(await prepareSetlist(context)), body: { name: 'Easter' } }),
+    prepare: async (context) => ({
+      ...(await preparePublicSetlist(context)),
+      body: { name: 'Easter' },
+    }),
   },
-  { route: 'DELETE /setlists/:id', statuses: allowOwner(204), prepare: prepareSetlist },
+  { route: 'DELETE /setlists/:id', statuses: allowOwner(204), prepare: preparePublicSetlist },
   { route: 'GET /favorites', statuses: allowMembers(200) },
   { route: 'PUT /favorites/:songId', statuses: allowMembers(204), prepare: prepareSong },
   { route: 'DELETE /favorites/:songId', statuses: allowMembers(204), prepare: prepareSong },

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestSong } from '../../../../test/support/slide-songs';
+import { createSlideSong } from '../../../../test/support/slide-songs';
 import { addUnplannedSong, applyPlan, createSetlistPlan, startPresentation } from './presentation';
 import { createSlideState } from './projector-state';
 import {
@@ -14,10 +14,10 @@ const LONG_VERSE = Array.from(
   (_, index) => `Line ${index} of a verse about the hills`,
 );
 const SONGS = new Map([
-  ['hymn', createTestSong('{intro}\n[G]\n{verse 1}\nOne\n{chorus}\nRefrain\n{verse 2}\nTwo')],
-  ['kriti', createTestSong('{chorus}\nPallavi\n{verse 1}\nCharanam')],
-  ['amen', createTestSong('Amen')],
-  ['long', createTestSong(LONG_VERSE.join('\n'))],
+  ['hymn', createSlideSong('{intro}\n[G]\n{verse 1}\nOne\n{chorus}\nRefrain\n{verse 2}\nTwo')],
+  ['kriti', createSlideSong('{chorus}\nPallavi\n{verse 1}\nCharanam')],
+  ['amen', createSlideSong('Amen')],
+  ['long', createSlideSong(LONG_VERSE.join('\n'))],
   ['hidden', null],
 ]);
 

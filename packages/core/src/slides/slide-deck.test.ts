@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createTestSong, TWELVE_TELUGU_LINES } from '../../../../test/support/slide-songs';
+import { createSlideSong, TWELVE_TELUGU_LINES } from '../../../../test/support/slide-songs';
 import { createSlideDeck, findSlide, MAX_FONT_SCALE } from './slide-deck';
 import { formatSongCredit } from './song-credit';
 
-const TELUGU_SONG = createTestSong(TWELVE_TELUGU_LINES.join('\n'), { language: 'te' });
+const TELUGU_SONG = createSlideSong(TWELVE_TELUGU_LINES.join('\n'), { language: 'te' });
 
 const createDeck = (song, style = {}) =>
   createSlideDeck(song, { script: 'native', fontScale: 1, ...style });
 const getSlideLines = (body: string) =>
-  createDeck(createTestSong(body)).slides.map(({ lines }) => lines);
+  createDeck(createSlideSong(body)).slides.map(({ lines }) => lines);
 
 describe('createSlideDeck', () => {
   it('projects neither chords nor annotations', () => {
@@ -45,7 +45,7 @@ describe('createSlideDeck', () => {
         linesArbitrary,
         fc.double({ min: 0.1, max: 10, noNaN: true }),
         (lines, fontScale) => {
-          const deck = createDeck(createTestSong(`{verse}\n${lines.join('\n')}`), { fontScale });
+          const deck = createDeck(createSlideSong(`{verse}\n${lines.join('\n')}`), { fontScale });
           expect(deck.slides.flatMap((slide) => slide.lines)).toEqual(lines);
         },
       ),
@@ -54,7 +54,7 @@ describe('createSlideDeck', () => {
 });
 
 describe('findSlide', () => {
-  const deck = createDeck(createTestSong('{intro}\n[G]\n{verse 1}\nCome sing\n{chorus}\nAmen'));
+  const deck = createDeck(createSlideSong('{intro}\n[G]\n{verse 1}\nCome sing\n{chorus}\nAmen'));
 
   it('shows the first sung section in place of an intro', () => {
     expect(findSlide(deck, 0, 0).lines).toEqual(['Come sing']);
@@ -75,6 +75,6 @@ describe('formatSongCredit', () => {
     [{ rights: 'public-domain' }, 'Morning Light · Public domain'],
     [{}, 'Morning Light'],
   ])('credits %o', (fields, expectedCredit) => {
-    expect(formatSongCredit(createTestSong('Amen', fields), 'Public domain')).toBe(expectedCredit);
+    expect(formatSongCredit(createSlideSong('Amen', fields), 'Public domain')).toBe(expectedCredit);
   });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createTestSong, LONG_TAMIL_LINE } from '../../../../test/support/slide-songs';
+import { createSlideSong, LONG_TAMIL_LINE } from '../../../../test/support/slide-songs';
 import { createSlideDeck } from './slide-deck';
 import { layOutSlides } from './slide-layout';
 import { estimateTextWidth } from './text-width';
@@ -11,7 +11,7 @@ const VERSE = Array(4).fill('Morning light is on the quiet hills').join('\n');
 
 function layOutBody(body, screen, { language = 'en', script = 'native', fontScale = 1 } = {}) {
   return layOutSlides(
-    createSlideDeck(createTestSong(body, { language }), { script, fontScale }),
+    createSlideDeck(createSlideSong(body, { language }), { script, fontScale }),
     script,
     screen,
   );

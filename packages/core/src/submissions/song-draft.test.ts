@@ -18,9 +18,13 @@ test('adding chords to a song gives it a key', () => {
   });
 });
 
-test('an edit keeps the capo unless it changes the key', () => {
+test('an edit that keeps the key keeps the capo', () => {
   const song = { ...SONG, originalKey: 'Bb', capo: 3 };
   expect(applySongDraft(song, { title: 'Dawn' }).capo).toBe(3);
+});
+
+test('an edit that changes the key clears the capo', () => {
+  const song = { ...SONG, originalKey: 'Bb', capo: 3 };
   expect(applySongDraft(song, { originalKey: 'G' }).capo).toBeNull();
 });
 
