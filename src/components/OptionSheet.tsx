@@ -1,13 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { OptionRow } from './OptionRow';
+import { OptionList, type OptionListProps } from './OptionList';
 import { Sheet } from './Sheet';
-
-export interface OptionListProps<Value> {
-  options: readonly { value: Value; label: string; description?: string }[];
-  value: Value | null;
-  onChange: (value: NoInfer<Value>) => void;
-}
 
 interface OptionSheetProps<Value> extends OptionListProps<Value> {
   title: string;
@@ -21,21 +15,20 @@ export function OptionSheet<Value extends string | number | null>({
   onChange,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
+  function selectValue(selectedValue: Value): void {
+    onChange(selectedValue);
+    sheetProps.onClose();
+  }
+
   return (
     <Sheet {...sheetProps}>
-      <View role="radiogroup" aria-label={sheetProps.title} className="-mx-3">
-        {options.map((option) => (
-          <OptionRow
-            key={String(option.value)}
-            label={option.label}
-            description={option.description}
-            isSelected={option.value === value}
-            onPress={() => {
-              onChange(option.value);
-              sheetProps.onClose();
-            }}
-          />
-        ))}
+      <View className="-mx-3">
+        <OptionList
+          label={sheetProps.title}
+          options={options}
+          value={value}
+          onChange={selectValue}
+        />
       </View>
     </Sheet>
   );

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { OptionSheet, type OptionListProps } from './OptionSheet';
+import type { OptionListProps } from './OptionList';
+import { OptionSheet } from './OptionSheet';
 import { PickerField } from './PickerField';
 
 interface SelectFieldProps<Value> extends OptionListProps<Value> {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { SwitchRow } from '@/components/SwitchRow';
 import { ThemeSheet } from '@/components/ThemeSheet';
 import { useThemeLabel } from '@/components/useThemeLabel';
 import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
-import { ChoiceRow } from './ChoiceRow';
 
 export function DisplaySettings(): ReactElement {
   const { t } = useTranslation(['account', 'common']);

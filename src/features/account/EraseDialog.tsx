@@ -1,10 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Text } from '@/components/Text';
-import { getErrorMessage } from '@/i18n/error-message';
 
 interface EraseDialogProps {
   title: string;
@@ -40,7 +39,7 @@ export function EraseDialog(props: EraseDialogProps): ReactElement {
           </View>
         ))}
       </View>
-      {erasure.error && <Banner tone="error" message={getErrorMessage(erasure.error)} />}
+      <ErrorBanner error={erasure.error} />
       {footnote ? (
         <Text variant="small" color="muted">
           {footnote}

@@ -1,11 +1,11 @@
 import { UI_LANGUAGES } from '@stuti/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '@/components/ChoiceRow';
 import { ListGroup } from '@/components/ListGroup';
 import { getDeviceLanguage } from '@/i18n/i18n';
 import { UI_LANGUAGE_NAMES } from '@/i18n/languages';
 import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
-import { ChoiceRow } from './ChoiceRow';
 import { SongLanguagesRow } from './SongLanguagesRow';
 
 const UI_LANGUAGE_OPTIONS = UI_LANGUAGES.map((value) => ({

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Grid } from '@/components/Columns';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/features/search/Section';
+import { Section } from '@/components/Section';
 import { AllSongsLink } from './AllSongsLink';
 import { CATEGORY_GROUPS, getFilterOptions } from './filter-groups';
 import { FilterOptionChips } from './FilterOptionChips';

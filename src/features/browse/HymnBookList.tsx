@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Section } from '@/features/search/Section';
+import { Section } from '@/components/Section';
 import { openSongList } from './open-song-list';
 
 const COLLAPSED_ROW_COUNT = 4;

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { CARD_GAP } from '@/components/list-layout';
 import { PagedList } from '@/components/PagedList';
 import { getNextPageNumber } from '@/components/paging';
 import { Screen } from '@/components/Screen';
@@ -14,8 +15,6 @@ import { updatePreferences, usePreferences } from '@/services/preferences/prefer
 import { useServices } from '@/services/services';
 import { COMMUNITY_QUERY_KEY } from './community-query-keys';
 import { CommunityCard } from './CommunityCard';
-
-const CARD_GAP = 12;
 
 function EmptyCommunity({ isFiltered }: { isFiltered: boolean }): ReactElement {
   const { t } = useTranslation('community');

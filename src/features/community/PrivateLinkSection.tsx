@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { Text } from '@/components/Text';
-import { getErrorMessage } from '@/i18n/error-message';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { shareMessage } from './share-message';
 import type { SetlistLinkControls } from './useSetlistLink';
@@ -69,7 +68,7 @@ export function PrivateLinkSection({ link }: { link: SetlistLinkControls }): Rea
         </Text>
       </View>
       <OfflineNotice message={t('share.offline')} />
-      {isOnline && link.error && <Banner tone="error" message={getErrorMessage(link.error)} />}
+      {isOnline && <ErrorBanner error={link.error} />}
       {link.url ? (
         <ActiveLink url={link.url} link={link} />
       ) : (

@@ -1,8 +1,8 @@
 import { reportSchema } from '@stuti/core/community/community-schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { IconButton } from '@/components/IconButton';
 import { showSnackbar } from '@/components/snackbar-store';
 import { TextField } from '@/components/TextField';
@@ -44,7 +44,7 @@ export function ReportSetlistButton({ setlistId }: { setlistId: string }): React
           multiline
           numberOfLines={2}
         />
-        {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+        <ErrorBanner error={form.submitError} />
       </ConfirmDialog>
     </>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import type { IconName } from '@/components/Icon';
 import { showSnackbar } from '@/components/snackbar-store';
 import type { CurationApi } from '@/services/api/curation-api';
-import { ErrorBanner } from './ErrorBanner';
 import { useCurationMutation } from './useCurationQueries';
 
 interface ChangeDialogProps {

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import type { Action } from '@/components/action';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
@@ -50,7 +50,7 @@ export function PermissionSheet(props: PermissionSheetProps): ReactElement {
         multiline
         numberOfLines={2}
       />
-      {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+      <ErrorBanner error={form.submitError} />
     </Sheet>
   );
 }

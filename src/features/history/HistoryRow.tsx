@@ -5,9 +5,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
-import { ROW_CLASS_NAME, RowContent } from '@/components/RowContent';
-import { SwipeRow } from '@/components/SwipeRow';
-import { Touchable } from '@/components/Touchable';
+import { SwipeLinkRow } from '@/components/SwipeLinkRow';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { hasErrorStatus } from '@/services/api/api-error';
 import { useServices } from '@/services/services';
@@ -29,17 +27,14 @@ function LinkRow({
   const { removeEntry } = useHistoryActions();
   const { formatRelativeDate } = useDateFormat();
   return (
-    <SwipeRow
-      action={{
-        icon: 'close',
-        label: t('history.remove', { title }),
-        onPress: () => removeEntry(entry),
-      }}
-    >
-      <Touchable onPress={() => router.navigate(href)} className={`${ROW_CLASS_NAME} rounded-card`}>
-        <RowContent icon={icon} title={title} subtitle={formatRelativeDate(entry.at)} />
-      </Touchable>
-    </SwipeRow>
+    <SwipeLinkRow
+      icon={icon}
+      title={title}
+      subtitle={formatRelativeDate(entry.at)}
+      onPress={() => router.navigate(href)}
+      removeLabel={t('history.remove', { title })}
+      onRemove={() => removeEntry(entry)}
+    />
   );
 }
 

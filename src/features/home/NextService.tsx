@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Section } from '@/features/search/Section';
+import { Section } from '@/components/Section';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useSavedLinks } from '@/services/links/useSavedLinks';
 import { useSetlists } from '@/services/sync/useSetlists';

@@ -1,9 +1,9 @@
 import { rejectionSchema } from '@stuti/core/submissions/submission-schemas';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { TextField } from '@/components/TextField';
 import { useValidatedForm } from '@/components/useValidatedForm';
 import { useServices } from '@/services/services';
@@ -39,7 +39,7 @@ export function RejectButton({ submissionId }: { submissionId: string }): ReactE
         onClose={() => setIsOpen(false)}
       >
         <TextField {...form.bindText('reason')} label={t('review.reason')} multiline />
-        {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+        <ErrorBanner error={form.submitError} />
       </ConfirmDialog>
     </>
   );

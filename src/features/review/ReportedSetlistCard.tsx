@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { showSnackbar } from '@/components/snackbar-store';
 import { Tag } from '@/components/Tag';
@@ -12,7 +13,6 @@ import { COMMUNITY_QUERY_KEY } from '@/features/community/community-query-keys';
 import { SharedItemRow } from '@/features/community/SharedItemRow';
 import { SUBMISSIONS_QUERY_KEY } from '@/features/submissions/submission-query-keys';
 import { useServices } from '@/services/services';
-import { ButtonRow } from './ButtonRow';
 
 const ACTIONS = [
   { name: 'unpublishSetlist', variant: 'outlined', confirmation: 'setlistUnpublished' },

@@ -9,6 +9,7 @@ import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
+import { CARD_GAP } from '@/components/list-layout';
 import { PagedList } from '@/components/PagedList';
 import { getNextPageNumber } from '@/components/paging';
 import { Screen } from '@/components/Screen';
@@ -16,8 +17,6 @@ import { SUBMISSIONS_QUERY_KEY } from '@/features/submissions/submission-query-k
 import { SubmissionSummary } from '@/features/submissions/SubmissionSummary';
 import { useServices } from '@/services/services';
 import { ReportedSetlistCard } from './ReportedSetlistCard';
-
-const CARD_GAP = 12;
 
 function ReviewItemCard({ item }: { item: ReviewItem }): ReactElement {
   const router = useRouter();

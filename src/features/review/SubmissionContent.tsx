@@ -9,11 +9,11 @@ import {
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { FactList, type Fact } from '@/components/FactList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ChartPreview } from '@/features/song-form/ChartPreview';
 import { SongDiff } from '@/features/song-form/SongDiff';
 import { useFieldText } from '@/features/song-form/useFieldText';
-import { FactList, type Fact } from './FactList';
 
 const FACT_FIELDS = SONG_DRAFT_FIELDS.filter(
   (field) => !['title', 'language', 'body'].includes(field),

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/Section';
 import { CategoryTiles } from '@/features/browse/CategoryTiles';
 import { usePreferredListing } from '@/features/browse/usePreferredListing';
-import { Section } from './Section';
 
 export function QuickPicks(): ReactElement | null {
   const { t } = useTranslation('search');

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
 import { useHistory, useHistoryActions } from '@/services/sync/useHistory';
-import { Section } from './Section';
 
 const MAX_ROW_COUNT = 5;
 

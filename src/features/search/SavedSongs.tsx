@@ -3,10 +3,10 @@ import type { Href } from 'expo-router';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
+import { Section } from '@/components/Section';
 import { useSongs } from '@/services/songs/useSong';
 import { useFavorites } from '@/services/sync/useFavorites';
 import { useHistory } from '@/services/sync/useHistory';
-import { Section } from './Section';
 
 const MAX_ROW_COUNT = 5;
 

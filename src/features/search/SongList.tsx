@@ -2,13 +2,12 @@ import type { SongResult } from '@stuti/types';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { ROW_GAP } from '@/components/list-layout';
 import { PagedList } from '@/components/PagedList';
 import { Text } from '@/components/Text';
 import { useTheme } from '@/theme/theme-context';
 import { CatalogSourceNotice } from './CatalogSourceNotice';
 import type { SongPagesQuery } from './useCatalogQueries';
-
-const ROW_GAP = 8;
 
 interface SongListProps {
   query: SongPagesQuery;

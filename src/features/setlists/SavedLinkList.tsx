@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ROW_CLASS_NAME, RowContent } from '@/components/RowContent';
 import { showSnackbar } from '@/components/snackbar-store';
-import { SwipeRow } from '@/components/SwipeRow';
-import { Touchable } from '@/components/Touchable';
+import { SwipeLinkRow } from '@/components/SwipeLinkRow';
 import { useSavedLinks, type SavedLink } from '@/services/links/useSavedLinks';
 import { useSession } from '@/services/session/useSession';
 import { GroupHeading } from './GroupHeading';
@@ -23,16 +21,15 @@ function SavedLinkRow({ token, setlist }: SavedLink): ReactElement {
     });
   }
 
-  const removeLabel = t('links.remove', { name: setlist.name });
   return (
-    <SwipeRow action={{ icon: 'close', label: removeLabel, onPress: removeWithUndo }}>
-      <Touchable
-        onPress={() => router.push(`/shared/${token}`)}
-        className={`${ROW_CLASS_NAME} rounded-card`}
-      >
-        <RowContent icon="link" title={setlist.name} subtitle={summary} />
-      </Touchable>
-    </SwipeRow>
+    <SwipeLinkRow
+      icon="link"
+      title={setlist.name}
+      subtitle={summary}
+      onPress={() => router.push(`/shared/${token}`)}
+      removeLabel={t('links.remove', { name: setlist.name })}
+      onRemove={removeWithUndo}
+    />
   );
 }
 

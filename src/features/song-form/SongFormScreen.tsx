@@ -3,8 +3,8 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
 import { i18n } from '@/i18n/i18n';
@@ -59,7 +59,7 @@ export function SongFormScreen(props: SongFormScreenProps): ReactElement {
   const preview = <ChartPreview body={form.values.body} language={language.value} />;
   const footer = (
     <View className="w-full max-w-content gap-2 self-center">
-      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+      <ErrorBanner error={errorMessage} />
       <Button label={props.submitLabel} isLoading={form.isSubmitting} onPress={props.onSubmit} />
     </View>
   );

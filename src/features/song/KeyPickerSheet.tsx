@@ -1,14 +1,11 @@
 import { SEMITONES_PER_OCTAVE } from '@stuti/core/music/pitch';
 import { getSemitoneOffset, transposeKey } from '@stuti/core/music/transpose';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getToggleProps } from '@/components/accessibility';
 import { Button } from '@/components/Button';
+import { ChoiceTile } from '@/components/ChoiceTile';
 import { Sheet } from '@/components/Sheet';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { useKeyLabel } from './useKeyLabel';
 
 interface KeyPickerSheetProps {
@@ -45,25 +42,14 @@ function KeyGrid({ originalKey, value, onChange, onClose }: KeyPickerSheetProps)
       <View className="-m-1 flex-row flex-wrap">
         {listKeys(originalKey).map((key) => {
           const label = getKeyLabel(key);
-          const isSelected = label === selectedLabel;
           return (
             <View key={key} className="w-1/4 p-1">
-              <Touchable
-                {...getToggleProps(isSelected)}
+              <ChoiceTile
+                label={label}
+                isSelected={label === selectedLabel}
                 onPress={() => selectKey(label === originalLabel ? null : key)}
-                className={clsx(
-                  'min-h-14 items-center justify-center rounded-card',
-                  isSelected ? 'bg-primary' : 'bg-tonal',
-                )}
-              >
-                <Text
-                  face="sansBold"
-                  color={isSelected ? 'on-primary' : 'on-tonal'}
-                  maxFontSizeMultiplier={1.5}
-                >
-                  {label}
-                </Text>
-              </Touchable>
+                maxFontSizeMultiplier={1.5}
+              />
             </View>
           );
         })}

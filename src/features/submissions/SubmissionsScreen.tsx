@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
+import { CARD_GAP } from '@/components/list-layout';
 import { PagedList } from '@/components/PagedList';
 import { getNextPageNumber } from '@/components/paging';
 import { Screen } from '@/components/Screen';
@@ -10,8 +11,6 @@ import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/useSession';
 import { SUBMISSIONS_QUERY_KEY } from './submission-query-keys';
 import { SubmissionCard } from './SubmissionCard';
-
-const CARD_GAP = 12;
 
 function SubmissionList(): ReactElement {
   const { t } = useTranslation('submissions');

@@ -1,6 +1,7 @@
 import { LAYOUT } from '@stuti/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { ROW_GAP } from '@/components/list-layout';
 import { Skeleton } from '@/components/Skeleton';
 import { VirtualList } from '@/components/VirtualList';
 import { useSession } from '@/services/session/useSession';
@@ -9,7 +10,6 @@ import { useSyncStatus } from '@/services/sync/useSyncStatus';
 
 /** Lets the last row scroll clear of a floating button or a snackbar. */
 const BOTTOM_PADDING = 88;
-const ROW_GAP = 8;
 
 interface UserDataListProps<Row> {
   rows: Row[];

@@ -3,8 +3,8 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { TextField } from '@/components/TextField';
 import { useValidatedForm } from '@/components/useValidatedForm';
 import { useSession } from '@/services/session/useSession';
@@ -57,7 +57,7 @@ export function EmailStep({ initialEmail, onContinue }: EmailStepProps): ReactEl
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
-      {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+      <ErrorBanner error={form.submitError} />
       <Button label={t('signIn.sendCode')} isLoading={form.isSubmitting} onPress={form.submit} />
       <View className="flex-row flex-wrap justify-center gap-x-2">
         <Button variant="text" label={t('signIn.haveCode')} onPress={continueWithoutSending} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { CARD_GAP } from '@/components/list-layout';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { Tag } from '@/components/Tag';
@@ -34,7 +35,7 @@ export function DuplicatesScreen(): ReactElement {
       <PagedList
         query={pairs}
         header={header}
-        gap={12}
+        gap={CARD_GAP}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <Card className="grow justify-between gap-3" onPress={() => setOpenPair(item)}>

@@ -2,9 +2,8 @@ import { mergeSongs } from '@stuti/core/curation/merge-songs';
 import type { Song } from '@stuti/types';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ListGroup } from '@/components/ListGroup';
-import { OptionRow } from '@/components/OptionRow';
+import { OptionList } from '@/components/OptionList';
 import { ChartPreview } from '@/features/song-form/ChartPreview';
 import { formatBooks } from '../format-books';
 
@@ -23,17 +22,16 @@ export function MergePreview({ songs, keptIndex, onChange }: MergePreviewProps):
   return (
     <>
       <ListGroup title={t('duplicates.keptTitle')}>
-        <View role="radiogroup" aria-label={t('duplicates.keptTitle')}>
-          {songs.map((song, index) => (
-            <OptionRow
-              key={song.id}
-              label={song.title}
-              description={formatBooks(song)}
-              isSelected={index === keptIndex}
-              onPress={() => onChange(index)}
-            />
-          ))}
-        </View>
+        <OptionList
+          label={t('duplicates.keptTitle')}
+          options={songs.map((song, index) => ({
+            value: index,
+            label: song.title,
+            description: formatBooks(song),
+          }))}
+          value={keptIndex}
+          onChange={onChange}
+        />
       </ListGroup>
       <ChartPreview body={merged.body} language={merged.language} />
     </>

@@ -1,16 +1,15 @@
 import { EXPORT_FORMAT_NAMES, EXPORT_FORMATS, type ExportFormat } from '@stuti/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListGroup } from '@/components/ListGroup';
 import { OfflineNotice } from '@/components/OfflineNotice';
-import { OptionRow } from '@/components/OptionRow';
+import { OptionList } from '@/components/OptionList';
 import { Screen } from '@/components/Screen';
 import { showSnackbar } from '@/components/snackbar-store';
 import { Text } from '@/components/Text';
 import { saveFile } from '@/services/device/sharing';
-import { ErrorBanner } from '../ErrorBanner';
 import { LabelledProgress } from '../LabelledProgress';
 import { useCurationMutation } from '../useCurationQueries';
 import { exportCatalog } from './export-catalog';
@@ -43,17 +42,16 @@ export function ExportScreen(): ReactElement {
       <OfflineNotice message={t('offline')} />
       <Text color="muted">{t('export.message')}</Text>
       <ListGroup title={t('export.format')}>
-        <View role="radiogroup" aria-label={t('export.format')}>
-          {EXPORT_FORMATS.map((value) => (
-            <OptionRow
-              key={value}
-              label={EXPORT_FORMAT_NAMES[value]}
-              description={t(`export.formats.${value}`)}
-              isSelected={value === format}
-              onPress={() => setFormat(value)}
-            />
-          ))}
-        </View>
+        <OptionList
+          label={t('export.format')}
+          options={EXPORT_FORMATS.map((value) => ({
+            value,
+            label: EXPORT_FORMAT_NAMES[value],
+            description: t(`export.formats.${value}`),
+          }))}
+          value={format}
+          onChange={setFormat}
+        />
       </ListGroup>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { ROW_GAP } from '@/components/list-layout';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -52,7 +53,7 @@ function BatchReport({ batch }: { batch: ImportBatchDetail }): ReactElement {
       <PagedList
         query={entries}
         header={header}
-        gap={8}
+        gap={ROW_GAP}
         keyExtractor={({ index }) => String(index)}
         renderItem={({ item }) => <EntryRow entry={item} onPress={getEntryAction(item)} />}
         empty={<EmptyState icon="folder-off" title={t('upload.noFiles')} />}

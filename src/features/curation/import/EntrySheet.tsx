@@ -1,12 +1,12 @@
 import type { ImportEntry } from '@stuti/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FactList } from '@/components/FactList';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Sheet } from '@/components/Sheet';
-import { FactList } from '@/features/review/FactList';
 import { ChartPreview } from '@/features/song-form/ChartPreview';
 import { LanguageField } from '@/features/song-form/LanguageField';
-import { ErrorBanner } from '../ErrorBanner';
 import { formatBooks } from '../format-books';
 import { useCurationMutation, useCurationQuery } from '../useCurationQueries';
 

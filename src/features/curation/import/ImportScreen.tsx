@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IconName } from '@/components/Icon';
+import { ROW_GAP } from '@/components/list-layout';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { OfflineNotice } from '@/components/OfflineNotice';
@@ -60,7 +61,7 @@ export function ImportScreen(): ReactElement {
       <PagedList
         query={batches}
         header={header}
-        gap={8}
+        gap={ROW_GAP}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BatchRow batch={item} />}
         empty={<Text color="muted">{t('upload.noImports')}</Text>}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Text } from '@/components/Text';
 import { LanguageField } from '@/features/song-form/LanguageField';
 import { useLanguageName } from '@/i18n/useLanguageName';
-import { ErrorBanner } from '../ErrorBanner';
 import { useCurationMutation } from '../useCurationQueries';
 
 interface LanguageQuestionCardProps {

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ROW_GAP } from '@/components/list-layout';
 import { OfflineNotice } from '@/components/OfflineNotice';
 import { PagedList } from '@/components/PagedList';
 import { QueryFallback } from '@/components/QueryFallback';
@@ -45,7 +46,7 @@ function SongTools({ editorSong }: { editorSong: EditorSong }): ReactElement {
       <PagedList
         query={revisions}
         header={header}
-        gap={8}
+        gap={ROW_GAP}
         keyExtractor={getRevisionKey}
         renderItem={({ item }) => (
           <RevisionRow revision={item} onPress={() => setOpenRevision(item)} />

@@ -5,6 +5,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
+import { ROW_GAP } from '@/components/list-layout';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
@@ -58,7 +59,7 @@ export function HiddenSongsScreen(): ReactElement {
       </View>
       <PagedList
         query={songs}
-        gap={8}
+        gap={ROW_GAP}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <HiddenSongRow song={item} />}
         empty={empty}

@@ -3,12 +3,12 @@ import type { Song, SongRevision } from '@stuti/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { Sheet } from '@/components/Sheet';
 import { showSnackbar } from '@/components/snackbar-store';
 import { Text } from '@/components/Text';
 import { ChartPreview } from '@/features/song-form/ChartPreview';
 import { SongDiff } from '@/features/song-form/SongDiff';
-import { ErrorBanner } from '../ErrorBanner';
 import { useCurationMutation } from '../useCurationQueries';
 
 interface RevisionSheetProps {

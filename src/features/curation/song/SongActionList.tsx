@@ -2,11 +2,11 @@ import type { Song } from '@stuti/types';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { showSnackbar } from '@/components/snackbar-store';
 import { ChangeDialog } from '../ChangeDialog';
-import { ErrorBanner } from '../ErrorBanner';
 import { PermissionSheet } from '../PermissionSheet';
 import { useCurationMutation } from '../useCurationQueries';
 

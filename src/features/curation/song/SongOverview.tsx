@@ -2,9 +2,9 @@ import type { EditorSong } from '@stuti/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FactList } from '@/components/FactList';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { FactList } from '@/features/review/FactList';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { formatBooks } from '../format-books';
 

@@ -2,9 +2,9 @@ import type { Song } from '@stuti/types';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
 import { showSnackbar } from '@/components/snackbar-store';
 import { TagsField } from '@/features/song-form/TagsField';
-import { ErrorBanner } from '../ErrorBanner';
 import { useCurationMutation } from '../useCurationQueries';
 
 export function SongTags({ song }: { song: Song }): ReactElement {

@@ -1,9 +1,8 @@
 import { createStartPosition } from '@stuti/core/projector/presentation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ListGroup } from '@/components/ListGroup';
-import { OptionRow } from '@/components/OptionRow';
+import { OptionList } from '@/components/OptionList';
 import { getDisplayTitles } from '@/features/song/song-titles';
 import type { PresentationControl } from './usePresentation';
 
@@ -21,16 +20,15 @@ export function RunningOrder({ control }: { control: PresentationControl }): Rea
 
   return (
     <ListGroup title={t('order.title')}>
-      <View role="radiogroup" aria-label={t('order.title')}>
-        {presentation.entries.map(({ id, songId }) => (
-          <OptionRow
-            key={id}
-            {...getRowText(songId)}
-            isSelected={id === presentation.position.entryId}
-            onPress={() => updatePresentation({ position: createStartPosition(id) })}
-          />
-        ))}
-      </View>
+      <OptionList
+        label={t('order.title')}
+        options={presentation.entries.map(({ id, songId }) => ({
+          value: id,
+          ...getRowText(songId),
+        }))}
+        value={presentation.position.entryId}
+        onChange={(id) => updatePresentation({ position: createStartPosition(id) })}
+      />
     </ListGroup>
   );
 }

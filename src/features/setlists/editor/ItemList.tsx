@@ -4,13 +4,12 @@ import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridDragEndParams } from 'react-native-sortables';
 import { EmptyState } from '@/components/EmptyState';
+import { ROW_GAP } from '@/components/list-layout';
 import { playHaptic } from '@/services/device/haptics';
 import { useSetlistActions } from '@/services/sync/useSetlistActions';
 import { useSyncState } from '@/services/sync/useSyncEngine';
 import { ItemCard } from './ItemCard';
 import type { SheetOpener } from './sheet-props';
-
-const ROW_GAP = 8;
 
 interface ItemListProps {
   setlistId: string;

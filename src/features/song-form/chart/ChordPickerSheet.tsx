@@ -3,18 +3,16 @@ import { parseChart } from '@stuti/core/chart/parse-chart';
 import { isChord } from '@stuti/core/music/chord';
 import { formatKey, inferKey } from '@stuti/core/music/key';
 import { listKeyChords, type ChordSlot } from '@stuti/core/submissions/chord-slots';
-import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { object, string } from 'yup';
-import { getToggleProps } from '@/components/accessibility';
 import { Button } from '@/components/Button';
+import { ChoiceTile } from '@/components/ChoiceTile';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { Touchable } from '@/components/Touchable';
 import { useValidatedForm } from '@/components/useValidatedForm';
 import { capitalizeText } from '@/features/song/song-labels';
 
@@ -48,29 +46,16 @@ function ChordGrid({ title, chords, slot, onPick }: ChordGridProps): ReactElemen
         {title}
       </Text>
       <View className="-m-1 flex-row flex-wrap">
-        {chords.map((chord) => {
-          const isSelected = slot.chords.includes(chord);
-          return (
-            <View key={chord} className="min-w-[25%] p-1">
-              <Touchable
-                {...getToggleProps(isSelected)}
-                onPress={() => onPick(chord)}
-                className={clsx(
-                  'min-h-14 justify-center rounded-card px-2',
-                  isSelected ? 'bg-primary' : 'bg-tonal',
-                )}
-              >
-                <Text
-                  face="sansBold"
-                  color={isSelected ? 'on-primary' : 'on-tonal'}
-                  className="text-center"
-                >
-                  {chord}
-                </Text>
-              </Touchable>
-            </View>
-          );
-        })}
+        {chords.map((chord) => (
+          <View key={chord} className="min-w-[25%] p-1">
+            <ChoiceTile
+              label={chord}
+              isSelected={slot.chords.includes(chord)}
+              onPress={() => onPick(chord)}
+              className="px-2"
+            />
+          </View>
+        ))}
       </View>
     </View>
   );

@@ -1,13 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FieldRow } from '@/components/FieldRow';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { DraftNotice } from '@/features/song-form/DraftNotice';
-import { FieldRow } from '@/features/song-form/FieldRow';
 import { LanguageField } from '@/features/song-form/LanguageField';
 import { SimilarSongs } from '../SimilarSongs';
 import { RecentSuggestions } from './RecentSuggestions';
@@ -29,7 +29,7 @@ export function SuggestScreen(): ReactElement {
 
   const footer = (
     <>
-      {form.submitError ? <Banner tone="error" message={form.submitError} /> : null}
+      <ErrorBanner error={form.submitError} />
       <Button
         variant={matches.length > 0 ? 'outlined' : 'filled'}
         label={t(matches.length > 0 ? 'suggest.submitAnyway' : 'suggest.submit')}

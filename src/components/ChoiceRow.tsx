@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import type { IconName } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { OptionSheet, type OptionListProps } from '@/components/OptionSheet';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import type { OptionListProps } from './OptionList';
+import { OptionSheet } from './OptionSheet';
 
 interface ChoiceRowProps<Value> extends OptionListProps<Value> {
   title: string;

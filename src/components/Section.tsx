@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SectionHeader } from '@/components/SectionHeader';
+import { SectionHeader } from './SectionHeader';
 
 interface SectionProps {
   title: string;

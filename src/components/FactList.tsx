@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Card } from './Card';
+import { Text } from './Text';
 
 export type Fact = [label: string, value: string | number | null];
 
