@@ -1,17 +1,16 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { LAYOUT } from '@stuti/tokens';
-import type { Page } from '@stuti/types';
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { QueryFallback } from './QueryFallback';
 import { RetryBanner } from './RetryBanner';
 import { Skeleton } from './Skeleton';
+import type { PagedQuery } from './usePagedQuery';
 import { VirtualList } from './VirtualList';
 
 interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  query: PagedQuery<Item>;
   renderItem: ListRenderItem<Item>;
   keyExtractor: (item: Item) => string;
   header?: ReactNode;

@@ -1,5 +1,4 @@
 import { COMMUNITY_SORTS, type CommunitySort } from '@stuti/types';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +6,13 @@ import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { CARD_GAP } from '@/components/list-layout';
 import { PagedList } from '@/components/PagedList';
-import { getNextPageNumber } from '@/components/paging';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { usePagedQuery } from '@/components/usePagedQuery';
 import { LanguageChips } from '@/features/browse/LanguageChips';
 import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
-import { COMMUNITY_QUERY_KEY } from './community-query-keys';
 import { CommunityCard } from './CommunityCard';
 
 function EmptyCommunity({ isFiltered }: { isFiltered: boolean }): ReactElement {
@@ -37,15 +36,9 @@ export function CommunityScreen(): ReactElement {
   const { api } = useServices();
   const languages = usePreferences((preferences) => preferences.songLanguages);
   const [sort, setSort] = useState<CommunitySort>('newest');
-  const query = useInfiniteQuery({
-    queryKey: [COMMUNITY_QUERY_KEY, 'list', sort, languages],
-    queryFn: ({ pageParam }) =>
-      api.community.listSetlists({ sort, lang: languages, page: pageParam }),
-    initialPageParam: 1,
-    getNextPageParam: getNextPageNumber,
-    // A member who has just published expects to find their setlist here.
-    refetchOnMount: 'always',
-  });
+  const query = usePagedQuery([QUERY_KEYS.community, 'list', sort, languages], (page) =>
+    api.community.listSetlists({ sort, lang: languages, page }),
+  );
 
   const header = (
     <View className="gap-2 pb-3">

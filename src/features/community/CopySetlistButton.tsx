@@ -7,11 +7,11 @@ import { Button } from '@/components/Button';
 import { showSnackbar } from '@/components/snackbar-store';
 import { useMemberAction } from '@/features/account/useMemberAction';
 import { getErrorMessage } from '@/i18n/error-message';
+import { invalidateQueries } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/useSession';
 import { createId } from '@/services/sync/create-id';
 import { useSyncStatus } from '@/services/sync/useSyncStatus';
-import { COMMUNITY_QUERY_KEY } from './community-query-keys';
 
 /** The setlist's owner gets a button that opens the editor instead. */
 export function CopySetlistButton({ setlist }: { setlist: SetlistHeading }): ReactElement {
@@ -27,7 +27,7 @@ export function CopySetlistButton({ setlist }: { setlist: SetlistHeading }): Rea
     mutationFn: () => api.community.copySetlist(setlist.id, copyId),
     async onSuccess() {
       setCopyId(createId());
-      void queryClient.invalidateQueries({ queryKey: [COMMUNITY_QUERY_KEY] });
+      void invalidateQueries(queryClient, ['community']);
       await syncNow();
       showSnackbar(t('copy.done'));
     },

@@ -11,9 +11,9 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/services/network/useIsOnline';
 import { usePreferences } from '@/services/preferences/preferences-store';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 import { useLayout } from '@/theme/useLayout';
-import { COMMUNITY_QUERY_KEY } from './community-query-keys';
 import { CommunityCard } from './CommunityCard';
 
 const CAROUSEL_CARD_COUNT = 6;
@@ -53,7 +53,7 @@ export function FeaturedSetlists(): ReactElement | null {
   const isOnline = useIsOnline();
   const languages = usePreferences((preferences) => preferences.songLanguages);
   const query = useQuery({
-    queryKey: [COMMUNITY_QUERY_KEY, 'featured', languages],
+    queryKey: [QUERY_KEYS.community, 'featured', languages],
     queryFn: () => api.community.listSetlists({ sort: 'copied', lang: languages }),
     placeholderData: keepPreviousData,
     // Home stays mounted, so this refetches stale setlists when the user returns to it.

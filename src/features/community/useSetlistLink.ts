@@ -2,9 +2,9 @@ import type { SetlistLink } from '@stuti/types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemberAction } from '@/features/account/useMemberAction';
 import { hasErrorStatus } from '@/services/api/api-error';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 import { useSyncStatus } from '@/services/sync/useSyncStatus';
-import { COMMUNITY_QUERY_KEY } from './community-query-keys';
 
 export interface SetlistLinkControls {
   url: string | null;
@@ -18,7 +18,7 @@ export function useSetlistLink(setlistId: string): SetlistLinkControls {
   const { api, publicUrl } = useServices();
   const { syncNow } = useSyncStatus();
   const queryClient = useQueryClient();
-  const queryKey = [COMMUNITY_QUERY_KEY, 'link', setlistId];
+  const queryKey = [QUERY_KEYS.community, 'link', setlistId];
   const query = useQuery({
     queryKey,
     queryFn: () => api.community.getLink(setlistId),

@@ -6,8 +6,8 @@ import type { QueryStatus } from '@/components/QueryFallback';
 import { isNotFoundError } from '@/services/api/api-error';
 import type { CommunityApi } from '@/services/api/community-api';
 import { useSavedLinks } from '@/services/links/useSavedLinks';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
-import { COMMUNITY_QUERY_KEY } from './community-query-keys';
 
 /** A band keeps the page open at rehearsal, while the leader changes keys. */
 const REFRESH_INTERVAL_MS = 20_000;
@@ -37,7 +37,7 @@ export function useSharedSetlist({ community, link }: SharedSetlistParams): Shar
   const { api } = useServices();
   const { links, saveLink, removeLink } = useSavedLinks();
   const { data, error, refetch } = useQuery({
-    queryKey: [COMMUNITY_QUERY_KEY, 'setlist', { community, link }],
+    queryKey: [QUERY_KEYS.community, 'setlist', { community, link }],
     queryFn: community || link ? () => fetchSetlist(api.community, { community, link }) : skipToken,
     enabled: useIsFocused(),
     staleTime: 0,

@@ -1,20 +1,15 @@
 import type { EditorSong, Page } from '@stuti/types';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { getNextPageNumber } from '@/components/paging';
+import { usePagedQuery, type PagedQuery } from '@/components/usePagedQuery';
 import type { CurationApi } from '@/services/api/curation-api';
+import { invalidateQueries, QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
-
-export const CURATION_QUERY_KEY = 'curation';
-const AFFECTED_QUERY_KEYS = [CURATION_QUERY_KEY, 'catalog', 'song'];
 
 export function useCurationQuery<Data>(
   key: unknown[],
@@ -22,7 +17,7 @@ export function useCurationQuery<Data>(
 ): UseQueryResult<Data> {
   const { curation } = useServices().api;
   return useQuery({
-    queryKey: [CURATION_QUERY_KEY, ...key],
+    queryKey: [QUERY_KEYS.curation, ...key],
     queryFn: () => fetchData(curation),
     staleTime: 0,
   });
@@ -31,15 +26,9 @@ export function useCurationQuery<Data>(
 export function useCurationPages<Item>(
   key: unknown[],
   fetchPage: (api: CurationApi, page: number) => Promise<Page<Item>>,
-): UseInfiniteQueryResult<InfiniteData<Page<Item>>> {
+): PagedQuery<Item> {
   const { curation } = useServices().api;
-  return useInfiniteQuery({
-    queryKey: [CURATION_QUERY_KEY, ...key],
-    queryFn: ({ pageParam }) => fetchPage(curation, pageParam),
-    initialPageParam: 1,
-    getNextPageParam: getNextPageNumber,
-    staleTime: 0,
-  });
+  return usePagedQuery([QUERY_KEYS.curation, ...key], (page) => fetchPage(curation, page));
 }
 
 /** A refusal can mean that another editor has acted, so screens reload after a failure too. */
@@ -52,10 +41,7 @@ export function useCurationMutation<Result, Input = void>(
   return useMutation({
     mutationFn: (input: Input) => sendChange(curation, input),
     onSuccess: (result) => onSuccess?.(result),
-    onSettled: () =>
-      Promise.all(
-        AFFECTED_QUERY_KEYS.map((key) => queryClient.invalidateQueries({ queryKey: [key] })),
-      ),
+    onSettled: () => invalidateQueries(queryClient, ['curation', 'catalog', 'song']),
   });
 }
 

@@ -9,9 +9,8 @@ import { Card } from '@/components/Card';
 import { showSnackbar } from '@/components/snackbar-store';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { COMMUNITY_QUERY_KEY } from '@/features/community/community-query-keys';
 import { SharedItemRow } from '@/features/community/SharedItemRow';
-import { SUBMISSIONS_QUERY_KEY } from '@/features/submissions/submission-query-keys';
+import { invalidateQueries } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 
 const ACTIONS = [
@@ -27,8 +26,8 @@ function SetlistActions({ setlistId }: { setlistId: string }): ReactElement {
     mutationFn: ({ name }: (typeof ACTIONS)[number]) => api.review[name](setlistId),
     onSuccess: (_result, { confirmation }) => showSnackbar(t(`review.${confirmation}`)),
     onSettled() {
-      void queryClient.invalidateQueries({ queryKey: [COMMUNITY_QUERY_KEY] });
-      return queryClient.invalidateQueries({ queryKey: [SUBMISSIONS_QUERY_KEY] });
+      void invalidateQueries(queryClient, ['community']);
+      return invalidateQueries(queryClient, ['submissions']);
     },
   });
   return (

@@ -8,8 +8,8 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { SUBMISSIONS_QUERY_KEY } from '@/features/submissions/submission-query-keys';
 import { SubmissionSummary } from '@/features/submissions/SubmissionSummary';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 
 interface ReviewDetailBoundaryProps {
@@ -22,7 +22,7 @@ export function ReviewDetailBoundary({ children }: ReviewDetailBoundaryProps): R
   const { api } = useServices();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuery({
-    queryKey: [SUBMISSIONS_QUERY_KEY, 'review-detail', id],
+    queryKey: [QUERY_KEYS.submissions, 'review-detail', id],
     queryFn: () => api.review.getDetail(id),
     // Other editors work on the same queue.
     staleTime: 0,

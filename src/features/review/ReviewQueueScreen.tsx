@@ -1,5 +1,4 @@
 import { REVIEW_FILTERS, type ReviewFilter, type ReviewItem } from '@stuti/types';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,10 +10,10 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { CARD_GAP } from '@/components/list-layout';
 import { PagedList } from '@/components/PagedList';
-import { getNextPageNumber } from '@/components/paging';
 import { Screen } from '@/components/Screen';
-import { SUBMISSIONS_QUERY_KEY } from '@/features/submissions/submission-query-keys';
+import { usePagedQuery } from '@/components/usePagedQuery';
 import { SubmissionSummary } from '@/features/submissions/SubmissionSummary';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 import { ReportedSetlistCard } from './ReportedSetlistCard';
 
@@ -33,13 +32,9 @@ export function ReviewQueueScreen(): ReactElement {
   const router = useRouter();
   const { api } = useServices();
   const [filter, setFilter] = useState<ReviewFilter>('all');
-  const query = useInfiniteQuery({
-    queryKey: [SUBMISSIONS_QUERY_KEY, 'review-queue', filter],
-    queryFn: ({ pageParam }) => api.review.listItems({ filter, page: pageParam }),
-    initialPageParam: 1,
-    getNextPageParam: getNextPageNumber,
-    staleTime: 0,
-  });
+  const query = usePagedQuery([QUERY_KEYS.submissions, 'review-queue', filter], (page) =>
+    api.review.listItems({ filter, page }),
+  );
 
   const header = (
     <View className="pb-2">

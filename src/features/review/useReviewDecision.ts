@@ -3,9 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { showSnackbar } from '@/components/snackbar-store';
-import { SUBMISSIONS_QUERY_KEY } from '@/features/submissions/submission-query-keys';
-
-const AFFECTED_QUERY_KEYS = [SUBMISSIONS_QUERY_KEY, 'catalog', 'song'];
+import { invalidateQueries } from '@/services/query-keys';
 
 /** Returns a function that awaits an approval or a rejection, and then returns to the queue. */
 export function useReviewDecision(): (decision: Promise<Submission>) => Promise<void> {
@@ -14,12 +12,12 @@ export function useReviewDecision(): (decision: Promise<Submission>) => Promise<
   const router = useRouter();
 
   // A refusal means that another editor has acted, so the screens reload then too.
-  function invalidateQueries(): void {
-    for (const key of AFFECTED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey: [key] });
+  function reloadScreens(): void {
+    void invalidateQueries(queryClient, ['submissions', 'catalog', 'song']);
   }
 
   return async (decision) => {
-    const { status, songId } = await decision.finally(invalidateQueries);
+    const { status, songId } = await decision.finally(reloadScreens);
     const openSong = { label: t('list.openSong'), onPress: () => router.push(`/song/${songId}`) };
     showSnackbar(t(`statuses.${status}`), songId ? openSong : undefined);
     router.dismissTo('/review');

@@ -11,6 +11,7 @@ import { getNextPageNumber } from '@/components/paging';
 import type { Catalog } from '@/services/catalog/catalog';
 import { useCatalog } from '@/services/catalog/useCatalog';
 import { useIsOnline } from '@/services/network/useIsOnline';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useSession } from '@/services/session/useSession';
 
 type SongPage = Awaited<ReturnType<Catalog['listSongs']>>;
@@ -21,7 +22,7 @@ export type SongPagesQuery = UseInfiniteQueryResult<SongPages>;
 
 /** An offline answer is partial and comes from one account's cache, so both are in the query key. */
 function useCatalogKey(): unknown[] {
-  return ['catalog', useSession().accountId, useIsOnline()];
+  return [QUERY_KEYS.catalog, useSession().accountId, useIsOnline()];
 }
 
 /** A change of `query` aborts the request in flight, and keeps the last results until new ones load. */

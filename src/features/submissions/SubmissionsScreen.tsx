@@ -1,15 +1,14 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { CARD_GAP } from '@/components/list-layout';
 import { PagedList } from '@/components/PagedList';
-import { getNextPageNumber } from '@/components/paging';
 import { Screen } from '@/components/Screen';
+import { usePagedQuery } from '@/components/usePagedQuery';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/useSession';
-import { SUBMISSIONS_QUERY_KEY } from './submission-query-keys';
 import { SubmissionCard } from './SubmissionCard';
 
 function SubmissionList(): ReactElement {
@@ -17,14 +16,9 @@ function SubmissionList(): ReactElement {
   const { api } = useServices();
   const { accountId } = useSession();
   const router = useRouter();
-  const query = useInfiniteQuery({
-    queryKey: [SUBMISSIONS_QUERY_KEY, 'own', accountId],
-    queryFn: ({ pageParam }) => api.submissions.listSubmissions(pageParam),
-    initialPageParam: 1,
-    getNextPageParam: getNextPageNumber,
-    // Members come here to learn whether an editor has answered.
-    staleTime: 0,
-  });
+  const query = usePagedQuery([QUERY_KEYS.submissions, 'own', accountId], (page) =>
+    api.submissions.listSubmissions(page),
+  );
   return (
     <PagedList
       query={query}

@@ -3,7 +3,7 @@ import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { showSnackbar } from '@/components/snackbar-store';
 import { playHaptic } from '@/services/device/haptics';
-import { SUBMISSIONS_QUERY_KEY } from './submission-query-keys';
+import { invalidateQueries } from '@/services/query-keys';
 
 /** Returns the function that thanks the member and opens their list of submissions. */
 export function useSubmissionSent(): () => void {
@@ -11,7 +11,7 @@ export function useSubmissionSent(): () => void {
   const queryClient = useQueryClient();
   const router = useRouter();
   return () => {
-    void queryClient.invalidateQueries({ queryKey: [SUBMISSIONS_QUERY_KEY] });
+    void invalidateQueries(queryClient, ['submissions']);
     playHaptic('success');
     showSnackbar(t('sent'));
     router.dismissTo('/submissions');

@@ -1,6 +1,7 @@
 import type { Song } from '@stuti/types';
 import type { QueryClient } from '@tanstack/react-query';
 import { isNotFoundError } from '../api/api-error';
+import { QUERY_KEYS } from '../query-keys';
 import type { SongCache } from './song-cache';
 
 interface SongLoaderOptions {
@@ -30,7 +31,7 @@ export function createSongLoader(options: SongLoaderOptions): SongLoader {
   const missingSongIds = new Set<string>();
 
   function getQueryKey(id: string): string[] {
-    return ['song', id, accountId];
+    return [QUERY_KEYS.song, id, accountId];
   }
 
   async function fetchAndStoreSong(id: string): Promise<Song> {

@@ -6,8 +6,9 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { showSnackbar } from '@/components/snackbar-store';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { LabelledProgress } from '../LabelledProgress';
-import { CURATION_QUERY_KEY, useCurationMutation } from '../useCurationQueries';
+import { useCurationMutation } from '../useCurationQueries';
 import { PreviewButtons } from './PreviewButtons';
 
 function BatchProgress({
@@ -40,7 +41,7 @@ export function BatchFooter({ batch }: { batch: ImportBatchDetail }): ReactEleme
     let latestBatch: ImportBatchDetail;
     do {
       latestBatch = await runStep();
-      queryClient.setQueryData([CURATION_QUERY_KEY, 'batch', id], latestBatch);
+      queryClient.setQueryData([QUERY_KEYS.curation, 'batch', id], latestBatch);
     } while (latestBatch.status === 'importing' || latestBatch.status === 'undoing');
   }
 

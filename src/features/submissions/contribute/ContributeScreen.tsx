@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback, type QueryStatus } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { usePreferences } from '@/services/preferences/preferences-store';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 import { useSongCache } from '@/services/songs/useSongCache';
-import { SUBMISSIONS_QUERY_KEY } from '../submission-query-keys';
 import { ContributionForm, type ContributionMode } from './ContributionForm';
 
 function FallbackScreen({
@@ -59,7 +59,7 @@ function CorrectionForm({
 function ResendForm({ contributionId }: { contributionId: string }): ReactElement {
   const { api } = useServices();
   const query = useQuery({
-    queryKey: [SUBMISSIONS_QUERY_KEY, 'contribution', contributionId],
+    queryKey: [QUERY_KEYS.submissions, 'contribution', contributionId],
     queryFn: () => api.submissions.getContribution(contributionId),
   });
   if (!query.data) return <FallbackScreen mode="song" query={query} />;

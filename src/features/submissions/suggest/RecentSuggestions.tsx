@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '@/components/SectionHeader';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/useSession';
-import { SUBMISSIONS_QUERY_KEY } from '../submission-query-keys';
 import { SubmissionCard } from '../SubmissionCard';
 
 const SHOWN_COUNT = 3;
@@ -17,7 +17,7 @@ export function RecentSuggestions(): ReactElement | null {
   const { user, accountId } = useSession();
   const router = useRouter();
   const { data } = useQuery({
-    queryKey: [SUBMISSIONS_QUERY_KEY, 'suggestions', accountId],
+    queryKey: [QUERY_KEYS.submissions, 'suggestions', accountId],
     queryFn: () => api.submissions.listSuggestions(),
     enabled: user !== null,
   });

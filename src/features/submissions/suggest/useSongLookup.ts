@@ -2,6 +2,7 @@ import { MAX_QUERY_LENGTH } from '@stuti/core/catalog/song-query-schema';
 import type { LookupResult } from '@stuti/types';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 
 const DEBOUNCE_MS = 300;
@@ -32,7 +33,7 @@ export function useSongLookup(title: string, artist: string): SongLookup {
     const { length } = input.title.trim();
     const isSearchable = length >= MIN_TITLE_LENGTH && length <= MAX_QUERY_LENGTH;
     return {
-      queryKey: ['catalog', 'lookup', input],
+      queryKey: [QUERY_KEYS.catalog, 'lookup', input],
       queryFn: async () => (isSearchable ? api.submissions.lookUpSong(input) : EMPTY_RESULT),
     };
   }
