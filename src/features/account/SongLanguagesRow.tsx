@@ -7,7 +7,11 @@ import { OptionRow } from '@/components/OptionRow';
 import { Sheet } from '@/components/Sheet';
 import { SONG_LANGUAGES } from '@/i18n/languages';
 import { useLanguageName } from '@/i18n/useLanguageName';
-import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
+import {
+  toggleSongLanguage,
+  updatePreferences,
+  usePreferences,
+} from '@/services/preferences/preferences-store';
 
 export function SongLanguagesRow(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
@@ -15,14 +19,6 @@ export function SongLanguagesRow(): ReactElement {
   const songLanguages = usePreferences((preferences) => preferences.songLanguages);
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
-
-  function toggleLanguage(language: string): void {
-    const otherLanguages = songLanguages.filter((code) => code !== language);
-    const isSelected = songLanguages.includes(language);
-    updatePreferences({
-      songLanguages: isSelected ? otherLanguages : [...otherLanguages, language],
-    });
-  }
 
   return (
     <>
@@ -51,7 +47,7 @@ export function SongLanguagesRow(): ReactElement {
               isMultiple
               label={getLanguageName(language)}
               isSelected={songLanguages.includes(language)}
-              onPress={() => toggleLanguage(language)}
+              onPress={() => toggleSongLanguage(language)}
             />
           ))}
         </View>

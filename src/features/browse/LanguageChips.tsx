@@ -4,7 +4,11 @@ import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { useCatalogLanguages } from '@/features/search/useCatalogLanguages';
 import { useLanguageName } from '@/i18n/useLanguageName';
-import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
+import {
+  toggleSongLanguage,
+  updatePreferences,
+  usePreferences,
+} from '@/services/preferences/preferences-store';
 
 /** Edits the preferred song languages. */
 export function LanguageChips(): ReactElement {
@@ -14,13 +18,6 @@ export function LanguageChips(): ReactElement {
   // The saved selection comes first so that it is visible, but a chip does not move when tapped.
   const [initialCodes] = useState(selectedCodes);
   const codes = [...new Set([...initialCodes, ...useCatalogLanguages(selectedCodes)])];
-
-  function toggleLanguage(code: string): void {
-    const otherCodes = selectedCodes.filter((selectedCode) => selectedCode !== code);
-    updatePreferences({
-      songLanguages: selectedCodes.includes(code) ? otherCodes : [...otherCodes, code],
-    });
-  }
 
   return (
     <ChipRow label={t('language')}>
@@ -34,7 +31,7 @@ export function LanguageChips(): ReactElement {
           key={code}
           label={getLanguageName(code)}
           isSelected={selectedCodes.includes(code)}
-          onPress={() => toggleLanguage(code)}
+          onPress={() => toggleSongLanguage(code)}
         />
       ))}
     </ChipRow>

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { SongTitle } from '@/features/search/SongTitle';
-import { formatOrder } from '@/features/song/song-labels';
+import { formatOrderLabel } from '@/features/song/song-labels';
 import { useKeyLabel } from '@/features/song/useKeyLabel';
 import { getItemKey } from './shared-items';
 import type { SharedSetlistParams } from './useSharedSetlist';
@@ -43,7 +43,7 @@ function SongItemRow({
   const { t } = useTranslation('song');
   const router = useRouter();
   const key = getItemKey(item);
-  const details = [formatOrder(item.order, t), item.note].filter(Boolean).join('\n');
+  const details = [formatOrderLabel(item.order, t), item.note].filter(Boolean).join('\n');
 
   function openSong(): void {
     const params = setlistParams ? { ...setlistParams, item: item.id } : { key: key ?? undefined };

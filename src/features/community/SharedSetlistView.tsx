@@ -9,7 +9,7 @@ import { OfflineNotice } from '@/components/OfflineNotice';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { joinDetails } from '@/features/song/song-labels';
+import { joinDetails } from '@/i18n/join-details';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useCanStartOffline } from '@/services/network/useCanStartOffline';
 import { useSongs } from '@/services/songs/useSong';

@@ -1,8 +1,8 @@
-import { canRomanize, romanizeText } from '@stuti/core/scripts/romanize';
 import { removePrivateNotes } from '@stuti/core/setlists/setlist-privacy';
 import type { LyricScript, Setlist, SetlistItem, SongSummary } from '@stuti/types';
 import { useTranslation } from 'react-i18next';
-import { formatOrder } from '@/features/song/song-labels';
+import { formatOrderLabel } from '@/features/song/song-labels';
+import { getDisplayTitles } from '@/features/song/song-titles';
 import { useKeyLabel } from '@/features/song/useKeyLabel';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { usePreferences } from '@/services/preferences/preferences-store';
@@ -13,10 +13,9 @@ function joinParts(parts: (string | null)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
-function formatTitle({ title, language }: SongSummary, script: LyricScript): string {
-  if (script === 'native' || !canRomanize(language)) return title;
-  const latinTitle = romanizeText(title, language);
-  return script === 'latin' || latinTitle === title ? latinTitle : `${title} / ${latinTitle}`;
+function formatTitle(song: SongSummary, script: LyricScript): string {
+  const { title, latinTitle } = getDisplayTitles(song, script);
+  return joinParts([title, latinTitle], ' / ');
 }
 
 /** The setlist as a chat message. Notes are included only when the owner shares them. */
@@ -34,7 +33,7 @@ export function useSetlistText(setlist: Setlist, linkUrl: string | null): string
     const title = song ? formatTitle(song, script) : t('setlist.unavailableSong');
     const key = getItemKey({ ...item, song });
     const firstLine = joinParts([`${index + 1}.`, title, key && `(${getKeyLabel(key)})`], ' ');
-    return joinParts([firstLine, formatOrder(item.order, translateSong), item.note], '\n    ');
+    return joinParts([firstLine, formatOrderLabel(item.order, translateSong), item.note], '\n    ');
   }
 
   const heading = joinParts([name, serviceDate && formatServiceDate(serviceDate)], '\n');

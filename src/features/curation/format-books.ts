@@ -1,5 +1,6 @@
 import type { SongRecord } from '@stuti/types';
+import { joinDetails } from '@/i18n/join-details';
 
 export function formatBooks({ books = [] }: Pick<SongRecord, 'books'>): string {
-  return books.map(({ name, number }) => `${name} ${number}`.trim()).join(' · ');
+  return joinDetails(books.map(({ name, number }) => `${name} ${number}`.trim()));
 }

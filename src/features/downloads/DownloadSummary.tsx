@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/i18n/join-details';
 import type { DownloadItem } from './download-items';
 
 const BYTES_PER_KILOBYTE = 1000;
@@ -33,7 +34,7 @@ export function DownloadSummary({
 
   return (
     <Text variant="small" color="muted">
-      {listParts().join(' · ')}
+      {joinDetails(listParts())}
     </Text>
   );
 }

@@ -2,8 +2,7 @@ import type { LanguageDownload } from '@stuti/types';
 import type { StoredLanguage } from '@/services/downloads/download-database';
 import type { DownloadActivity, DownloadState } from '@/services/downloads/download-manager';
 
-export type DownloadStatus =
-  'available' | 'downloading' | 'paused' | 'ready' | 'outdated' | 'updating';
+type DownloadStatus = 'available' | 'downloading' | 'paused' | 'ready' | 'outdated' | 'updating';
 
 /** One row of the Downloads screen. */
 export interface DownloadItem {

@@ -9,15 +9,15 @@ import {
 } from '@stuti/core/music/chord-display';
 import type { Chart } from '@stuti/types';
 import escapeHtml from 'escape-html';
+import { joinDetails } from '@/i18n/join-details';
 import { detectScript } from '@/theme/script';
 import {
   formatAuthors,
   formatKeySummary,
-  formatOrder,
+  formatOrderLabel,
   formatRhythm,
   formatRights,
   formatSectionLabel,
-  joinDetails,
   type SongTranslator,
 } from '../song/song-labels';
 import { getDisplayTitles } from '../song/song-titles';
@@ -67,7 +67,7 @@ function renderHeading(
   const playingDetails = [
     display && formatKeySummary(display, t),
     formatRhythm(song, t),
-    formatOrder(order.length > 0 ? order : song.order, t),
+    formatOrderLabel(order.length > 0 ? order : song.order, t),
   ];
   return [
     `<h2>${position === null ? '' : `${position}. `}${escapeHtml(title)}</h2>`,

@@ -6,6 +6,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useKeyLabel } from '@/features/song/useKeyLabel';
+import { joinDetails } from '@/i18n/join-details';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { SongText } from './SongText';
 import { SongTitle } from './SongTitle';
@@ -44,7 +45,7 @@ const SongRowContent = memo(function SongRowContent({
     song.matchedBook ?? song.books.find(({ name }) => name === bookName) ?? song.books.at(0);
   const credit = song.artists.join(', ') || song.songwriters.join(', ');
   const bookDetail = song.matchedBook || !credit ? book?.name : undefined;
-  const details = [getLanguageName(song.language), bookDetail, credit].filter(Boolean);
+  const details = [getLanguageName(song.language), bookDetail, credit];
 
   return (
     <>
@@ -63,7 +64,7 @@ const SongRowContent = memo(function SongRowContent({
           <SongText {...song.snippet} language={song.language} variant="small" face="serif" />
         )}
         <Text variant="caption" color="muted" numberOfLines={2}>
-          {details.join(' · ')}
+          {joinDetails(details)}
         </Text>
       </View>
       {song.originalKey && <KeyBadge songKey={song.originalKey} />}

@@ -7,6 +7,7 @@ import { FlatList } from 'react-native';
 import { ListRow } from '@/components/ListRow';
 import { Sheet } from '@/components/Sheet';
 import { showSnackbar } from '@/components/snackbar-store';
+import { joinDetails } from '@/i18n/join-details';
 import { playHaptic } from '@/services/device/haptics';
 import { useSetlistActions } from '@/services/sync/useSetlistActions';
 import { NewSetlistSheet } from './NewSetlistSheet';
@@ -39,7 +40,7 @@ function SetlistOption({ setlist, songId, onSelect }: SetlistOptionProps): React
     <ListRow
       icon={hasSong ? 'playlist-add-check' : 'queue-music'}
       title={setlist.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       disabled={isFull}
       onPress={() => onSelect(setlist)}
     />

@@ -1,5 +1,6 @@
 import type { Setlist } from '@stuti/types';
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '@/i18n/join-details';
 import { useDateFormat } from '@/i18n/useDateFormat';
 
 /** @example 'Sun, 10 Jan 2027 · 3 songs' */
@@ -9,6 +10,8 @@ export function useSetlistSummary({
 }: Pick<Setlist, 'serviceDate' | 'items'>): string {
   const { t } = useTranslation('setlists');
   const { formatServiceDate } = useDateFormat();
-  const songCount = t('songCount', { count: items.length });
-  return serviceDate ? `${formatServiceDate(serviceDate)} · ${songCount}` : songCount;
+  return joinDetails([
+    serviceDate && formatServiceDate(serviceDate),
+    t('songCount', { count: items.length }),
+  ]);
 }

@@ -1,6 +1,7 @@
 import { MIN_SONG_YEAR } from '@stuti/core/catalog/catalog-field-schemas';
 import { parseChart } from '@stuti/core/chart/parse-chart';
-import { getSectionAbbreviation, parseOrderText } from '@stuti/core/chart/section-order';
+import { parseOrderText } from '@stuti/core/chart/section-order';
+import { formatOrder } from '@stuti/core/setlists/order-text';
 import type { ChartProblem } from '@stuti/core/submissions/chart-problems';
 import { createSongDraft } from '@stuti/core/submissions/song-draft';
 import { songDraftSchema } from '@stuti/core/submissions/song-draft-schema';
@@ -41,10 +42,6 @@ export type SongForm = Pick<
   setValues(update: <Values extends SongFormValues>(values: Values) => Values): unknown;
 };
 
-function formatOrderText(order: string[]): string {
-  return order.map((name) => getSectionAbbreviation({ name })).join(' ');
-}
-
 export function toSongFormValues(song: Partial<SongDraft>): SongFormValues {
   const draft = createSongDraft(song);
   const { order, ...fields } = draft;
@@ -55,7 +52,7 @@ export function toSongFormValues(song: Partial<SongDraft>): SongFormValues {
     songwriters: draft.songwriters.join(', '),
     year: String(draft.year ?? ''),
     tempoBpm: String(draft.tempoBpm ?? ''),
-    orderText: formatOrderText(order),
+    orderText: formatOrder(order),
     copyright: draft.copyright ?? '',
     initialDraft: draft,
   };
@@ -70,7 +67,7 @@ function parseNames(text: string, initialNames: string[]): string[] {
 
 function parseFormValues(values: SongFormValues): object {
   const { initialDraft, orderText } = values;
-  const isOrderEdited = orderText !== formatOrderText(initialDraft.order);
+  const isOrderEdited = orderText !== formatOrder(initialDraft.order);
   return {
     ...values,
     altTitles: values.altTitles.split('\n').map((title) => title.trim()),
@@ -86,7 +83,7 @@ function parseFormValues(values: SongFormValues): object {
 }
 
 const orderTextSchema = string().test('order', (text, { parent, createError }) => {
-  if (!text || text === formatOrderText(parent.initialDraft.order)) return true;
+  if (!text || text === formatOrder(parent.initialDraft.order)) return true;
   const [name] = parseOrderText(text, parseChart(parent.body)).unknownTokens;
   return name === undefined || createError({ params: { name } });
 });

@@ -3,7 +3,7 @@ import { formatKey } from '@stuti/core/music/key';
 import type { SongDraft, SongDraftField } from '@stuti/types';
 import { useTranslation } from 'react-i18next';
 import { useFacetName } from '@/features/browse/useFacetName';
-import { formatOrder } from '@/features/song/song-labels';
+import { formatOrderLabel } from '@/features/song/song-labels';
 import { useLanguageName } from '@/i18n/useLanguageName';
 
 /** Returns a function that gives the value of a field as people read it, or '' when it is empty. */
@@ -20,7 +20,7 @@ export function useFieldText(): (draft: SongDraft, field: SongDraftField) => str
   return (draft, field) => {
     if (field === 'language') return getLanguageName(draft.language);
     if (field === 'originalKey') return formatKey(draft.originalKey ?? '');
-    if (field === 'order') return formatOrder(draft.order, t);
+    if (field === 'order') return formatOrderLabel(draft.order, t);
     if (field === 'topics') return [...new Set(draft.topics.flatMap(listTopicNames))].join(', ');
     return [draft[field] ?? []].flat().join(', ');
   };

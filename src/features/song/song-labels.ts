@@ -1,19 +1,15 @@
-import { getSectionAbbreviation } from '@stuti/core/chart/section-order';
 import type { ChordDisplay } from '@stuti/core/music/chord-display';
 import { formatKey } from '@stuti/core/music/key';
+import { formatOrder } from '@stuti/core/setlists/order-text';
 import type { ChartSection, Song } from '@stuti/types';
 import type { TFunction } from 'i18next';
+import { joinDetails } from '@/i18n/join-details';
 
 export type SongTranslator = TFunction<'song'>;
 export type LabeledSection = Pick<ChartSection, 'name' | 'kind' | 'number'>;
 
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** Joins the facts that are known. */
-export function joinDetails(details: (string | number | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function formatSectionLabel(
@@ -32,9 +28,8 @@ export function formatKeySummary(display: ChordDisplay, t: SongTranslator): stri
     : t('capo.summary', { key, fret: display.capoFret, shapeKey: formatKey(display.shapeKey) });
 }
 
-export function formatOrder(order: string[], t: SongTranslator): string {
-  const abbreviations = order.map((name) => getSectionAbbreviation({ name }));
-  return order.length > 0 ? t('about.order', { order: abbreviations.join(' ') }) : '';
+export function formatOrderLabel(order: string[], t: SongTranslator): string {
+  return order.length > 0 ? t('about.order', { order: formatOrder(order) }) : '';
 }
 
 export function formatAuthors({ artists, songwriters }: Song, t: SongTranslator): string {

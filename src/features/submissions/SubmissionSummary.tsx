@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-import { joinDetails } from '@/features/song/song-labels';
+import { joinDetails } from '@/i18n/join-details';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useLanguageName } from '@/i18n/useLanguageName';
 

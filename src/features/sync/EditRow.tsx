@@ -13,6 +13,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/i18n/join-details';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useSongs } from '@/services/songs/useSong';
 import { useSyncState } from '@/services/sync/useSyncEngine';
@@ -43,7 +44,7 @@ function FieldValues({
   const { t } = useTranslation('setlists');
   const { formatServiceDate } = useDateFormat();
   const getKeyLabel = useKeyLabel();
-  const values = [
+  const details = joinDetails([
     fields.name,
     fields.serviceDate && formatServiceDate(fields.serviceDate),
     fields.visibility && t(`visibility.${fields.visibility}`),
@@ -51,11 +52,11 @@ function FieldValues({
     fields.order && formatOrder(fields.order),
     fields.notes,
     fields.note,
-  ].filter(Boolean);
-  if (values.length === 0) return null;
+  ]);
+  if (!details) return null;
   return (
     <Text selectable variant="small" color="muted">
-      {values.join(' · ')}
+      {details}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { SONG_LANGUAGES } from '@/i18n/languages';
 import { useLanguageName } from '@/i18n/useLanguageName';
-import { updatePreferences, usePreferences } from '@/services/preferences/preferences-store';
+import { toggleSongLanguage, usePreferences } from '@/services/preferences/preferences-store';
 import { LanguageTile } from './LanguageTile';
 import { ScriptChoice } from './ScriptChoice';
 
@@ -12,14 +12,6 @@ export function SongLanguagesStep(): ReactElement {
   const { t } = useTranslation('welcome');
   const getLanguageName = useLanguageName();
   const songLanguages = usePreferences((preferences) => preferences.songLanguages);
-
-  function toggleLanguage(language: string): void {
-    updatePreferences({
-      songLanguages: songLanguages.includes(language)
-        ? songLanguages.filter((code) => code !== language)
-        : [...songLanguages, language],
-    });
-  }
 
   return (
     <>
@@ -36,7 +28,7 @@ export function SongLanguagesStep(): ReactElement {
             role="checkbox"
             name={getLanguageName(language)}
             isSelected={songLanguages.includes(language)}
-            onPress={() => toggleLanguage(language)}
+            onPress={() => toggleSongLanguage(language)}
           />
         ))}
       </View>

@@ -5,7 +5,7 @@ const DEFAULT_TIMEOUT_MS = 12_000;
 
 type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-export interface RequestOptions {
+interface RequestOptions {
   /** Undefined values are left out, and an array repeats its parameter. */
   query?: object;
   /** Sent as JSON, unless it is a Uint8Array. */

@@ -33,3 +33,11 @@ export const usePreferences = createPersistedStore<Preferences>(
 export function updatePreferences(changes: Partial<Preferences>): void {
   usePreferences.setState(changes);
 }
+
+export function toggleSongLanguage(language: string): void {
+  usePreferences.setState(({ songLanguages }) => ({
+    songLanguages: songLanguages.includes(language)
+      ? songLanguages.filter((code) => code !== language)
+      : [...songLanguages, language],
+  }));
+}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/i18n/join-details';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { IMPORT_LIMITS } from './import-limits';
 
@@ -28,9 +29,7 @@ function useEntryDescription({ problem, outcome, language }: ImportEntry): strin
 
   if (problem) return describeProblem(problem);
   if (!language) return t('filters.ambiguous');
-  return [outcome && t(`outcomes.${outcome}`), getLanguageName(language)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails([outcome && t(`outcomes.${outcome}`), getLanguageName(language)]);
 }
 
 function getEntryIcon({ problem, outcome, language }: ImportEntry): IconName {

@@ -12,6 +12,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/i18n/join-details';
 import { useDateFormat } from '@/i18n/useDateFormat';
 import { useCurationPages } from '../useCurationQueries';
 import { UploadCard } from './UploadCard';
@@ -39,7 +40,7 @@ function BatchRow({ batch }: { batch: ImportBatch }): ReactElement {
       <ListRow
         icon={STATUS_ICONS[batch.status]}
         title={batch.name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         onPress={() => router.push(`/editor/import/${batch.id}`)}
       />
     </ListGroup>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { joinDetails } from '@/i18n/join-details';
 import { useDateFormat } from '@/i18n/useDateFormat';
 
 const REVISION_ICONS: Record<RevisionKind, IconName> = {
@@ -32,7 +33,7 @@ export function RevisionRow({ revision, onPress }: RevisionRowProps): ReactEleme
       <ListRow
         icon={REVISION_ICONS[revision.kind]}
         title={t(`revisions.kinds.${revision.kind}`)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         onPress={onPress}
       />
     </ListGroup>

@@ -6,17 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/i18n/join-details';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { ChordToggle } from '../ChordToggle';
 import { updateReaderSettings, useReaderSettings } from '../reader-settings-store';
 import { SongScriptControl } from '../SongScriptControl';
-import {
-  formatAuthors,
-  formatKeySummary,
-  formatOrder,
-  formatRhythm,
-  joinDetails,
-} from '../song-labels';
+import { formatAuthors, formatKeySummary, formatOrderLabel, formatRhythm } from '../song-labels';
 import { useKeyLabel } from '../useKeyLabel';
 import type { SongReading } from '../useSongReading';
 
@@ -50,7 +45,7 @@ export function SongHeader({ reading, latinTitle, item }: SongHeaderProps): Reac
           shapeKey: getKeyLabel(transposeKey(originalKey, -song.capo)),
         }),
       formatRhythm(song, t),
-      formatOrder(item?.order.length ? item.order : song.order, t),
+      formatOrderLabel(item?.order.length ? item.order : song.order, t),
     ]),
   ].filter(Boolean);
 
