@@ -13,6 +13,33 @@ interface ItemRow extends Arrangement {
   songId: string;
 }
 
+/** Maps each of `songIds`, and each song that was merged into it, to that id. */
+async function findAliases(client: Queryable, songIds: string[]): Promise<Map<string, string>> {
+  const { rows } = await client.query<{ aliasId: string; songId: string }>(
+    `WITH RECURSIVE aliases ("aliasId", "songId") AS (
+       SELECT id, id FROM unnest($1::uuid[]) AS id
+       UNION ALL
+       SELECT duplicate_id, "songId" FROM aliases JOIN song_merges ON kept_id = "aliasId"
+     )
+     SELECT * FROM aliases`,
+    [songIds],
+  );
+  return new Map(rows.map(({ aliasId, songId }) => [aliasId, songId]));
+}
+
+/** Lists the setlist items that show one of `songIds`. */
+async function listItems(client: Queryable, songIds: string[]): Promise<ItemRow[]> {
+  // In one statement, the planner overestimates the recursive query and scans all setlist items.
+  const songIdsByAlias = await findAliases(client, songIds);
+  const { rows } = await client.query<ItemRow>(
+    `SELECT setlist_id AS "setlistId", id, song_id AS "songId", key_override AS "keyOverride",
+       section_order AS "order"
+     FROM setlist_items WHERE song_id = ANY ($1)`,
+    [[...songIdsByAlias.keys()]],
+  );
+  return rows.map((row) => ({ ...row, songId: songIdsByAlias.get(row.songId)! }));
+}
+
 /**
  * Keeps the key and the section order of each setlist item whose song is replaced.
  * No replaced song may be merged into another replaced song at the time of the call.
@@ -25,18 +52,8 @@ export async function adjustSetlists(
   const replacementsBySongId = new Map(
     replacements.map((replacement) => [replacement.songId, replacement]),
   );
-  const { rows } = await client.query<ItemRow>(
-    `WITH RECURSIVE aliases (song_id, replaced_id) AS (
-       SELECT id, id FROM unnest($1::uuid[]) AS id
-       UNION ALL
-       SELECT duplicate_id, replaced_id FROM aliases JOIN song_merges ON kept_id = song_id
-     )
-     SELECT setlist_id AS "setlistId", id, replaced_id AS "songId", key_override AS "keyOverride",
-       section_order AS "order"
-     FROM aliases JOIN setlist_items USING (song_id)`,
-    [[...replacementsBySongId.keys()]],
-  );
-  for (const { setlistId, id, songId, ...item } of rows) {
+  const items = await listItems(client, [...replacementsBySongId.keys()]);
+  for (const { setlistId, id, songId, ...item } of items) {
     const adjusted = adjustArrangement(item, replacementsBySongId.get(songId)!);
     if (isDeepStrictEqual(adjusted, item)) continue;
     // This locks the owner's revision first, as the owner's own writes do.
