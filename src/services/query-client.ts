@@ -1,13 +1,12 @@
+import { isServerError } from './api/api-error';
 import './network/connectivity';
 import { onlineManager, QueryClient } from '@tanstack/react-query';
-import { ApiError } from './api/api-error';
 
 const MAX_RETRY_COUNT = 1;
 const STALE_TIME_MS = 30_000;
 
 function shouldRetry(failureCount: number, error: Error): boolean {
-  const isServerFailure = error instanceof ApiError && error.status >= 500;
-  return isServerFailure && onlineManager.isOnline() && failureCount < MAX_RETRY_COUNT;
+  return isServerError(error) && onlineManager.isOnline() && failureCount < MAX_RETRY_COUNT;
 }
 
 export const queryClient = new QueryClient({

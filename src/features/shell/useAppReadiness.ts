@@ -7,6 +7,7 @@ import { applyUiLanguage, getDeviceLanguage, i18n } from '@/i18n/i18n';
 import { UI_LANGUAGE_NAMES } from '@/i18n/languages';
 import { usePreferences } from '@/services/preferences/preferences-store';
 import { useSession } from '@/services/session/useSession';
+import { waitWithTimeout } from '@/services/util/wait-with-timeout';
 import { loadFont } from '@/theme/font-loader';
 import { getFont } from '@/theme/fonts';
 import { detectScript } from '@/theme/script';
@@ -15,16 +16,10 @@ const STARTUP_FACES = ['sans', 'sansBold', 'serif', 'serifBold'] as const;
 /** On a slow connection the web app starts in system fonts, and swaps its own in later. */
 const FONT_TIMEOUT_MS = 1500;
 
-function loadInterfaceFonts(language: UiLanguage): Promise<void> {
+async function loadInterfaceFonts(language: UiLanguage): Promise<void> {
   const script = detectScript(UI_LANGUAGE_NAMES[language]);
   const loads = STARTUP_FACES.map((face) => loadFont(getFont(script, face)));
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, FONT_TIMEOUT_MS);
-    void Promise.allSettled([MaterialIcons.loadFont(), ...loads]).then(() => {
-      clearTimeout(timer);
-      resolve();
-    });
-  });
+  await waitWithTimeout(Promise.allSettled([MaterialIcons.loadFont(), ...loads]), FONT_TIMEOUT_MS);
 }
 
 async function loadInterfaceStrings(language: UiLanguage): Promise<void> {

@@ -17,6 +17,10 @@ export function isNetworkError(error: unknown): boolean {
   return hasErrorStatus(error, 0);
 }
 
+export function isServerError(error: unknown): boolean {
+  return error instanceof ApiError && error.status >= 500;
+}
+
 /** Checks the code, because a captive portal or a proxy can also answer 404. */
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'not_found';

@@ -1,62 +1,54 @@
 import type { FacetListing, Page, SongFilters, SongQuery, SongResult } from '@stuti/types';
-import { ApiError, isNetworkError } from '../api/api-error';
+import { isNetworkError, isServerError } from '../api/api-error';
 import type { CatalogApi } from '../api/catalog-api';
+import { waitWithTimeout } from '../util/wait-with-timeout';
 
 export type CatalogSource = 'server' | 'download' | 'cache';
 
-type Sourced<Answer> = Answer & { source: CatalogSource };
+type Sourced<Result> = Result & { source: CatalogSource };
 
 export interface Catalog {
   listSongs(query: SongQuery, signal?: AbortSignal): Promise<Sourced<Page<SongResult>>>;
   getFacets(filters?: SongFilters, signal?: AbortSignal): Promise<Sourced<FacetListing>>;
 }
 
-/** How long the server has before the device answers. Cached titles are the poorer answer. */
+/** The server's timeout, by the fallback source. Cached titles give fewer results than a download. */
 export const SERVER_TIMEOUTS_MS = { download: 800, cache: 4000 };
 
-interface CatalogRequest<Answer> {
-  askServer(): Promise<Answer>;
-  askDevice(): Promise<Sourced<Answer>>;
-  hasContent(answer: Answer): boolean;
+interface CatalogRequest<Result> {
+  queryServer(): Promise<Result>;
+  queryDevice(): Promise<Sourced<Result>>;
+  hasContent(result: Result): boolean;
 }
 
-/** Resolves with null when `promise` is still pending after `timeoutMs`. */
-function waitWithTimeout<Value>(promise: Promise<Value>, timeoutMs: number): Promise<Value | null> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve(null), timeoutMs);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
-
-async function raceServerAndDevice<Answer>(
-  request: CatalogRequest<Answer>,
-): Promise<Sourced<Answer>> {
+async function raceServerAndDevice<Result>(
+  request: CatalogRequest<Result>,
+): Promise<Sourced<Result>> {
   const serverPromise = request
-    .askServer()
-    .then((answer) => ({ ...answer, source: 'server' as const }));
-  const serverAnswer = await waitWithTimeout(serverPromise, SERVER_TIMEOUTS_MS.download);
-  if (serverAnswer) return serverAnswer;
-  const deviceAnswer = await request.askDevice().catch(console.warn);
-  if (!deviceAnswer || !request.hasContent(deviceAnswer)) return serverPromise;
-  if (deviceAnswer.source === 'download') return deviceAnswer;
+    .queryServer()
+    .then((result) => ({ ...result, source: 'server' as const }));
+  const serverResult = await waitWithTimeout(serverPromise, SERVER_TIMEOUTS_MS.download);
+  if (serverResult) return serverResult;
+  const deviceResult = await request.queryDevice().catch(console.warn);
+  if (!deviceResult || !request.hasContent(deviceResult)) return serverPromise;
+  if (deviceResult.source === 'download') return deviceResult;
   const remainingMs = SERVER_TIMEOUTS_MS.cache - SERVER_TIMEOUTS_MS.download;
-  return (await waitWithTimeout(serverPromise, remainingMs)) ?? deviceAnswer;
+  return (await waitWithTimeout(serverPromise, remainingMs)) ?? deviceResult;
 }
 
-async function answerOnline<Answer>(request: CatalogRequest<Answer>): Promise<Sourced<Answer>> {
+async function fetchOnline<Result>(request: CatalogRequest<Result>): Promise<Sourced<Result>> {
   try {
     return await raceServerAndDevice(request);
   } catch (error) {
-    const isServerFailure = error instanceof ApiError && error.status >= 500;
-    if (!isNetworkError(error) && !isServerFailure) throw error;
-    const deviceAnswer = await request.askDevice();
-    // An empty answer from the cache would read as "no such song", so the failure is shown.
-    if (deviceAnswer.source === 'cache' && !request.hasContent(deviceAnswer)) throw error;
-    return deviceAnswer;
+    if (!isNetworkError(error) && !isServerError(error)) throw error;
+    const deviceResult = await request.queryDevice();
+    // An empty result from the cache would read as "no such song", so the failure is shown.
+    if (deviceResult.source === 'cache' && !request.hasContent(deviceResult)) throw error;
+    return deviceResult;
   }
 }
 
-/** Answers from the server, or from the device when the server is out of reach, failing or slow. */
+/** Queries the server, or the device when the server is unreachable, failing or slow. */
 export function createCatalog(
   server: CatalogApi,
   device: Catalog,
@@ -65,8 +57,8 @@ export function createCatalog(
   // Sources rank different sets of songs, so later pages must come from the first page's source.
   const deviceListKeys = new Set<string>();
 
-  function answer<Answer>(request: CatalogRequest<Answer>): Promise<Sourced<Answer>> {
-    return isOnline() ? answerOnline(request) : request.askDevice();
+  function fetchResult<Result>(request: CatalogRequest<Result>): Promise<Sourced<Result>> {
+    return isOnline() ? fetchOnline(request) : request.queryDevice();
   }
 
   return {
@@ -76,9 +68,9 @@ export function createCatalog(
         if (deviceListKeys.has(listKey)) return device.listSongs(query);
         return { ...(await server.listSongs(query, signal)), source: 'server' };
       }
-      const page = await answer({
-        askServer: () => server.listSongs(query, signal),
-        askDevice: () => device.listSongs(query),
+      const page = await fetchResult({
+        queryServer: () => server.listSongs(query, signal),
+        queryDevice: () => device.listSongs(query),
         hasContent: ({ total }) => total > 0,
       });
       if (signal?.aborted) return page;
@@ -87,9 +79,9 @@ export function createCatalog(
       return page;
     },
     getFacets: (filters, signal) =>
-      answer({
-        askServer: () => server.getFacets(filters, signal),
-        askDevice: () => device.getFacets(filters),
+      fetchResult({
+        queryServer: () => server.getFacets(filters, signal),
+        queryDevice: () => device.getFacets(filters),
         hasContent: ({ languages }) => languages.length > 0,
       }),
   };

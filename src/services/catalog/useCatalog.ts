@@ -5,6 +5,7 @@ import { useDownloadManager } from '../downloads/useDownloadManager';
 import { useServices } from '../services';
 import type { SongLoader } from '../songs/song-loader';
 import { useSongCache } from '../songs/useSongCache';
+import { getOrCreate } from '../util/get-or-create';
 import { createCatalog, type Catalog } from './catalog';
 import { createDeviceCatalog } from './device-catalog';
 
@@ -12,14 +13,10 @@ import { createDeviceCatalog } from './device-catalog';
 const catalogs = new WeakMap<SongLoader, Catalog>();
 
 function getCatalog(api: CatalogApi, downloads: DownloadManager, songCache: SongLoader): Catalog {
-  if (!catalogs.has(songCache)) {
+  return getOrCreate(catalogs, songCache, () => {
     const deviceCatalog = createDeviceCatalog(downloads, songCache.listSongs);
-    catalogs.set(
-      songCache,
-      createCatalog(api, deviceCatalog, () => onlineManager.isOnline()),
-    );
-  }
-  return catalogs.get(songCache)!;
+    return createCatalog(api, deviceCatalog, () => onlineManager.isOnline());
+  });
 }
 
 export function useCatalog(): Catalog {

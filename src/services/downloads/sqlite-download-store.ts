@@ -9,6 +9,7 @@ import type {
   SongQuery,
   SongResult,
 } from '@stuti/types';
+import { createTaskQueue } from '../util/task-queue';
 import {
   createTables,
   deleteLanguage,
@@ -39,7 +40,8 @@ async function indexSongs(index: CatalogIndex, songs: Song[]): Promise<void> {
 export class SqliteDownloadStore implements DownloadStore {
   private index: CatalogIndex | null = null;
   private isIndexSaved = false;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  /** Operations run in turn, because a transaction includes every statement of its connection. */
+  private readonly enqueueOperation = createTaskQueue();
 
   private constructor(private readonly database: DownloadDatabase) {}
 
@@ -49,11 +51,11 @@ export class SqliteDownloadStore implements DownloadStore {
   }
 
   listLanguages(): Promise<StoredLanguage[]> {
-    return this.enqueue(() => listLanguages(this.database));
+    return this.enqueueOperation(() => listLanguages(this.database));
   }
 
   applyChanges(language: string, changes: SongChanges): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       const index = await this.loadIndex();
       await this.changeSongs(() => writeChanges(this.database, language, changes));
       const movedSongs = await findSongs(this.database, changes.removedIds);
@@ -63,7 +65,7 @@ export class SqliteDownloadStore implements DownloadStore {
   }
 
   removeLanguage(language: string): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       await this.changeSongs(() => deleteLanguage(this.database, language));
       this.index = null;
       await this.database.execAsync('PRAGMA incremental_vacuum');
@@ -71,7 +73,7 @@ export class SqliteDownloadStore implements DownloadStore {
   }
 
   saveIndex(): Promise<void> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       const index = await this.loadIndex();
       if (this.isIndexSaved) return;
       await this.database.withTransactionAsync(() =>
@@ -88,7 +90,7 @@ export class SqliteDownloadStore implements DownloadStore {
   }
 
   listSongs(query: SongQuery): Promise<Page<SongResult>> {
-    return this.enqueue(async () => {
+    return this.enqueueOperation(async () => {
       const hits = (await this.loadIndex()).findSongs(query);
       const ids = hits.items.map((hit) => hit.id);
       return createResultPage(hits, await findSongs(this.database, ids));
@@ -96,14 +98,7 @@ export class SqliteDownloadStore implements DownloadStore {
   }
 
   getFacets(filters: SongFilters): Promise<FacetListing> {
-    return this.enqueue(async () => (await this.loadIndex()).getFacets(filters));
-  }
-
-  /** Runs operations in turn, because a transaction takes in every statement of its connection. */
-  private enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
+    return this.enqueueOperation(async () => (await this.loadIndex()).getFacets(filters));
   }
 
   /** The snapshot is deleted with the change, so a stored one always agrees with the songs. */

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { DownloadApi } from '../api/download-api';
 import { useServices } from '../services';
+import { getOrCreate } from '../util/get-or-create';
 import { DownloadManager } from './download-manager';
 import { getDownloadStore } from './get-download-store';
 
@@ -8,13 +9,11 @@ import { getDownloadStore } from './get-download-store';
 const managers = new WeakMap<DownloadApi, DownloadManager>();
 
 function getDownloadManager(api: DownloadApi): DownloadManager {
-  if (!managers.has(api)) {
-    managers.set(
-      api,
-      new DownloadManager({ api, storage: AsyncStorage, getStore: getDownloadStore }),
-    );
-  }
-  return managers.get(api)!;
+  return getOrCreate(
+    managers,
+    api,
+    () => new DownloadManager({ api, storage: AsyncStorage, getStore: getDownloadStore }),
+  );
 }
 
 export function useDownloadManager(): DownloadManager {

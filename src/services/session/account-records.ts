@@ -5,6 +5,7 @@ import {
   waitForHydration,
   type PersistedStore,
 } from '../storage/persisted-store';
+import { getOrCreate } from '../util/get-or-create';
 import { registerAccountCleanup } from './account-cleanup';
 import { useSession } from './useSession';
 
@@ -18,11 +19,9 @@ export function createAccountRecords<Value>(storageName: string): () => RecordSt
   const storesByAccountId = new Map<string, RecordStore<Value>>();
 
   function getStore(accountId: string): RecordStore<Value> {
-    const store: RecordStore<Value> =
-      storesByAccountId.get(accountId) ??
-      createPersistedStore(getAccountStorageKey(accountId, storageName), { records: {} });
-    storesByAccountId.set(accountId, store);
-    return store;
+    return getOrCreate(storesByAccountId, accountId, (): RecordStore<Value> =>
+      createPersistedStore(getAccountStorageKey(accountId, storageName), { records: {} }),
+    );
   }
 
   async function moveGuestRecords(memberStore: RecordStore<Value>): Promise<void> {

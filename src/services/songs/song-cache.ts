@@ -1,5 +1,6 @@
 import type { Song } from '@stuti/types';
 import { listKeys, type KeyValueStorage } from '../storage/key-value-storage';
+import { createTaskQueue } from '../util/task-queue';
 
 export const MAX_RECENT_SONG_COUNT = 200;
 
@@ -8,7 +9,7 @@ export const MAX_RECENT_SONG_COUNT = 200;
  * Each song has its own key, because Android reads no value larger than 2 MB.
  */
 export class SongCache {
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueWrite = createTaskQueue();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -59,12 +60,6 @@ export class SongCache {
 
   removeSong(id: string): Promise<void> {
     return this.enqueueWrite(() => this.storage.multiRemove([this.getSongKey(id)]));
-  }
-
-  private enqueueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    const result = this.lastWrite.then(write, write);
-    this.lastWrite = result;
-    return result;
   }
 
   private async evictSongs(): Promise<void> {

@@ -4,6 +4,7 @@ import { useServices, type Services } from '../services';
 import { useSession } from '../session/useSession';
 import { getAccountStorageKey } from '../storage/account-storage';
 import { cacheStorage } from '../storage/cache-storage';
+import { getOrCreate } from '../util/get-or-create';
 import { SongCache } from './song-cache';
 import { createSongLoader, type SongLoader } from './song-loader';
 
@@ -15,16 +16,14 @@ export function useSongCache(): SongLoader {
   const queryClient = useQueryClient();
   const downloads = useDownloadManager();
   const { accountId } = useSession();
-  const loaders = loadersByServices.get(services) ?? new Map<string, SongLoader>();
-  const loader =
-    loaders.get(accountId) ??
+  const loaders = getOrCreate(loadersByServices, services, () => new Map<string, SongLoader>());
+  return getOrCreate(loaders, accountId, () =>
     createSongLoader({
       accountId,
       queryClient,
       cache: new SongCache(cacheStorage, getAccountStorageKey(accountId, 'songs:v1')),
       fetchSong: (id) => services.api.catalog.getSong(id),
       findDownloadedSong: (id) => downloads.findSong(id),
-    });
-  loadersByServices.set(services, loaders.set(accountId, loader));
-  return loader;
+    }),
+  );
 }

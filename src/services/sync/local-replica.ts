@@ -10,6 +10,7 @@ import {
 import { createUserData, replaceRecords } from '@stuti/core/sync/user-data';
 import type { SyncResponse } from '@stuti/types';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createTaskQueue } from '../util/task-queue';
 import { createEditStorage, DurableQueue } from './durable-queue';
 import { createRecordStorage, type StorageLocation } from './record-storage';
 import { createSnapshotStorage, type Snapshot, type SnapshotStorage } from './snapshot-storage';
@@ -30,7 +31,7 @@ export class LocalReplica {
   private readonly refusals: DurableQueue<RefusedEdit>;
   private readonly snapshotStorage: SnapshotStorage;
   private readonly failedOperations = new Set<StorageOperation>();
-  private lastTask: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createTaskQueue();
 
   constructor(location: StorageLocation, accountId: string, isGuest: boolean) {
     this.store = createStore(() => createSyncState(accountId));
@@ -98,7 +99,7 @@ export class LocalReplica {
   /** Resolves when the last storage access has ended. None starts afterwards. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.lastTask;
+    await this.enqueueTask(() => Promise.resolve());
   }
 
   private publishState(): void {
@@ -131,9 +132,6 @@ export class LocalReplica {
   }
 
   private runExclusively(task: () => Promise<void>): Promise<void> {
-    if (this.isClosed) return Promise.resolve();
-    const result = this.lastTask.then(task);
-    this.lastTask = result.catch(() => null);
-    return result;
+    return this.isClosed ? Promise.resolve() : this.enqueueTask(task);
   }
 }

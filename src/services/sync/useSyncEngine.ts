@@ -10,6 +10,7 @@ import {
   getAccountStorageKey,
   GUEST_ACCOUNT_ID,
 } from '../storage/account-storage';
+import { getOrCreate } from '../util/get-or-create';
 import { createId } from './create-id';
 import type { StorageLocation } from './record-storage';
 import { createSyncEngine, type SyncEngine } from './sync-engine';
@@ -62,9 +63,7 @@ function createEngineStore(services: Services): StoreApi<ActiveEngine> {
 }
 
 function getEngineStore(services: Services): StoreApi<ActiveEngine> {
-  const store = engineStores.get(services) ?? createEngineStore(services);
-  engineStores.set(services, store);
-  return store;
+  return getOrCreate(engineStores, services, () => createEngineStore(services));
 }
 
 export function useSyncEngine(): SyncEngine {
