@@ -27,7 +27,7 @@ describe.skipIf(!hasPostgresPrograms)('on a PostgreSQL server of its own', () =>
   });
 
   /** Creates setlists from several clients before, during and after `interruptService`. */
-  async function writeDuring(interruptService) {
+  async function writeDuringInterruption(interruptService) {
     const acknowledgedIds: string[] = [];
     const failureStatuses = new Set<number>();
     let isWriting = true;
@@ -71,7 +71,7 @@ describe.skipIf(!hasPostgresPrograms)('on a PostgreSQL server of its own', () =>
   }
 
   test('killing the server under write load loses no acknowledged write', async () => {
-    const result = await writeDuring(async () => {
+    const result = await writeDuringInterruption(async () => {
       await stack.killServer();
       await stack.restartServer();
     });
@@ -79,7 +79,7 @@ describe.skipIf(!hasPostgresPrograms)('on a PostgreSQL server of its own', () =>
   });
 
   test('a PostgreSQL crash under write load answers 503 and loses no acknowledged write', async () => {
-    const result = await writeDuring(async () => {
+    const result = await writeDuringInterruption(async () => {
       await cluster.crash();
       await cluster.start();
     });

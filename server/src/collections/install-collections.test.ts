@@ -12,7 +12,7 @@ async function startServer(repositories = SAMPLE_REPOSITORIES) {
   return server;
 }
 
-async function download(name) {
+async function downloadTestCollection(name) {
   const { settings, requests } = await startServer();
   return { ...(await downloadCollection(selectCollections([name])[0], { settings })), requests };
 }
@@ -25,17 +25,17 @@ async function openDatabase() {
 
 describe('reading a collection', () => {
   it('leaves out recent writers, their undated hymns, and hymns with other terms', async () => {
-    expect((await download('free-hymns')).songs).toMatchObject([{ title: 'Old' }]);
+    expect((await downloadTestCollection('free-hymns')).songs).toMatchObject([{ title: 'Old' }]);
   });
 
   it('joins the syllables of a hymn, and takes key and time from its score', async () => {
-    expect((await download('free-hymns')).songs).toMatchObject([
+    expect((await downloadTestCollection('free-hymns')).songs).toMatchObject([
       { body: '{verse 1}\nMorning light-hearted', originalKey: 'Eb', timeSignature: '3/4' },
     ]);
   });
 
   it('leaves out recent songs and the garbled verses of a chart', async () => {
-    expect((await download('worship-commons')).songs).toMatchObject([
+    expect((await downloadTestCollection('worship-commons')).songs).toMatchObject([
       { title: 'Wake', body: '{verse 1}\n[G]Wake and sing' },
     ]);
   });
@@ -43,9 +43,9 @@ describe('reading a collection', () => {
   it.each(['worship-commons', 'free-hymns'])(
     'downloads no file of %s that it does not need',
     async (name) => {
-      expect((await download(name)).requests.filter(({ url }) => /webp|Unused/.test(url))).toEqual(
-        [],
-      );
+      expect(
+        (await downloadTestCollection(name)).requests.filter(({ url }) => /webp|Unused/.test(url)),
+      ).toEqual([]);
     },
   );
 });

@@ -57,11 +57,11 @@ describe('the language of a song', () => {
 });
 
 describe.skipIf(!hasSharedData)('the language of real songs', () => {
-  const detect = ({ body }) => detectLanguage(getLyricLines(body).join('\n'));
+  const detectSongLanguage = ({ body }) => detectLanguage(getLyricLines(body).join('\n'));
 
   it('is never wrong when it is settled', () => {
     const misreadSongs = readSharedSongs().filter((song) => {
-      const { certainty, candidates } = detect(song);
+      const { certainty, candidates } = detectSongLanguage(song);
       return certainty !== 'ambiguous' && candidates[0] !== song.language;
     });
     expect(misreadSongs).toEqual([]);
@@ -69,6 +69,6 @@ describe.skipIf(!hasSharedData)('the language of real songs', () => {
 
   it('is settled for every English song', () => {
     const songs = readSharedSongs().filter(({ language }) => language === 'en');
-    expect(songs.filter((song) => detect(song).certainty === 'ambiguous')).toEqual([]);
+    expect(songs.filter((song) => detectSongLanguage(song).certainty === 'ambiguous')).toEqual([]);
   });
 });
