@@ -33,7 +33,7 @@ const STATIC_PATHS = [
 
 /** Maps a path to the names of the buttons that open its sheets and dialogs. */
 async function prepareSheetOpeners(api, strings) {
-  const { account, browse, common, projector, setlists, song, submissions } = strings;
+  const { account, browse, common, print, projector, setlists, song, submissions } = strings;
   const setlistInput = { name: 'Sunday', visibility: 'public', items: [{ songId }] };
   const { id } = await api.userData.createSetlist(setlistInput);
   const { token } = await api.community.createLink(id);
@@ -49,11 +49,11 @@ async function prepareSheetOpeners(api, strings) {
       song.text.title,
       song.stand.title,
       song.actions.addToSetlist,
-      song.actions.more,
+      common.actions.more,
     ],
     [`/setlist/${id}`]: [setlists.editor.editDetails, itemOptions, common.actions.share],
     [`/community/${id}`]: [],
-    [`/shared/${token}`]: [setlists.editor.print],
+    [`/shared/${token}`]: [print.title],
     [`/review/${contribution.id}`]: [submissions.review.reject],
     // Last, because the followers' screens need its session code.
     [`/present?song=${songId}`]: [projector.share.open, projector.presenter.findSong],

@@ -17,7 +17,7 @@ import { SessionExpiredBanner } from './SessionExpiredBanner';
 import { SignOutRow } from './SignOutRow';
 
 export function AccountScreen(): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'legal']);
   const router = useRouter();
   const { user } = useSession();
 
@@ -34,12 +34,12 @@ export function AccountScreen(): ReactElement {
           <ListGroup title={t('about.title')}>
             <ListRow
               icon="info-outline"
-              title={t('about.credits')}
+              title={t('legal:credits.title')}
               onPress={() => router.push('/credits')}
             />
             <ListRow
               icon="lock-outline"
-              title={t('about.privacy')}
+              title={t('legal:privacy.title')}
               onPress={() => router.push('/privacy')}
             />
           </ListGroup>

@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 
 export function GuestCard(): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const router = useRouter();
   return (
     <View className="gap-1 rounded-card bg-tonal p-4">
@@ -16,7 +16,7 @@ export function GuestCard(): ReactElement {
       </Text>
       <Button
         icon="login"
-        label={t('signIn.title')}
+        label={t('common:actions.signIn')}
         onPress={() => router.navigate('/sign-in')}
         className="mt-3 self-start"
       />

@@ -5,7 +5,7 @@ import { Banner } from '@/components/Banner';
 import { useSession } from '@/services/session/useSession';
 
 export function SessionExpiredBanner(): ReactElement | null {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const router = useRouter();
   const { isExpired } = useSession();
   if (!isExpired) return null;
@@ -13,7 +13,7 @@ export function SessionExpiredBanner(): ReactElement | null {
     <Banner
       icon="lock-clock"
       message={t('expired')}
-      action={{ label: t('signIn.title'), onPress: () => router.navigate('/sign-in') }}
+      action={{ label: t('common:actions.signIn'), onPress: () => router.navigate('/sign-in') }}
     />
   );
 }

@@ -25,7 +25,7 @@ export function SongLanguagesRow(): ReactElement {
       <ListRow
         icon="library-music"
         title={t('languages.songs')}
-        value={songLanguages.map(getLanguageName).join(', ') || t('languages.all')}
+        value={songLanguages.map(getLanguageName).join(', ') || t('common:allLanguages')}
         onPress={() => setIsOpen(true)}
       />
       <Sheet
@@ -37,7 +37,7 @@ export function SongLanguagesRow(): ReactElement {
         <View className="-mx-3">
           <OptionRow
             isMultiple
-            label={t('languages.all')}
+            label={t('common:allLanguages')}
             isSelected={songLanguages.length === 0}
             onPress={() => updatePreferences({ songLanguages: [] })}
           />

@@ -7,7 +7,7 @@ import { usePreferences } from '@/services/preferences/preferences-store';
 import { openSongList } from './open-song-list';
 
 export function AllSongsLink({ languages }: { languages: ValueCount[] }): ReactElement {
-  const { t } = useTranslation(['browse', 'search']);
+  const { t } = useTranslation(['browse', 'common']);
   const selectedCodes = usePreferences((preferences) => preferences.songLanguages);
   const count = languages
     .filter(({ value }) => selectedCodes.length === 0 || selectedCodes.includes(value))
@@ -17,7 +17,7 @@ export function AllSongsLink({ languages }: { languages: ValueCount[] }): ReactE
       <ListRow
         icon="library-music"
         title={t('allSongs')}
-        value={t('search:songCount', { count })}
+        value={t('common:songCount', { count })}
         onPress={() => openSongList()}
       />
     </ListGroup>

@@ -13,7 +13,7 @@ import { openSongList } from './open-song-list';
 import { useFacetName } from './useFacetName';
 
 export function CategoryTiles({ facets }: { facets: FacetCount[] }): ReactElement {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation();
   const { isTablet } = useLayout();
   const getFacetName = useFacetName();
 

@@ -18,7 +18,7 @@ export function FilterOptionChips({
   activeFilters,
   onSelect,
 }: FilterOptionChipsProps): ReactElement {
-  const { t } = useTranslation(['browse', 'search']);
+  const { t } = useTranslation(['browse', 'common']);
   const { getValueLabel } = useFilterLabel();
   return (
     <ChipRow isWrapped>
@@ -26,7 +26,7 @@ export function FilterOptionChips({
         <Chip
           key={filter.value}
           label={t('optionWithCount', { name: getValueLabel(filter), songCount })}
-          accessibilityLabel={`${getValueLabel(filter)} · ${t('search:songCount', { count: songCount })}`}
+          accessibilityLabel={`${getValueLabel(filter)} · ${t('common:songCount', { count: songCount })}`}
           isSelected={activeFilters && hasFilter(activeFilters, filter)}
           onPress={() => onSelect(filter)}
         />

@@ -10,7 +10,7 @@ import { openSongList } from './open-song-list';
 const COLLAPSED_ROW_COUNT = 4;
 
 export function HymnBookList({ books }: { books: ValueCount[] }): ReactElement | null {
-  const { t } = useTranslation(['browse', 'search']);
+  const { t } = useTranslation(['browse', 'common']);
   const [isExpanded, setIsExpanded] = useState(false);
   if (books.length === 0) return null;
   const largestFirst = [...books].sort((left, right) => right.songCount - left.songCount);
@@ -24,7 +24,7 @@ export function HymnBookList({ books }: { books: ValueCount[] }): ReactElement |
             key={value}
             icon="menu-book"
             title={value}
-            subtitle={t('search:songCount', { count: songCount })}
+            subtitle={t('common:songCount', { count: songCount })}
             onPress={() => openSongList({ parameter: 'book', value })}
           />
         ))}

@@ -12,7 +12,7 @@ import {
 
 /** Edits the preferred song languages. */
 export function LanguageChips(): ReactElement {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'common']);
   const getLanguageName = useLanguageName();
   const selectedCodes = usePreferences((preferences) => preferences.songLanguages);
   // The saved selection comes first so that it is visible, but a chip does not move when tapped.
@@ -22,7 +22,7 @@ export function LanguageChips(): ReactElement {
   return (
     <ChipRow label={t('language')}>
       <Chip
-        label={t('allLanguages')}
+        label={t('common:allLanguages')}
         isSelected={selectedCodes.length === 0}
         onPress={() => updatePreferences({ songLanguages: [] })}
       />

@@ -13,7 +13,7 @@ interface FilterLabels {
 }
 
 export function useFilterLabel(): FilterLabels {
-  const { t } = useTranslation(['browse', 'search']);
+  const { t } = useTranslation(['browse', 'song']);
   const getFacetName = useFacetName();
   const getLanguageName = useLanguageName();
 
@@ -26,7 +26,7 @@ export function useFilterLabel(): FilterLabels {
 
   function getFullLabel(filter: SongFilter): string {
     const label = getValueLabel(filter);
-    if (filter.parameter === 'key') return t('search:key', { key: label });
+    if (filter.parameter === 'key') return t('song:key.named', { key: label });
     return filter.parameter === 'time' ? t('timeLabel', { time: label }) : label;
   }
 

@@ -7,7 +7,7 @@ import { useSongs } from '@/services/songs/useSong';
 import { listAvailableSongIds } from './shared-items';
 
 export function PrintSetlistButton({ setlist }: { setlist: SharedSetlist }): ReactElement {
-  const { t } = useTranslation('setlists');
+  const { t } = useTranslation('print');
   const [isOpen, setIsOpen] = useState(false);
   // Loaded in advance, so that the print sheet opens with every song.
   useSongs(listAvailableSongIds(setlist));
@@ -15,7 +15,7 @@ export function PrintSetlistButton({ setlist }: { setlist: SharedSetlist }): Rea
     <>
       <IconButton
         icon="print"
-        label={t('editor.print')}
+        label={t('title')}
         disabled={setlist.items.length === 0}
         onPress={() => setIsOpen(true)}
       />

@@ -13,11 +13,11 @@ interface SetlistTagsProps {
 }
 
 export function SetlistTags({ setlist, itemCount, children }: SetlistTagsProps): ReactElement {
-  const { t } = useTranslation('community');
+  const { t } = useTranslation(['community', 'common']);
   const getLanguageName = useLanguageName();
   return (
     <View className="flex-row flex-wrap gap-1.5">
-      <Tag label={t('songCount', { count: itemCount })} />
+      <Tag label={t('common:songCount', { count: itemCount })} />
       {setlist.language ? <Tag label={getLanguageName(setlist.language)} /> : null}
       {setlist.copyCount > 0 && (
         <Tag icon="content-copy" label={t('copyCount', { count: setlist.copyCount })} />

@@ -13,7 +13,7 @@ export function DownloadSummary({
 }: {
   item: DownloadItem;
 }): ReactElement {
-  const { t } = useTranslation('downloads');
+  const { t } = useTranslation(['downloads', 'common']);
 
   function formatSize(byteCount: number): string {
     return byteCount < BYTES_PER_MEGABYTE
@@ -23,13 +23,13 @@ export function DownloadSummary({
 
   function listParts(): string[] {
     if (offer && status === 'available') {
-      return [t('songCount', { count: offer.songCount }), formatSize(offer.byteCount)];
+      return [t('common:songCount', { count: offer.songCount }), formatSize(offer.byteCount)];
     }
     if (offer && (status === 'downloading' || status === 'paused')) {
       const totalCount = Math.max(offer.songCount, storedCount);
       return [t('progress', { storedCount, totalCount }), formatSize(offer.byteCount)];
     }
-    return [t('songCount', { count: storedCount })];
+    return [t('common:songCount', { count: storedCount })];
   }
 
   return (

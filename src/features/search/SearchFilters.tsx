@@ -10,7 +10,7 @@ import { useCatalogLanguages } from './useCatalogLanguages';
 import type { SearchForm } from './useSearchForm';
 
 export function SearchFilters({ form }: { form: SearchForm }): ReactElement {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation(['search', 'common']);
   const getLanguageName = useLanguageName();
   const { language } = form.criteria;
   const languageCodes = useCatalogLanguages(language ? [language] : []);
@@ -40,7 +40,7 @@ export function SearchFilters({ form }: { form: SearchForm }): ReactElement {
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}
         options={[
-          { value: null, label: t('allLanguages') },
+          { value: null, label: t('common:allLanguages') },
           ...languageCodes.map((code) => ({ value: code, label: getLanguageName(code) })),
         ]}
         value={language}

@@ -22,7 +22,7 @@ function getSongId(song: SongResult): string {
 }
 
 export function SongList({ query, renderSong, headerAction, empty }: SongListProps): ReactElement {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const firstPage = query.data?.pages[0];
 

@@ -23,11 +23,11 @@ interface SongRowProps {
 }
 
 function KeyBadge({ songKey }: { songKey: string }): ReactElement {
-  const { t } = useTranslation('search');
+  const { t } = useTranslation('song');
   const getKeyLabel = useKeyLabel();
   const keyName = getKeyLabel(songKey);
   return (
-    <View role="img" aria-label={t('key', { key: keyName })} className="min-w-6 items-center">
+    <View role="img" aria-label={t('key.named', { key: keyName })} className="min-w-6 items-center">
       <Text variant="label" color="chord">
         {keyName}
       </Text>

@@ -8,7 +8,7 @@ export function useSetlistSummary({
   serviceDate,
   items,
 }: Pick<Setlist, 'serviceDate' | 'items'>): string {
-  const { t } = useTranslation('setlists');
+  const { t } = useTranslation();
   const { formatServiceDate } = useDateFormat();
   return joinDetails([
     serviceDate && formatServiceDate(serviceDate),

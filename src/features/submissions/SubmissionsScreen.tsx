@@ -38,7 +38,7 @@ function SubmissionList(): ReactElement {
 }
 
 export function SubmissionsScreen(): ReactElement {
-  const { t } = useTranslation('submissions');
+  const { t } = useTranslation(['submissions', 'common']);
   const { user, isExpired } = useSession();
   const router = useRouter();
   const needsSignIn = !user || isExpired;
@@ -49,7 +49,7 @@ export function SubmissionsScreen(): ReactElement {
           icon="task-alt"
           title={t('list.guestTitle')}
           message={t('list.emptyMessage')}
-          action={{ label: t('signIn'), onPress: () => router.navigate('/sign-in') }}
+          action={{ label: t('common:actions.signIn'), onPress: () => router.navigate('/sign-in') }}
         />
       ) : (
         <SubmissionList />

@@ -57,7 +57,7 @@ function renderRow(row: Row): ReactElement {
 
 /** Lists the edits that the server refused, and those that it has not received. */
 export function SyncScreen(): ReactElement {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'common']);
   const { user, isRestored } = useSession();
   const { isSyncing, syncNow } = useSyncStatus();
   const { icon, label } = useSyncSummary();
@@ -67,7 +67,7 @@ export function SyncScreen(): ReactElement {
   ]);
 
   if (!user) {
-    const signIn = { label: t('signIn'), onPress: () => router.push('/sign-in') };
+    const signIn = { label: t('common:actions.signIn'), onPress: () => router.push('/sign-in') };
     return (
       <Screen title={t('title')} backHref="/library">
         {isRestored && (

@@ -14,7 +14,7 @@ import { StepHeading } from './StepHeading';
 import { useSendCode } from './useSendCode';
 
 export function CodeStep({ email }: { email: string }): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'common']);
   const { session } = useServices();
   const form = useValidatedForm({
     schema: sessionRequestSchema,
@@ -62,7 +62,11 @@ export function CodeStep({ email }: { email: string }): ReactElement {
         autoComplete="one-time-code"
         onSubmitEditing={form.submit}
       />
-      <Button label={t('signIn.title')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button
+        label={t('common:actions.signIn')}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
       <Button
         variant="text"
         label={t('signIn.resendCode')}

@@ -17,7 +17,7 @@ interface EmailStepProps {
 }
 
 export function EmailStep({ initialEmail, onContinue }: EmailStepProps): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'legal']);
   const router = useRouter();
   const { isExpired } = useSession();
   const sendCode = useSendCode();
@@ -61,7 +61,11 @@ export function EmailStep({ initialEmail, onContinue }: EmailStepProps): ReactEl
       <Button label={t('signIn.sendCode')} isLoading={form.isSubmitting} onPress={form.submit} />
       <View className="flex-row flex-wrap justify-center gap-x-2">
         <Button variant="text" label={t('signIn.haveCode')} onPress={continueWithoutSending} />
-        <Button variant="text" label={t('about.privacy')} onPress={() => router.push('/privacy')} />
+        <Button
+          variant="text"
+          label={t('legal:privacy.title')}
+          onPress={() => router.push('/privacy')}
+        />
       </View>
     </>
   );

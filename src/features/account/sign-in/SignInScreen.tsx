@@ -10,7 +10,7 @@ import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation();
   const { user, isExpired } = useSession();
   const [email, setEmail] = useState(user?.email ?? '');
   const [step, setStep] = useState<'email' | 'code'>('email');
@@ -29,8 +29,8 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('signIn.title')} width="form" onBack={showPreviousStep}>
-      <OfflineNotice message={t('common:offline.message')} />
+    <Screen title={t('actions.signIn')} width="form" onBack={showPreviousStep}>
+      <OfflineNotice message={t('offline.message')} />
       {step === 'email' ? (
         <EmailStep initialEmail={email} onContinue={showCodeStep} />
       ) : (

@@ -26,12 +26,12 @@ const STATUS_ICONS: Record<ImportStatus, IconName> = {
 };
 
 function BatchRow({ batch }: { batch: ImportBatch }): ReactElement {
-  const { t } = useTranslation('curation');
+  const { t } = useTranslation(['curation', 'common']);
   const router = useRouter();
   const { formatRelativeDate } = useDateFormat();
   const details = [
     t(`batch.statuses.${batch.status}`),
-    t('batch.songCount', { count: batch.songCount }),
+    t('common:songCount', { count: batch.songCount }),
     formatRelativeDate(batch.createdAt),
     batch.editorName,
   ];

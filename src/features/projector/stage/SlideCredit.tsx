@@ -11,7 +11,7 @@ const MIN_FONT_SIZE = 11;
 const LINE_HEIGHT_RATIO = 1.5;
 
 export function SlideCredit({ song, size }: { song: Song; size: Size }): ReactElement {
-  const { t } = useTranslation('projector');
+  const { t } = useTranslation('song');
   const fontSize = Math.max(Math.min(size.width, size.height) * FONT_SIZE_RATIO, MIN_FONT_SIZE);
   return (
     <View
@@ -25,7 +25,7 @@ export function SlideCredit({ song, size }: { song: Song; size: Size }): ReactEl
         className="text-center"
         style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
       >
-        {formatSongCredit(song, t('display.publicDomain'))}
+        {formatSongCredit(song, t('about.publicDomain'))}
       </Text>
     </View>
   );

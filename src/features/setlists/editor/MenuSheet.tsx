@@ -16,7 +16,7 @@ export function MenuSheet({
   onClose,
   onOpenSheet,
 }: EditorSheetProps & { onOpenSheet: SheetOpener }): ReactElement {
-  const { t } = useTranslation('setlists');
+  const { t } = useTranslation(['setlists', 'print']);
   const { createSetlist } = useSetlistActions();
 
   function duplicateSetlist(): void {
@@ -32,7 +32,7 @@ export function MenuSheet({
       <ListGroup>
         <ListRow
           icon="print"
-          title={t('editor.print')}
+          title={t('print:title')}
           disabled={setlist.items.length === 0}
           onPress={() => onOpenSheet('print')}
         />

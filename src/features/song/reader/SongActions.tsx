@@ -18,7 +18,7 @@ export const SongActions = memo(function SongActions({
   requestedId,
   onOpenSheet,
 }: SongActionsProps): ReactElement {
-  const { t } = useTranslation('song');
+  const { t } = useTranslation(['song', 'common']);
   const favorites = useFavorites();
   const favoriteId = favorites.isFavorite(requestedId) ? requestedId : songId;
   const isFavorite = favorites.isFavorite(favoriteId);
@@ -43,7 +43,11 @@ export const SongActions = memo(function SongActions({
         label={t('actions.addToSetlist')}
         onPress={openSetlistSheet}
       />
-      <IconButton icon="more-vert" label={t('actions.more')} onPress={() => onOpenSheet('menu')} />
+      <IconButton
+        icon="more-vert"
+        label={t('common:actions.more')}
+        onPress={() => onOpenSheet('menu')}
+      />
     </>
   );
 });

@@ -18,7 +18,7 @@ interface SongMenuSheetProps {
 }
 
 export function SongMenuSheet({ reading, onOpenSheet, onClose }: SongMenuSheetProps): ReactElement {
-  const { t } = useTranslation('song');
+  const { t } = useTranslation(['song', 'print', 'common']);
   const { publicUrl } = useServices();
   const { user } = useSession();
   const { song, changedKey } = reading;
@@ -40,10 +40,10 @@ export function SongMenuSheet({ reading, onOpenSheet, onClose }: SongMenuSheetPr
   }
 
   return (
-    <Sheet title={t('actions.more')} isOpen onClose={onClose}>
+    <Sheet title={t('common:actions.more')} isOpen onClose={onClose}>
       <ListGroup>
         <ListRow icon="share" title={t('actions.share')} onPress={shareLink} />
-        <ListRow icon="print" title={t('actions.print')} onPress={() => onOpenSheet('print')} />
+        <ListRow icon="print" title={t('print:title')} onPress={() => onOpenSheet('print')} />
         <ListRow
           icon="file-download"
           title={t('export.title')}

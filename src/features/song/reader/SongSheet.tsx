@@ -35,7 +35,7 @@ export function SongSheet({
   onToolsChange,
   onSheetChange,
 }: SongSheetProps): ReactElement {
-  const { t } = useTranslation('song');
+  const { t } = useTranslation();
   const themeLabel = useThemeLabel();
   const showsChords = useReaderSettings((settings) => settings.showsChords);
   const { song, display, changedKey } = reading;
@@ -53,7 +53,7 @@ export function SongSheet({
           <ListGroup>
             <ListRow
               icon="palette"
-              title={t('text.theme')}
+              title={t('theme.title')}
               value={themeLabel}
               onPress={() => onSheetChange('theme')}
             />
