@@ -6,9 +6,9 @@ import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { OfflineNotice } from '@/components/OfflineNotice';
+import { shareLink } from '@/components/share-actions';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/services/network/useIsOnline';
-import { shareMessage } from './share-message';
 import type { SetlistLinkControls } from './useSetlistLink';
 
 function ActiveLink({ url, link }: { url: string; link: SetlistLinkControls }): ReactElement {
@@ -29,7 +29,7 @@ function ActiveLink({ url, link }: { url: string; link: SetlistLinkControls }): 
         <Button
           icon="share"
           label={t('share.shareLink')}
-          onPress={() => shareMessage(url)}
+          onPress={() => shareLink(url)}
           className="grow"
         />
         <Button

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { shareMessage } from '@/components/share-actions';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { PrivateLinkSection } from './PrivateLinkSection';
-import { shareMessage } from './share-message';
 import { useSetlistLink } from './useSetlistLink';
 import { useSetlistText } from './useSetlistText';
 

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
-import { showSnackbar } from '@/components/snackbar-store';
+import { copyText } from '@/components/share-actions';
 import { Text } from '@/components/Text';
 import type { HostStatus } from '@/services/realtime/session-host';
 import { StatusDot } from '../StatusDot';
@@ -24,12 +23,8 @@ interface SessionCodeRowProps {
 }
 
 export function SessionCodeRow({ code, phase, onProjectCode }: SessionCodeRowProps): ReactElement {
-  const { t } = useTranslation(['projector', 'common']);
+  const { t } = useTranslation('projector');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  async function copyCode(): Promise<void> {
-    showSnackbar(t((await setStringAsync(code)) ? 'common:copied' : 'share.failed'));
-  }
 
   return (
     <View className="flex-row items-center py-2 pl-4 pr-2">
@@ -39,7 +34,11 @@ export function SessionCodeRow({ code, phase, onProjectCode }: SessionCodeRowPro
         </Text>
         <StatusDot label={t(STATUS_KEYS[phase])} isConnected={phase === 'live'} />
       </View>
-      <IconButton icon="content-copy" label={t('session.copyCode')} onPress={copyCode} />
+      <IconButton
+        icon="content-copy"
+        label={t('session.copyCode')}
+        onPress={() => copyText(code)}
+      />
       <IconButton
         icon="qr-code-2"
         variant="tonal"

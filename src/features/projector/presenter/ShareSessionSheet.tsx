@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { shareLink } from '@/components/share-actions';
 import { Sheet } from '@/components/Sheet';
-import { showSnackbar } from '@/components/snackbar-store';
 import { Text } from '@/components/Text';
-import { shareText } from '@/services/device/sharing';
 import { useServices } from '@/services/services';
 import { QrCode } from '../QrCode';
 
@@ -24,17 +23,9 @@ export function ShareSessionSheet({
   onProjectCode,
   ...sheetProps
 }: ShareSessionSheetProps): ReactElement {
-  const { t } = useTranslation(['projector', 'common']);
+  const { t } = useTranslation('projector');
   const { publicUrl } = useServices();
   const displayUrl = `${publicUrl}/display/${code}`;
-
-  async function shareLink(url: string): Promise<void> {
-    try {
-      if ((await shareText(url)) === 'copied') showSnackbar(t('common:copied'));
-    } catch {
-      showSnackbar(t('share.failed'));
-    }
-  }
 
   function projectCode(): void {
     onProjectCode(code);

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
+import { shareLink } from '@/components/share-actions';
 import { Sheet } from '@/components/Sheet';
-import { showSnackbar } from '@/components/snackbar-store';
-import { shareText } from '@/services/device/sharing';
 import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/useSession';
 import type { SongReading } from '../useSongReading';
@@ -23,15 +22,10 @@ export function SongMenuSheet({ reading, onOpenSheet, onClose }: SongMenuSheetPr
   const { user } = useSession();
   const { song, changedKey } = reading;
 
-  async function shareLink(): Promise<void> {
+  function shareSong(): void {
     onClose();
     const query = changedKey ? `?key=${encodeURIComponent(changedKey)}` : '';
-    try {
-      const outcome = await shareText(`${publicUrl}/song/${song.id}${query}`);
-      if (outcome === 'copied') showSnackbar(t('share.copied'));
-    } catch {
-      showSnackbar(t('share.failed'));
-    }
+    void shareLink(`${publicUrl}/song/${song.id}${query}`);
   }
 
   function openRoute(href: string): void {
@@ -42,7 +36,7 @@ export function SongMenuSheet({ reading, onOpenSheet, onClose }: SongMenuSheetPr
   return (
     <Sheet title={t('common:actions.more')} isOpen onClose={onClose}>
       <ListGroup>
-        <ListRow icon="share" title={t('actions.share')} onPress={shareLink} />
+        <ListRow icon="share" title={t('actions.share')} onPress={shareSong} />
         <ListRow icon="print" title={t('print:title')} onPress={() => onOpenSheet('print')} />
         <ListRow
           icon="file-download"
