@@ -1,8 +1,9 @@
 import { createTextSchema } from '@stuti/core/text/text-schema';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { number, object } from 'yup';
 import { ApiError } from '@/services/api/api-error';
 import { renderScreen } from '../../test/native/render-screen';
+import { pressButton, typeText } from '../../test/native/user-actions';
 import { Button } from './Button';
 import { Text } from './Text';
 import { TextField } from './TextField';
@@ -27,8 +28,8 @@ function SongForm({ onSubmit = jest.fn() }) {
 }
 
 async function submitValue(label, text) {
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-  await act(async () => fireEvent.press(screen.getByText('Save')));
+  await typeText(label, text);
+  await pressButton('Save');
 }
 
 test.each([

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { TYPE_SCALE } from '@stuti/tokens';
 import type { Role } from '@stuti/types';
 import { onlineManager } from '@tanstack/react-query';
-import { act, cleanup } from '@testing-library/react-native';
+import { cleanup } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactElement } from 'react';
 import { hideSnackbar } from '@/components/snackbar-store';
@@ -23,6 +23,7 @@ import { loadFont } from '@/theme/font-loader';
 import { getFont } from '@/theme/fonts';
 import { detectScript } from '@/theme/script';
 import { createMemoryBackend, type MemoryBackend } from './memory-backend';
+import { advanceTime, RESPONSE_DELAY_MS } from './user-actions';
 
 interface RenderOptions {
   /** Omit for a guest. */
@@ -73,8 +74,7 @@ export async function renderRoutes(routes, initialUrl: string, options: RenderOp
       <ServicesContext value={backend.services}>{children}</ServicesContext>
     ),
   });
-  // Lets device storage and the first queries load.
-  await act(() => jest.advanceTimersByTimeAsync(50));
+  await advanceTime(RESPONSE_DELAY_MS);
   return backend;
 }
 

@@ -19,14 +19,14 @@ function failListing({ services }) {
     .mockRejectedValue(new ApiError(0, 'network', 'Failed.'));
 }
 
-it('shows the song count and size of each language', async () => {
+test('shows the song count and size of each language', async () => {
   await renderScreen(<DownloadsScreen />);
   expect(
     within(await screen.findByLabelText('Telugu')).getByText(/^10 songs · \d+\sKB$/),
   ).toBeOnTheScreen();
 });
 
-it('downloads a language, and removes it after a confirmation', async () => {
+test('downloads a language, and removes it after a confirmation', async () => {
   await renderScreen(<DownloadsScreen />);
   fireEvent.press(await screen.findByRole('button', { name: 'Download Telugu' }));
   expect(await screen.findByText('Ready offline')).toBeOnTheScreen();
@@ -36,12 +36,12 @@ it('downloads a language, and removes it after a confirmation', async () => {
   expect(await screen.findByRole('button', { name: 'Download Telugu' })).toBeOnTheScreen();
 });
 
-it('offers a retry when the list fails to load', async () => {
+test('offers a retry when the list fails to load', async () => {
   await renderScreen(<DownloadsScreen />, { prepare: failListing });
-  expect(await screen.findByRole('button', { name: /retry|try again/i })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
-it('says that downloading needs a connection when offline', async () => {
+test('says that downloading needs a connection when offline', async () => {
   await renderScreen(<DownloadsScreen />, { prepare: () => onlineManager.setOnline(false) });
   expect(await screen.findByText(/Connect to download/)).toBeOnTheScreen();
 });

@@ -1,8 +1,9 @@
 import { createSong } from '@stuti/core/catalog/create-song';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { printAsync } from 'expo-print';
 import { saveFile } from '@/services/device/sharing';
 import { renderScreen } from '../../../test/native/render-screen';
+import { pressLabel } from '../../../test/native/user-actions';
 import { PrintSheet } from './PrintSheet';
 
 jest.mock('expo-print', () => ({
@@ -24,11 +25,6 @@ const SONG = createSong({
   originalKey: 'F',
   body: '{chorus}\n[F]அன்[Bb]பு\nsecond line\n{verse 1}\nthird line',
 });
-
-async function pressLabel(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await act(() => jest.advanceTimersByTimeAsync(50));
-}
 
 function renderSheet(item = {}, title = 'Sunday') {
   return renderScreen(

@@ -23,7 +23,7 @@ async function joinNewSession(viewLabel: string) {
 }
 
 describe('JoinScreen', () => {
-  it('explains what a code looks like', async () => {
+  test('explains what a code looks like', async () => {
     await renderScreen(<JoinScreen />);
     submitCode('ABC10O');
     expect(await screen.findByText(/never 0, 1, I or O/)).toBeOnTheScreen();
@@ -31,28 +31,28 @@ describe('JoinScreen', () => {
 });
 
 describe('DisplayScreen', () => {
-  it("follows the host's section, with no chords", async () => {
+  test("follows the host's section, with no chords", async () => {
     const host = await joinNewSession('Lyrics');
     await screen.findByTestId('slide-lyrics');
     await act(() => host.sendState({ sectionIndex: 1 }));
     expect(screen.getByTestId('slide-lyrics')).toHaveTextContent(/^I have all I need in You/);
   });
 
-  it('says when a code is unknown', async () => {
+  test('says when a code is unknown', async () => {
     await renderScreen(<DisplayScreen />, { params: { code: 'ZZZZZZ' } });
     expect(await screen.findByText('No presentation with this code')).toBeOnTheScreen();
   });
 });
 
 describe('BandScreen', () => {
-  it("shows chords in the set's key", async () => {
+  test("shows chords in the set's key", async () => {
     await joinNewSession('Band view');
     expect(await screen.findByLabelText('Current section')).toHaveTextContent(/E\/G#/);
   });
 });
 
 describe('SecondWindowScreen', () => {
-  it('leads to the join screen on a phone, which has no second window', async () => {
+  test('leads to the join screen on a phone, which has no second window', async () => {
     await renderScreen(<SecondWindowScreen />);
     expect(screen).toHavePathname('/join');
   });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { SAMPLE_SONGS } from '../../../dev/samples/sample-songs';
 import { renderScreen } from '../../../test/native/render-screen';
+import { typeText } from '../../../test/native/user-actions';
 import { EditSubmissionScreen } from './EditSubmissionScreen';
 import { ReviewQueueScreen } from './ReviewQueueScreen';
 import { ReviewSubmissionScreen } from './ReviewSubmissionScreen';
@@ -31,7 +32,7 @@ async function renderReview(element, sendSubmission) {
   return services.api;
 }
 
-async function decideWith(api, buttonLabel) {
+async function submitDecision(api, buttonLabel) {
   fireEvent.press(await screen.findByText(buttonLabel));
   await waitFor(() => expect(screen).toHavePathname('/review'));
   return (await api.review.getDetail(ID)).submission;
@@ -53,7 +54,7 @@ describe('the queue', () => {
 describe('a submission', () => {
   test('can be approved', async () => {
     const api = await renderReview(<ReviewSubmissionScreen />, sendSong);
-    expect(await decideWith(api, 'Approve')).toMatchObject({ status: 'approved' });
+    expect(await submitDecision(api, 'Approve')).toMatchObject({ status: 'approved' });
   });
 
   test('shows the decision of an editor who acted first', async () => {
@@ -68,7 +69,7 @@ describe('a submission', () => {
     const api = await renderReview(<ReviewSubmissionScreen />, ({ submissions }) =>
       submissions.createSuggestion({ id: ID, title: SONG.title }),
     );
-    expect(await decideWith(api, 'This is the song')).toMatchObject({
+    expect(await submitDecision(api, 'This is the song')).toMatchObject({
       status: 'added',
       songId: SONG.id,
     });
@@ -84,9 +85,8 @@ describe('a submission', () => {
 describe('editing first', () => {
   test("publishes the editor's changes", async () => {
     const api = await renderReview(<EditSubmissionScreen />, sendSong);
-    const titleField = await screen.findByLabelText('Title');
-    await act(async () => fireEvent.changeText(titleField, 'Evening Bells'));
-    const { songId } = await decideWith(api, 'Approve');
+    await typeText('Title', 'Evening Bells');
+    const { songId } = await submitDecision(api, 'Approve');
     expect(await api.catalog.getSong(songId)).toMatchObject({ title: 'Evening Bells' });
   });
 
@@ -100,7 +100,7 @@ describe('editing first', () => {
     const api = await renderReview(<EditSubmissionScreen />, ({ submissions }) =>
       submissions.createSuggestion(suggestion),
     );
-    const { songId } = await decideWith(api, 'Approve');
+    const { songId } = await submitDecision(api, 'Approve');
     expect(await api.catalog.getSong(songId)).toMatchObject({ body: '{chorus}\nBells ring' });
   });
 

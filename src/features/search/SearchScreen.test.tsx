@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { renderScreen } from '../../../test/native/render-screen';
+import { advanceTime } from '../../../test/native/user-actions';
 import { SearchScreen } from './SearchScreen';
 
-const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
-const typeText = (text) => fireEvent.changeText(screen.getByLabelText('Search songs'), text);
+const typeQuery = (text) => fireEvent.changeText(screen.getByLabelText('Search songs'), text);
 
 async function renderSearch(options) {
   const { services } = await renderScreen(<SearchScreen />, options);
@@ -13,9 +13,9 @@ async function renderSearch(options) {
 
 test('a search starts 300 ms after the last keystroke', async () => {
   const listSongs = await renderSearch();
-  typeText('quiet');
+  typeQuery('quiet');
   await advanceTime(299);
-  typeText('quiet hills');
+  typeQuery('quiet hills');
   await advanceTime(299);
   expect(listSongs).not.toHaveBeenCalled();
 
@@ -26,7 +26,7 @@ test('a search starts 300 ms after the last keystroke', async () => {
 
 test('one character is not searched while typing', async () => {
   const listSongs = await renderSearch();
-  typeText('7');
+  typeQuery('7');
   await advanceTime(1000);
 
   expect(listSongs).not.toHaveBeenCalled();
@@ -40,9 +40,9 @@ test('a year out of range is explained', async () => {
 
 test('a search enters history only when it has settled', async () => {
   await renderSearch();
-  typeText('lantern');
+  typeQuery('lantern');
   await advanceTime(400);
-  typeText('quiet hills');
+  typeQuery('quiet hills');
   await advanceTime(400);
   await advanceTime(1000);
   fireEvent.press(screen.getByLabelText('Clear search'));
@@ -53,10 +53,10 @@ test('a search enters history only when it has settled', async () => {
 
 test('a submitted search stays in history when the user types on', async () => {
   await renderSearch();
-  typeText('quiet');
+  typeQuery('quiet');
   fireEvent(screen.getByLabelText('Search songs'), 'submitEditing');
   await advanceTime(100);
-  typeText('quiet hills');
+  typeQuery('quiet hills');
   fireEvent(screen.getByLabelText('Search songs'), 'submitEditing');
   await advanceTime(100);
   fireEvent.press(screen.getByLabelText('Clear search'));

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Text } from '@/components/Text';
 import { usePreferences } from '@/services/preferences/preferences-store';
 import * as rootLayout from '../../../app/_layout';
 import { renderRoutes } from '../../../test/native/render-screen';
+import { pressButton, pressRole } from '../../../test/native/user-actions';
 import { WelcomeScreen } from '../welcome/WelcomeScreen';
 import { NotFoundScreen } from './NotFoundScreen';
 import { TabNavigator } from './TabNavigator';
@@ -20,36 +21,32 @@ const ROUTES = {
 };
 const FIRST_RUN = { preferences: { hasSeenWelcome: false } };
 
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('the welcome screen', () => {
   test('can be skipped', async () => {
     await renderRoutes(ROUTES, '/', FIRST_RUN);
-    await pressControl('button', 'Skip');
+    await pressButton('Skip');
     expect(await screen.findByText('Home screen')).toBeOnTheScreen();
   });
 
   test('switches to the chosen interface language at once', async () => {
     await renderRoutes(ROUTES, '/', FIRST_RUN);
-    await pressControl('radio', 'తెలుగు');
+    await pressRole('radio', 'తెలుగు');
     expect(await screen.findByText('స్తుతికి స్వాగతం')).toBeOnTheScreen();
   });
 
   test('saves the chosen song languages', async () => {
     await renderRoutes(ROUTES, '/', FIRST_RUN);
-    await pressControl('button', 'Continue');
-    await pressControl('checkbox', 'Tamil');
-    await pressControl('checkbox', 'Hindi');
-    await pressControl('button', 'Start singing');
+    await pressButton('Continue');
+    await pressRole('checkbox', 'Tamil');
+    await pressRole('checkbox', 'Hindi');
+    await pressButton('Start singing');
     expect(usePreferences.getState().songLanguages).toEqual(['ta', 'hi']);
   });
 
   test('saves the chosen lyric script', async () => {
     await renderRoutes(ROUTES, '/', FIRST_RUN);
-    await pressControl('button', 'Continue');
-    await pressControl('tab', 'Latin');
+    await pressButton('Continue');
+    await pressRole('tab', 'Latin');
     expect(usePreferences.getState().lyricScript).toBe('latin');
   });
 
@@ -61,14 +58,14 @@ describe('the welcome screen', () => {
 
 test.each(['Setlists', 'Library', 'Search'])('the %s tab opens its screen', async (name) => {
   await renderRoutes(ROUTES, '/');
-  await pressControl('tab', name);
+  await pressRole('tab', name);
   expect(screen).toHavePathname(`/${name.toLowerCase()}`);
   expect(screen.getByRole('tab', { name })).toBeSelected();
 });
 
 test('an unknown address offers the way to Home', async () => {
   await renderRoutes(ROUTES, '/nowhere');
-  await pressControl('button', 'Go to Home');
+  await pressButton('Go to Home');
   expect(await screen.findByText('Home screen')).toBeOnTheScreen();
 });
 
@@ -82,7 +79,7 @@ test('a screen that crashed can be retried', async () => {
   await renderRoutes({ ...ROUTES, 'song/[id]': SongScreen }, '/song/1');
   await screen.findByText('Something went wrong');
   isBroken = false;
-  await pressControl('button', 'Try again');
+  await pressButton('Try again');
   expect(await screen.findByText(/Recovered|Home screen/)).toBeOnTheScreen();
   errorLog.mockRestore();
 });

@@ -1,9 +1,10 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import { screen } from 'expo-router/testing-library';
 import { ApiError } from '@/services/api/api-error';
 import { addMemorySongs } from '../../../dev/stand-ins/memory-songs';
 import { renderScreen } from '../../../test/native/render-screen';
+import { pressLabel } from '../../../test/native/user-actions';
 import { SyncManager } from '../sync/SyncManager';
 import { SongScreen } from './SongScreen';
 
@@ -42,11 +43,6 @@ function renderSong(songChanges = {}, { params, prepare, ...options } = {}) {
 
 const getChords = () =>
   screen.queryAllByTestId('chord').map((chord) => chord.children[0].children[0]);
-
-async function pressLabel(label) {
-  fireEvent.press(await screen.findByLabelText(label));
-  await act(() => jest.advanceTimersByTimeAsync(10));
-}
 
 describe('reading', () => {
   test('shows what is known about the song', async () => {
@@ -114,7 +110,7 @@ describe('reading', () => {
         .spyOn(services.api.catalog, 'getSong')
         .mockRejectedValueOnce(new ApiError(0, 'network', ''));
     await renderSong({}, { prepare });
-    await pressLabel(/Retry|Try again/);
+    await pressLabel('Try again');
     expect(getChords()).toEqual(['G', 'Am', 'D/F#']);
   });
 });

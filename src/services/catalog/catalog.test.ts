@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createMemoryApi } from '../../../dev/stand-ins/memory-api';
 import { MemoryDatabase } from '../../../dev/stand-ins/memory-database';
 import { addMemorySongs } from '../../../dev/stand-ins/memory-songs';
@@ -50,11 +50,11 @@ describe('offline', () => {
     isOnline = false;
   });
 
-  it('searches the titles of cached songs when nothing is downloaded', async () => {
+  test('searches the titles of cached songs when nothing is downloaded', async () => {
     expect(await catalog.listSongs({ q: 'dawn' })).toMatchObject({ source: 'cache', total: 1 });
   });
 
-  it('searches downloaded lyrics together with the cached titles of other languages', async () => {
+  test('searches downloaded lyrics together with the cached titles of other languages', async () => {
     await manager.downloadLanguage('te');
     expect(await catalog.listSongs({ q: 'krupa' })).toMatchObject({
       source: 'download',
@@ -62,7 +62,7 @@ describe('offline', () => {
     });
   });
 
-  it('reports limited results for a language that is not downloaded', async () => {
+  test('reports limited results for a language that is not downloaded', async () => {
     await manager.downloadLanguage('te');
     expect(await catalog.listSongs({ q: 'krupa', lang: ['en'] })).toMatchObject({
       source: 'cache',
@@ -71,12 +71,12 @@ describe('offline', () => {
 });
 
 describe('online', () => {
-  it('prefers a prompt server to a download', async () => {
+  test('prefers a prompt server to a download', async () => {
     await manager.downloadLanguage('te');
     expect(await catalog.listSongs({ q: 'krupa' })).toMatchObject({ source: 'server' });
   });
 
-  it('does not wait for a slow server when a download has the answer', async () => {
+  test('does not wait for a slow server when a download has the answer', async () => {
     await manager.downloadLanguage('te');
     delayServer(10_000);
     expect(await listSongsWithin(SERVER_TIMEOUTS_MS.download, { q: 'krupa' })).toMatchObject({
@@ -84,7 +84,7 @@ describe('online', () => {
     });
   });
 
-  it('waits for a slow server when the device has no answer', async () => {
+  test('waits for a slow server when the device has no answer', async () => {
     await manager.downloadLanguage('te');
     delayServer(10_000);
     expect(await listSongsWithin(10_000, { q: 'silver meadow' })).toMatchObject({
@@ -93,13 +93,13 @@ describe('online', () => {
     });
   });
 
-  it('takes later pages from the source of the first', async () => {
+  test('takes later pages from the source of the first', async () => {
     server.listSongs.mockRejectedValueOnce(new ApiError(503, 'unavailable', 'Unavailable.'));
     await catalog.listSongs({ q: 'krupa', page: 1 });
     expect(await catalog.listSongs({ q: 'krupa', page: 2 })).toMatchObject({ source: 'cache' });
   });
 
-  it('reports a server failure when the cache has no answer', async () => {
+  test('reports a server failure when the cache has no answer', async () => {
     const error = new ApiError(500, 'internal', 'Internal server error.');
     server.listSongs.mockRejectedValue(error);
     await expect(catalog.listSongs({ q: 'silver meadow' })).rejects.toBe(error);

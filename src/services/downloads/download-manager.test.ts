@@ -1,5 +1,5 @@
 import { DOWNLOAD_PAGE_SIZE } from '@stuti/core/catalog/download-rules';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { createMemoryApi } from '../../../dev/stand-ins/memory-api';
 import { MemoryDatabase } from '../../../dev/stand-ins/memory-database';
 import { addMemorySongs } from '../../../dev/stand-ins/memory-songs';
@@ -43,7 +43,7 @@ async function downloadFirstPageOnly() {
   await manager.downloadLanguage('te');
 }
 
-it.each([{ q: 'udayamuna nee krupa' }, { q: 'కృప చూచితిని' }, { q: '౪౨' }, { facet: ['morning'] }])(
+test.each([{ q: 'udayamuna nee krupa' }, { q: 'కృప చూచితిని' }, { q: '౪౨' }, { facet: ['morning'] }])(
   'finds a downloaded song after a restart by %j',
   async (query) => {
     await manager.downloadLanguage('te');
@@ -52,12 +52,12 @@ it.each([{ q: 'udayamuna nee krupa' }, { q: 'కృప చూచితిని'
   },
 );
 
-it('opens a downloaded song in full', async () => {
+test('opens a downloaded song in full', async () => {
   await manager.downloadLanguage('te');
   expect(await manager.findSong(song.id)).toEqual(song);
 });
 
-it('resumes after a restart without fetching a page twice', async () => {
+test('resumes after a restart without fetching a page twice', async () => {
   await downloadFirstPageOnly();
   await restartApp();
   api.getChanges.mockClear();
@@ -68,13 +68,13 @@ it('resumes after a restart without fetching a page twice', async () => {
   ]);
 });
 
-it('resumes a broken download when the connection returns', async () => {
+test('resumes a broken download when the connection returns', async () => {
   await downloadFirstPageOnly();
   await manager.updateLanguages();
   expect(await manager.listLanguages()).toMatchObject([{ isComplete: true }]);
 });
 
-it('leaves a download that the user paused alone', async () => {
+test('leaves a download that the user paused alone', async () => {
   api.getChanges.mockImplementationOnce((language, cursor) => {
     void manager.pauseDownload('te');
     return getServerChanges(language, cursor);
@@ -86,7 +86,7 @@ it('leaves a download that the user paused alone', async () => {
   ]);
 });
 
-it('drops a hidden song on update', async () => {
+test('drops a hidden song on update', async () => {
   await manager.downloadLanguage('te');
   server.songs.set(song.id, { ...song, status: 'hidden' });
   await restartApp();
@@ -95,14 +95,14 @@ it('drops a hidden song on update', async () => {
   expect(await manager.findSong(song.id)).toBeNull();
 });
 
-it('empties a language whose songs were all hidden', async () => {
+test('empties a language whose songs were all hidden', async () => {
   await manager.downloadLanguage('te');
   server.songs.clear();
   await manager.updateLanguages();
   expect(await manager.listLanguages()).toMatchObject([{ songCount: 0 }]);
 });
 
-it('keeps a song that moved to another downloaded language', async () => {
+test('keeps a song that moved to another downloaded language', async () => {
   await manager.downloadLanguage('te');
   server.songs.set(song.id, { ...song, language: 'kn' });
   await manager.downloadLanguage('kn');
@@ -110,7 +110,7 @@ it('keeps a song that moved to another downloaded language', async () => {
   expect(await searchIds()).toEqual([song.id]);
 });
 
-it('removes one language and keeps the others', async () => {
+test('removes one language and keeps the others', async () => {
   const [englishSong] = addMemorySongs(server, [createTestSongRecord()]);
   await Promise.all([manager.downloadLanguage('te'), manager.downloadLanguage('en')]);
   await manager.removeLanguage('te');
@@ -118,14 +118,14 @@ it('removes one language and keeps the others', async () => {
   expect(await store.listSongs({})).toMatchObject({ total: 1, items: [{ id: englishSong.id }] });
 });
 
-it('stops a running download when all languages are removed', async () => {
+test('stops a running download when all languages are removed', async () => {
   const download = manager.downloadLanguage('te');
   await manager.removeAllLanguages();
   await download;
   expect(await store.listLanguages()).toEqual([]);
 });
 
-it('reports a full device and stores no part of the failed page', async () => {
+test('reports a full device and stores no part of the failed page', async () => {
   const error = new Error('database or disk is full');
   vi.spyOn(device.database, 'execAsync').mockRejectedValueOnce(error);
   await manager.downloadLanguage('te');
@@ -133,7 +133,7 @@ it('reports a full device and stores no part of the failed page', async () => {
   expect(await store.findSong(song.id)).toBeNull();
 });
 
-it('indexes the songs again when another release wrote the snapshot', async () => {
+test('indexes the songs again when another release wrote the snapshot', async () => {
   await manager.downloadLanguage('te');
   await device.database.execAsync(`UPDATE index_snapshot SET version = 0, json = 'other format'`);
   await restartApp();

@@ -4,6 +4,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import { ApiError } from '@/services/api/api-error';
 import { renderScreen } from '../../../../test/native/render-screen';
+import { pressButton } from '../../../../test/native/user-actions';
 import { BatchScreen } from './BatchScreen';
 import { pickDirectory } from './file-picker';
 import { ImportScreen } from './ImportScreen';
@@ -28,10 +29,6 @@ jest.mock('expo-file-system', () => ({
     }
   },
 }));
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderImportScreen(prepare?) {
   const routes = { 'editor/import/[id]': BatchScreen };

@@ -1,16 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_SONGS } from '../../../../dev/samples/sample-songs';
 import { renderScreen } from '../../../../test/native/render-screen';
+import { pressButton } from '../../../../test/native/user-actions';
 import { createTestHymn, importRecords } from '../../../../test/support/test-hymn';
 import { EditorSongScreen } from './EditorSongScreen';
 import { EditSongScreen } from './EditSongScreen';
 import { HiddenSongsScreen } from './HiddenSongsScreen';
 
 const [{ id, title }] = SAMPLE_SONGS;
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function renderForEditor(element, prepare?, songId = id) {
   return renderScreen(element, { role: 'editor', params: { id: songId }, prepare });

@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
 import { SAMPLE_SONGS } from '../../../../dev/samples/sample-songs';
 import { renderScreen } from '../../../../test/native/render-screen';
+import { advanceTime, pressLabel, RESPONSE_DELAY_MS } from '../../../../test/native/user-actions';
 import { ResumePresentationBanner } from '../ResumePresentationBanner';
 import { PresenterScreen } from './PresenterScreen';
 
@@ -17,64 +18,59 @@ jest.mock('expo-screen-orientation', () => ({
 const renderPresenter = (options = {}) =>
   renderScreen(<PresenterScreen />, { params: { song: SAMPLE_SONGS[0].id }, ...options });
 
-async function pressButton(label: string) {
-  const button = await screen.findByLabelText(label);
-  await act(async () => fireEvent.press(button));
-}
-
 describe('PresenterScreen', () => {
-  it('lets a guest present, and offers sign-in for a code', async () => {
+  test('lets a guest present, and offers sign-in for a code', async () => {
     await renderPresenter();
-    await pressButton('Next slide');
+    await pressLabel('Next slide');
     expect(screen.getByText('Now · Verse 1 (2/2)')).toBeOnTheScreen();
     expect(screen.getByText('Next · Chorus')).toBeOnTheScreen();
     expect(screen.getByText('Sign in for a session code')).toBeOnTheScreen();
   });
 
-  it("copies a member's session code", async () => {
+  test("copies a member's session code", async () => {
     await renderPresenter({ role: 'member' });
-    await pressButton('Copy code');
+    await pressLabel('Copy code');
     await screen.findByText('Copied to the clipboard');
     expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^[2-9A-Z]{6}$/));
   });
 
-  it('holds the phone in landscape only during full screen', async () => {
+  test('holds the phone in landscape only during full screen', async () => {
     await renderPresenter();
-    await pressButton('Full screen');
+    await pressLabel('Full screen');
     expect(await screen.findByTestId('slide-lyrics')).toHaveTextContent(/Shepherd of/);
     expect(lockAsync).toHaveBeenCalledWith(OrientationLock.LANDSCAPE);
-    await pressButton('Exit full screen');
+    await pressLabel('Exit full screen');
     expect(unlockAsync).toHaveBeenCalled();
   });
 
-  it('resumes a live session on the same slide after the leader has left the screen', async () => {
+  test('resumes a live session on the same slide after the leader has left the screen', async () => {
     await renderPresenter({
       role: 'member',
       routes: { index: ResumePresentationBanner, present: PresenterScreen },
     });
     await screen.findByText('Live');
-    await pressButton('Chorus');
+    await pressLabel('Chorus');
     act(() => router.replace('/'));
-    await pressButton('Resume');
+    await pressLabel('Resume');
     expect(await screen.findByText('Now · Chorus')).toBeOnTheScreen();
   });
 
-  it('has nothing to resume after the presentation is ended', async () => {
+  test('has nothing to resume after the presentation is ended', async () => {
     await renderPresenter({ role: 'member', routes: { index: ResumePresentationBanner } });
     await screen.findByText('Live');
-    await pressButton('End presentation');
-    await pressButton('End');
+    await pressLabel('End presentation');
+    await pressLabel('End');
     await waitFor(() => expect(screen).toHavePathname('/'));
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(RESPONSE_DELAY_MS);
     expect(screen.queryByLabelText('Resume')).toBeNull();
   });
 
-  it('says when the song has left the songbook', async () => {
+  test('says when the song has left the songbook', async () => {
     await renderPresenter({ prepare: ({ database }) => database.songs.delete(SAMPLE_SONGS[0].id) });
     expect(await screen.findByText(/no longer in the songbook/)).toBeOnTheScreen();
   });
 
-  it('has nothing to present for an unknown setlist', async () => {
+  test('has nothing to present for an unknown setlist', async () => {
     await renderPresenter({ params: { setlist: 'unknown' } });
     expect(await screen.findByText('Nothing to present')).toBeOnTheScreen();
   });

@@ -1,19 +1,14 @@
 import { createSongDraft } from '@stuti/core/submissions/song-draft';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { saveDraft } from '@/features/song-form/draft-storage';
 import { toSongFormValues } from '@/features/song-form/song-form-values';
 import { SAMPLE_SONGS } from '../../../../dev/samples/sample-songs';
 import { renderScreen } from '../../../../test/native/render-screen';
+import { pressButton, typeText } from '../../../../test/native/user-actions';
 import { ContributeScreen } from './ContributeScreen';
 
 const [SONG] = SAMPLE_SONGS;
-
-// Formik validates asynchronously after each change.
-const typeText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function renderCorrection(mode) {
   return renderScreen(<ContributeScreen />, { role: 'member', params: { song: SONG.id, mode } });
