@@ -9,7 +9,8 @@ export function advanceTime(durationMs: number) {
 
 export async function pressRole(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // Returning the handler's result would make `act` wait for it.
+  await act(async () => void fireEvent.press(control));
 }
 
 export function pressButton(name: string | RegExp) {

@@ -16,11 +16,11 @@ import { FeaturedSetlists } from '@/features/community/FeaturedSetlists';
 import { ResumePresentationBanner } from '@/features/projector/ResumePresentationBanner';
 import { SavedSongs } from '@/features/search/SavedSongs';
 import { SongRow } from '@/features/search/SongRow';
+import { useToday } from '@/services/device/useToday';
 import { useLayout } from '@/theme/useLayout';
 import { DailySong } from './DailySong';
 import { HomeHero } from './HomeHero';
 import { NextService } from './NextService';
-import { useToday } from './useToday';
 
 function renderSong(song: SongSummary): ReactElement {
   return <SongRow song={song} onPress={() => router.push(`/song/${song.id}`)} />;
