@@ -7,6 +7,7 @@ import { applyUiLanguage, getDeviceLanguage, i18n } from '@/i18n/i18n';
 import { UI_LANGUAGE_NAMES } from '@/i18n/languages';
 import { usePreferences } from '@/services/preferences/preferences-store';
 import { useSession } from '@/services/session/useSession';
+import { waitForHydration } from '@/services/storage/persisted-store';
 import { waitWithTimeout } from '@/services/util/wait-with-timeout';
 import { loadFont } from '@/theme/font-loader';
 import { getFont } from '@/theme/fonts';
@@ -39,10 +40,7 @@ export function useAppReadiness(): boolean {
   const [isInterfaceLoaded, setIsInterfaceLoaded] = useState(false);
 
   useEffect(() => {
-    // Unlike `onFinishHydration`, this also settles when the stored value is unreadable.
-    void Promise.resolve(usePreferences.persist.rehydrate()).then(() =>
-      setArePreferencesLoaded(true),
-    );
+    void waitForHydration(usePreferences).then(() => setArePreferencesLoaded(true));
   }, []);
 
   useEffect(() => {

@@ -1,11 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type Mutate, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistStorage } from 'zustand/middleware';
 import { subscribeToExternalWrites } from './external-writes';
 
 export type PersistedStore<State> = UseBoundStore<
   Mutate<StoreApi<State>, [['zustand/persist', unknown]]>
 >;
+
+/** zustand never finishes hydrating after a failed read, so an unreadable value counts as absent. */
+function createStateStorage(): PersistStorage<unknown> {
+  const storage = createJSONStorage(() => AsyncStorage)!;
+  return {
+    ...storage,
+    async getItem(key) {
+      try {
+        return await storage.getItem(key);
+      } catch (error) {
+        console.warn(error);
+        return null;
+      }
+    },
+  };
+}
 
 /** Follows the writes of other browser tabs, because each change stores the whole state. */
 export function createPersistedStore<State>(
@@ -16,7 +32,7 @@ export function createPersistedStore<State>(
     persist(() => initialState, {
       name: storageKey,
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createStateStorage(),
     }),
   );
   subscribeToExternalWrites([storageKey], store.persist.rehydrate);
