@@ -62,6 +62,8 @@ export function createHttpClient(serverUrl: string, tokens?: AccessTokenProvider
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     const timer = setTimeout(abortRequest, options.timeoutMs ?? DEFAULT_TIMEOUT_MS);
+    // The caller can abort while the access token is being read or refreshed.
+    if (options.signal?.aborted) abortRequest();
     options.signal?.addEventListener('abort', abortRequest);
     try {
       const url = `${serverUrl}/api${path}${formatQueryString(options.query)}`;
