@@ -1,8 +1,7 @@
 import { normalizeQuery } from '@stuti/core/sync/history';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { TYPING_DEBOUNCE_MS } from '@/components/useDebouncedValue';
 import { EMPTY_CRITERIA, isIncompleteQuery, type SearchCriteria } from './search-rules';
-
-const DEBOUNCE_MS = 300;
 
 export interface SearchForm {
   /** The content of the text box. */
@@ -38,7 +37,7 @@ export function useSearchForm(
 
   useEffect(() => {
     if (!isTyping) return undefined;
-    const timer = setTimeout(() => commitTypedText(), DEBOUNCE_MS);
+    const timer = setTimeout(() => commitTypedText(), TYPING_DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text, isTyping]);
 

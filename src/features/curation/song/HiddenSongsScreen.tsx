@@ -1,7 +1,7 @@
 import { MAX_TITLE_QUERY_LENGTH } from '@stuti/core/curation/curation-schemas';
 import type { HiddenSong } from '@stuti/types';
 import { useRouter } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { TextField } from '@/components/TextField';
+import { useDebouncedValue } from '@/components/useDebouncedValue';
 import { useLanguageName } from '@/i18n/useLanguageName';
 import { useCurationPages } from '../useCurationQueries';
 
@@ -34,9 +35,11 @@ function HiddenSongRow({ song }: { song: HiddenSong }): ReactElement {
 export function HiddenSongsScreen(): ReactElement {
   const { t } = useTranslation(['curation', 'library']);
   const [text, setText] = useState('');
-  const q = useDeferredValue(text.trim());
-  const songs = useCurationPages(['hidden', q], (api, page) => api.listHiddenSongs({ q, page }));
-  const empty = q ? (
+  const [titleQuery] = useDebouncedValue(text.trim());
+  const songs = useCurationPages(['hidden', titleQuery], (api, page) =>
+    api.listHiddenSongs({ q: titleQuery, page }),
+  );
+  const empty = titleQuery ? (
     <EmptyState icon="search-off" title={t('hidden.noMatch')} />
   ) : (
     <EmptyState

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_SONGS } from '../../../../dev/samples/sample-songs';
 import { renderScreen } from '../../../../test/native/render-screen';
-import { pressButton } from '../../../../test/native/user-actions';
+import { pressButton, typeText } from '../../../../test/native/user-actions';
 import { createTestHymn, importRecords } from '../../../../test/support/test-hymn';
 import { EditorSongScreen } from './EditorSongScreen';
 import { EditSongScreen } from './EditSongScreen';
@@ -86,4 +86,12 @@ test('the hidden songs say when no title matches', async () => {
   await renderForEditor(<HiddenSongsScreen />, hideForUnknownRights);
   fireEvent.changeText(screen.getByLabelText('Find by title'), 'Lanterns');
   expect(await screen.findByText('No hidden song has that title')).toBeOnTheScreen();
+});
+
+test('the hidden songs are searched once, after typing pauses', async () => {
+  const { services } = await renderForEditor(<HiddenSongsScreen />);
+  const listHiddenSongs = jest.spyOn(services.api.curation, 'listHiddenSongs');
+  for (const text of ['L', 'La', 'Lan']) await typeText('Find by title', text);
+  await screen.findByText('No hidden song has that title');
+  expect(listHiddenSongs.mock.calls).toEqual([[{ q: 'Lan', page: 1 }]]);
 });

@@ -1,11 +1,11 @@
 import { MAX_QUERY_LENGTH } from '@stuti/core/catalog/song-query-schema';
 import type { LookupResult } from '@stuti/types';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
+import { useDebouncedValue } from '@/components/useDebouncedValue';
 import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 
-const DEBOUNCE_MS = 300;
 const MIN_TITLE_LENGTH = 2;
 const EMPTY_RESULT: LookupResult = { artist: null, year: null, matches: [] };
 
@@ -19,14 +19,10 @@ interface SongLookup {
 export function useSongLookup(title: string, artist: string): SongLookup {
   const { api } = useServices();
   const queryClient = useQueryClient();
-  const [settledInput, setSettledInput] = useState({ title, artist });
+  const typedInput = useMemo(() => ({ title, artist }), [title, artist]);
+  const [debouncedInput, flushInput] = useDebouncedValue(typedInput);
 
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledInput({ title, artist }), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [title, artist]);
-
-  function getQueryOptions(input: typeof settledInput): {
+  function getQueryOptions(input: typeof typedInput): {
     queryKey: unknown[];
     queryFn: () => Promise<LookupResult>;
   } {
@@ -39,14 +35,14 @@ export function useSongLookup(title: string, artist: string): SongLookup {
   }
 
   const { data } = useQuery({
-    ...getQueryOptions(settledInput),
+    ...getQueryOptions(debouncedInput),
     placeholderData: keepPreviousData,
   });
   return {
     result: data ?? EMPTY_RESULT,
     fetchResult() {
-      setSettledInput({ title, artist });
-      return queryClient.fetchQuery(getQueryOptions({ title, artist })).catch(() => EMPTY_RESULT);
+      flushInput();
+      return queryClient.fetchQuery(getQueryOptions(typedInput)).catch(() => EMPTY_RESULT);
     },
   };
 }
