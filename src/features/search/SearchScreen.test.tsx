@@ -85,3 +85,12 @@ test('a row shows its title in both scripts when the user prefers both', async (
   expect(await screen.findByText('వేకువ వెలుగులో వందనం')).toBeOnTheScreen();
   expect(screen.getByText('Vekuva velugulo vandanam')).toBeOnTheScreen();
 });
+
+test("signing out clears the member's open search", async () => {
+  const { services } = await renderScreen(<SearchScreen />, {
+    role: 'member',
+    params: { q: 'quiet hills' },
+  });
+  await act(() => services.session.signOut());
+  expect(await screen.findByLabelText('Search songs')).toHaveDisplayValue('');
+});

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/Screen';
 import { QuickPicks } from './QuickPicks';
 import { SearchPanel } from './SearchPanel';
-import { useAddressSearchForm } from './useAddressSearchForm';
+import { useUrlSearchForm } from './useUrlSearchForm';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation('search');
-  const form = useAddressSearchForm();
+  const form = useUrlSearchForm();
   return (
     <Screen
       title={t('title')}

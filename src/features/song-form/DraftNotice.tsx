@@ -6,7 +6,7 @@ import { showSnackbar } from '@/components/snackbar-store';
 import type { DraftControls } from './useDraftForm';
 
 export function DraftNotice({ form }: { form: DraftControls }): ReactElement {
-  const { t } = useTranslation(['submissions', 'common']);
+  const { t } = useTranslation(['submissions', 'common', 'sync']);
 
   function discardDraft(): void {
     const undoDiscard = form.discardDraft();
@@ -19,6 +19,7 @@ export function DraftNotice({ form }: { form: DraftControls }): ReactElement {
   return (
     <>
       <OfflineNotice message={t('form.offline')} />
+      {form.hasStorageError && <Banner tone="error" message={t('sync:status.storage')} />}
       {form.isDraftRestored && (
         <Banner
           icon="history"

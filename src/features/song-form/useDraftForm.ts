@@ -1,6 +1,7 @@
 import type { FormikValues } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useValidatedForm, type ValidatedForm } from '@/components/useValidatedForm';
+import { useAccountCleanup } from '@/services/session/useAccountCleanup';
 import { useSession } from '@/services/session/useSession';
 import { createId } from '@/services/sync/create-id';
 import { loadDraft, saveDraft, type StoredDraft } from './draft-storage';
@@ -21,6 +22,8 @@ interface DraftFormOptions<Values extends FormikValues> extends Omit<
 
 export interface DraftControls {
   isDraftRestored: boolean;
+  /** The latest values could not be stored, so closing the app would lose them. */
+  hasStorageError: boolean;
   /** Resets the form, and returns the function that undoes that. */
   discardDraft(): () => void;
 }
@@ -34,11 +37,15 @@ export function useDraftForm<Values extends FormikValues>({
 }: DraftFormOptions<Values>): ValidatedForm<Values> & DraftControls {
   const { accountId } = useSession();
   const [isDraftRestored, setIsDraftRestored] = useState(false);
+  const [hasStorageError, setHasStorageError] = useState(false);
   const draft = useRef<StoredDraft<Values> | null>(null);
 
   async function storeDraft(values: Values | null): Promise<void> {
     draft.current = values && { id: createId(), values };
-    await saveDraft(accountId, draftName, draft.current).catch(console.warn);
+    await saveDraft(accountId, draftName, draft.current).then(
+      () => setHasStorageError(false),
+      () => setHasStorageError(true),
+    );
   }
 
   const form = useValidatedForm<Values>({
@@ -79,5 +86,7 @@ export function useDraftForm<Values extends FormikValues>({
     return () => void form.setValues(values);
   }
 
-  return { ...form, isDraftRestored, discardDraft };
+  useAccountCleanup(discardDraft);
+
+  return { ...form, isDraftRestored, hasStorageError, discardDraft };
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSongDraft } from '@stuti/core/submissions/song-draft';
 import { onlineManager } from '@tanstack/react-query';
 import { screen, waitFor } from 'expo-router/testing-library';
@@ -52,6 +53,20 @@ test('a member finds the draft that they wrote as a guest', async () => {
     prepare: () => saveDraft('guest', 'contribution', draft),
   });
   expect(await screen.findByDisplayValue('Valley Bells')).toBeOnTheScreen();
+});
+
+test('a draft that the device cannot store is reported', async () => {
+  await renderScreen(<ContributeScreen />);
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('The disk is full.'));
+  await typeText('Title', 'Valley Bells');
+  expect(await screen.findByText(/couldn’t store your latest changes/)).toBeOnTheScreen();
+});
+
+test("signing out clears the member's text from an open form", async () => {
+  const { services } = await renderScreen(<ContributeScreen />, { role: 'member' });
+  await typeText('Title', 'Valley Bells');
+  await act(() => services.session.signOut());
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
 });
 
 test('a correction that changes nothing is not sent', async () => {

@@ -2,7 +2,8 @@ import { normalizeQuery } from '@stuti/core/sync/history';
 import { SEARCH_SCOPES } from '@stuti/types';
 import { useLocalSearchParams, useNavigation, type UnknownOutputParams } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
-import type { SearchCriteria } from './search-rules';
+import { useAccountCleanup } from '@/services/session/useAccountCleanup';
+import { EMPTY_CRITERIA, type SearchCriteria } from './search-rules';
 import { useSearchForm, type SearchForm } from './useSearchForm';
 
 interface SearchParams {
@@ -27,23 +28,26 @@ function formatParams({ query, scope, language }: SearchCriteria): SearchParams 
   };
 }
 
-/** A search form that writes its criteria to the address, and follows links that change it. */
-export function useAddressSearchForm(): SearchForm {
+/** A search form that writes its criteria to the URL, and follows links that change it. */
+export function useUrlSearchForm(): SearchForm {
   // The router's setParams acts on the focused screen, which may change during the debounce.
   const navigation = useNavigation<{ setParams(params: SearchParams): void }>();
-  const addressCriteria = parseCriteria(useLocalSearchParams());
-  const form = useSearchForm(addressCriteria, (criteria) =>
+  const urlCriteria = parseCriteria(useLocalSearchParams());
+  const form = useSearchForm(urlCriteria, (criteria) =>
     navigation.setParams(formatParams(criteria)),
   );
 
-  const { query, scope, language } = addressCriteria;
-  const applyAddress = useEffectEvent(() => {
+  const { query, scope, language } = urlCriteria;
+  const applyUrlCriteria = useEffectEvent(() => {
     const { criteria } = form;
     const isApplied =
       criteria.query === query && criteria.scope === scope && criteria.language === language;
-    if (!isApplied) form.submit(addressCriteria);
+    if (!isApplied) form.submit(urlCriteria);
   });
-  useEffect(() => applyAddress(), [query, scope, language]);
+  useEffect(() => applyUrlCriteria(), [query, scope, language]);
+
+  // The Search tab stays mounted, and would show the next person this account's query.
+  useAccountCleanup(() => form.submit(EMPTY_CRITERIA));
 
   return form;
 }
