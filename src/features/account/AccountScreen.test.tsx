@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useDisplaySettings } from '@/features/projector/display/display-settings-store';
 import { ApiError } from '@/services/api/api-error';
 import { usePreferences } from '@/services/preferences/preferences-store';
 import { useProfileSync } from '@/services/session/useProfileSync';
@@ -35,6 +36,14 @@ test('a guest can erase the device, and has no account to delete', async () => {
   await renderScreen(<AccountScreen />);
   expect(screen.getByText('Erase data on this device')).toBeOnTheScreen();
   expect(screen.queryByText('Delete my account and data')).toBeNull();
+});
+
+test("erasing the device resets the display's script", async () => {
+  useDisplaySettings.setState({ script: 'latin' });
+  await renderScreen(<AccountScreen />);
+  await chooseOption('Erase data on this device', 'Erase');
+  await waitFor(() => expect(screen).toHavePathname('/'));
+  expect(useDisplaySettings.getState().script).toBeNull();
 });
 
 test('a guest chooses the lyric script', async () => {

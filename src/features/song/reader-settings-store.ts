@@ -1,7 +1,5 @@
 import type { Instrument } from '@stuti/types';
-import { registerAccountCleanup } from '@/services/session/account-cleanup';
-import { GUEST_ACCOUNT_ID } from '@/services/storage/account-storage';
-import { createPersistedStore } from '@/services/storage/persisted-store';
+import { createDeviceSettings } from '@/services/preferences/device-settings';
 
 /** How every song is drawn on this device. */
 export interface ReaderSettings {
@@ -25,16 +23,8 @@ const DEFAULT_SETTINGS: ReaderSettings = {
   autoscrollSpeed: 3,
 };
 
-export const useReaderSettings = createPersistedStore<ReaderSettings>(
-  'stuti:device:reader',
-  DEFAULT_SETTINGS,
-);
+export const useReaderSettings = createDeviceSettings<ReaderSettings>('reader', DEFAULT_SETTINGS);
 
 export function updateReaderSettings(changes: Partial<ReaderSettings>): void {
   useReaderSettings.setState(changes);
 }
-
-// Only a guest's erase clears the device's settings too.
-registerAccountCleanup((accountId) => {
-  if (accountId === GUEST_ACCOUNT_ID) updateReaderSettings(DEFAULT_SETTINGS);
-});

@@ -1,11 +1,11 @@
 import type { LyricScript } from '@stuti/types';
-import { createPersistedStore } from '@/services/storage/persisted-store';
+import { createDeviceSettings } from '@/services/preferences/device-settings';
 
 interface DisplaySettings {
   /** Null follows the host's choice. */
   script: LyricScript | null;
 }
 
-export const useDisplaySettings = createPersistedStore<DisplaySettings>('stuti:device:display', {
+export const useDisplaySettings = createDeviceSettings<DisplaySettings>('display', {
   script: null,
 });
