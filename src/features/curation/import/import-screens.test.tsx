@@ -66,6 +66,13 @@ test.each(['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'])(
   },
 );
 
+test('a failure of the picker is not reported as an empty directory', async () => {
+  await renderImportScreen();
+  Directory.pickDirectoryAsync.mockRejectedValue(new Error('Permission denied.'));
+  await pressButton('Choose a folder');
+  expect(await screen.findByText('Something went wrong. Please try again.')).toBeOnTheScreen();
+});
+
 test('files that cannot be sent are reported beside the others', async () => {
   await renderImportScreen();
   await chooseFiles('video.mp4', 'locked.cho', 'lamp.cho');

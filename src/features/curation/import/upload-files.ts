@@ -14,14 +14,16 @@ interface UploadOptions {
 
 function groupFiles(files: PickedFile[]): PickedFile[][] {
   const groups: PickedFile[][] = [];
-  let byteCount = Infinity;
+  let groupByteCount = 0;
   for (const file of files) {
-    byteCount += file.byteCount;
-    if (byteCount > BYTES_PER_REQUEST || groups.at(-1)!.length === FILES_PER_REQUEST) {
-      groups.push([]);
-      byteCount = file.byteCount;
+    const group = groups.at(-1);
+    groupByteCount += file.byteCount;
+    if (group && group.length < FILES_PER_REQUEST && groupByteCount <= BYTES_PER_REQUEST) {
+      group.push(file);
+    } else {
+      groups.push([file]);
+      groupByteCount = file.byteCount;
     }
-    groups.at(-1)!.push(file);
   }
   return groups;
 }
@@ -56,7 +58,8 @@ export async function uploadFiles(
       const uploadedFiles = await Promise.all(group.map(readFile));
       if (signal.aborted) throw new Error('The upload was cancelled.');
       await api.addFiles(batchId, uploadedFiles, signal);
-      onProgress((uploadedCount += group.length));
+      uploadedCount += group.length;
+      onProgress(uploadedCount);
     }
   } catch (error) {
     api.deleteBatch(batchId).catch(console.warn);
