@@ -1,6 +1,13 @@
 import { clsx } from 'clsx';
 import type { Href } from 'expo-router';
-import { use, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { KeyboardAvoidingView, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useLayout } from '@/theme/useLayout';
@@ -16,6 +23,7 @@ import { useGoBack } from './useGoBack';
 
 /** The scroll offset at which a large title has left the screen and moves to the app bar. */
 const TITLE_COLLAPSE_OFFSET = 44;
+const SCROLL_THROTTLE_MS = 50;
 
 interface ScreenProps {
   title: string;
@@ -38,6 +46,25 @@ interface ScreenProps {
   /** Drawn over the bottom of the content. */
   floating?: ReactNode;
   children?: ReactNode;
+}
+
+/** The snackbar and the floating controls, over the bottom of the content. */
+function FloatingLayer({
+  width,
+  children,
+}: PropsWithChildren<{ width: ScreenWidth }>): ReactElement {
+  return (
+    <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
+      <ScreenColumn
+        width={width}
+        pointerEvents="box-none"
+        className={clsx('px-gutter', children && 'pb-4')}
+      >
+        <SnackbarHost />
+        {children}
+      </ScreenColumn>
+    </View>
+  );
 }
 
 export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
@@ -74,7 +101,7 @@ export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
           {isScrollable ? (
             <ScrollArea
               ref={scrollRef}
-              scrollEventThrottle={50}
+              scrollEventThrottle={SCROLL_THROTTLE_MS}
               {...props.scrollProps}
               onScroll={(event) => {
                 setIsScrolled(event.nativeEvent.contentOffset.y > TITLE_COLLAPSE_OFFSET);
@@ -101,16 +128,7 @@ export function Screen({ scrollRef, ...props }: ScreenProps): ReactElement {
           ) : (
             <ListArea width={width}>{children}</ListArea>
           )}
-          <View pointerEvents="box-none" className="absolute inset-x-0 bottom-0">
-            <ScreenColumn
-              width={width}
-              pointerEvents="box-none"
-              className={clsx('px-gutter', floating && 'pb-4')}
-            >
-              <SnackbarHost />
-              {floating}
-            </ScreenColumn>
-          </View>
+          <FloatingLayer width={width}>{floating}</FloatingLayer>
         </View>
         {footer ? (
           <View className={clsx(!fitsContent && 'border-t border-border')}>

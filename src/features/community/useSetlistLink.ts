@@ -1,7 +1,7 @@
 import type { SetlistLink } from '@stuti/types';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemberAction } from '@/features/account/useMemberAction';
-import { hasErrorStatus } from '@/services/api/api-error';
+import { isNotFoundError } from '@/services/api/api-error';
 import { QUERY_KEYS } from '@/services/query-keys';
 import { useServices } from '@/services/services';
 import { useSyncStatus } from '@/services/sync/useSyncStatus';
@@ -42,7 +42,7 @@ export function useSetlistLink(setlistId: string): SetlistLinkControls {
   });
   const changeLink = useMemberAction(change.mutate, { needsServer: true });
   // A setlist that has not been synced yet is unknown to the server, and so has no link.
-  const loadError = hasErrorStatus(query.error, 404) ? null : query.error;
+  const loadError = isNotFoundError(query.error) ? null : query.error;
   const token = query.data?.token;
 
   return {

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/Icon';
 import { SwipeLinkRow } from '@/components/SwipeLinkRow';
 import { useDateFormat } from '@/i18n/useDateFormat';
-import { hasErrorStatus } from '@/services/api/api-error';
+import { isNotFoundError } from '@/services/api/api-error';
 import { useServices } from '@/services/services';
 import { useHistoryActions } from '@/services/sync/useHistory';
 import { useSetlist } from '@/services/sync/useSetlists';
@@ -53,7 +53,7 @@ function SetlistRow({ entry }: EntryProps): ReactElement {
       <LinkRow entry={entry} icon="queue-music" title={setlist.name} href={`/setlist/${id}`} />
     );
   const placeholder = t(
-    hasErrorStatus(error, 404) ? 'history.setlistUnavailable' : 'history.communitySetlist',
+    isNotFoundError(error) ? 'history.setlistUnavailable' : 'history.communitySetlist',
   );
   return (
     <LinkRow

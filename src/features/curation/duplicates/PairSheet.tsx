@@ -15,21 +15,22 @@ import { VersionLyrics } from './VersionLyrics';
 
 const VIEW_NAMES = ['compare', 'merged'] as const;
 
-export function PairSheet({
-  pair,
-  onClose,
-}: {
+interface PairSheetProps {
   pair: DuplicatePair;
   onClose: () => void;
-}): ReactElement {
-  const { id, songs } = pair;
+}
+
+interface PairButtonsProps {
+  pairId: string;
+  keptSongId: string;
+  onClose: () => void;
+}
+
+function PairButtons({ pairId, keptSongId, onClose }: PairButtonsProps): ReactElement {
   const { t } = useTranslation('curation');
   const router = useRouter();
-  const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('compare');
-  const [keptIndex, setKeptIndex] = useState(0);
-
   const merge = useCurationMutation(
-    (api) => api.mergePair(id, songs[keptIndex].id),
+    (api) => api.mergePair(pairId, keptSongId),
     ({ song }) => {
       onClose();
       const openSong = (): void => router.push(`/editor/song/${song.id}`);
@@ -37,14 +38,14 @@ export function PairSheet({
     },
   );
   const dismissal = useCurationMutation(
-    (api) => api.dismissPair(id),
+    (api) => api.dismissPair(pairId),
     () => {
       onClose();
       showSnackbar(t('duplicates.dismissed'));
     },
   );
 
-  const footer = (
+  return (
     <ButtonRow error={merge.error ?? dismissal.error}>
       <Button
         variant="outlined"
@@ -64,6 +65,13 @@ export function PairSheet({
       />
     </ButtonRow>
   );
+}
+
+export function PairSheet({ pair: { id, songs }, onClose }: PairSheetProps): ReactElement {
+  const { t } = useTranslation('curation');
+  const [viewName, setViewName] = useState<(typeof VIEW_NAMES)[number]>('compare');
+  const [keptIndex, setKeptIndex] = useState(0);
+  const footer = <PairButtons pairId={id} keptSongId={songs[keptIndex].id} onClose={onClose} />;
 
   return (
     <Sheet isWide title={t('duplicates.question')} isOpen isTall onClose={onClose} footer={footer}>

@@ -1,23 +1,21 @@
 import { getInstrumentalSectionIndexes } from '@stuti/core/slides/slide-deck';
 import { clsx } from 'clsx';
 import { useRouter } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { getDisplayTitles } from '@/features/song/song-titles';
 import { SongChart } from '@/features/song/SongChart';
-import { StandSheet } from '@/features/song/StandSheet';
-import { TextSheet } from '@/features/song/TextSheet';
 import { useKeySummary } from '@/features/song/useKeySummary';
 import { useSongReading } from '@/features/song/useSongReading';
 import { useLayout } from '@/theme/useLayout';
 import type { DisplayFrame } from '../display-frame';
 import { StatusDot } from '../StatusDot';
+import { BandSettings } from './BandSettings';
 import { UpcomingChart } from './UpcomingChart';
 
 interface BandChartProps {
@@ -34,35 +32,17 @@ export function BandChart({ code, frame, isConnected }: BandChartProps): ReactEl
   const { song, state } = frame;
   const reading = useSongReading(song, { key: state.key });
   const keySummary = useKeySummary(reading.display);
-  const [openSheet, setOpenSheet] = useState<'stand' | 'text' | null>(null);
   const scrollRef = useRef<ScrollView>(null);
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [song.id, state.sectionIndex]);
 
-  const actions = (
-    <>
-      {song.hasChords && (
-        <IconButton
-          icon="tune"
-          label={t('song:stand.title')}
-          onPress={() => setOpenSheet('stand')}
-        />
-      )}
-      <IconButton
-        icon="format-size"
-        label={t('song:text.title')}
-        onPress={() => setOpenSheet('text')}
-      />
-    </>
-  );
-
   return (
     <Screen
       title={getDisplayTitles(song, reading.script).title}
       width={isLandscape ? 'full' : 'content'}
-      actions={actions}
+      actions={<BandSettings reading={reading} />}
       scrollRef={scrollRef}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-4">
@@ -95,16 +75,6 @@ export function BandChart({ code, frame, isConnected }: BandChartProps): ReactEl
         label={t('band.openDisplay')}
         onPress={() => router.replace(`/display/${code}`)}
         className="mt-auto self-center"
-      />
-      <StandSheet
-        reading={reading}
-        isOpen={openSheet === 'stand'}
-        onClose={() => setOpenSheet(null)}
-      />
-      <TextSheet
-        reading={reading}
-        isOpen={openSheet === 'text'}
-        onClose={() => setOpenSheet(null)}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
@@ -29,7 +30,10 @@ export function SessionBanner({ hosting }: { hosting: Hosting }): ReactElement |
     return <Banner tone="error" message={getErrorMessage(status.error)} action={action} />;
   if (!session) return null;
 
-  const remainingMinutes = Math.max(Math.round((session.expiresAt - currentTime) / 60_000), 1);
+  const remainingMinutes = Math.max(
+    Math.round((session.expiresAt - currentTime) / millisecondsInMinute),
+    1,
+  );
   if (remainingMinutes > WARNING_MINUTES) return null;
   return (
     <Banner

@@ -1,5 +1,5 @@
 import type { SectionKind } from '@stuti/types';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -8,39 +8,19 @@ import { ChipRow } from '@/components/ChipRow';
 import { showSnackbar } from '@/components/snackbar-store';
 import { TextField } from '@/components/TextField';
 import { useSectionLabel } from '@/features/song/useSectionLabel';
-import type { SongForm, SongFormValues } from '../song-form-values';
-import { convertBody, insertSectionMarker, isConvertiblePaste } from './body-editing';
+import type { SongForm } from '../song-form-values';
+import { insertSectionMarker, isConvertiblePaste } from './body-editing';
+import { useBodyConversion } from './useBodyConversion';
 
 const SECTION_KINDS: SectionKind[] = ['verse', 'chorus', 'bridge'];
-
-interface Conversion {
-  previousValues: SongFormValues;
-  changes: Partial<SongFormValues>;
-}
 
 export function BodyField({ form }: { form: SongForm }): ReactElement {
   const { t } = useTranslation(['submissions', 'common']);
   const getSectionLabel = useSectionLabel();
-  const [conversion, setConversion] = useState<Conversion | null>(null);
+  const { convertText, undoConversion } = useBodyConversion(form);
   const input = useRef<TextInput>(null);
   const cursor = useRef(Infinity);
   const { body } = form.values;
-
-  function convertText(text: string): boolean {
-    const previousValues = { ...form.values, body: text };
-    const changes = convertBody(previousValues);
-    if (!changes) return false;
-    form.setValues((values) => ({ ...values, ...changes }));
-    setConversion({ previousValues, changes });
-    return true;
-  }
-
-  function undoConversion({ previousValues, changes }: Conversion): void {
-    const restoredFields = (Object.keys(changes) as (keyof SongFormValues)[])
-      .filter((name) => form.values[name] === changes[name])
-      .map((name) => [name, previousValues[name]]);
-    form.setValues((values) => ({ ...values, ...Object.fromEntries(restoredFields) }));
-  }
 
   function changeText(text: string): void {
     const isConverted = isConvertiblePaste(body, text) && convertText(text);
@@ -70,11 +50,11 @@ export function BodyField({ form }: { form: SongForm }): ReactElement {
         onChangeText={changeText}
         onSelectionChange={(event) => (cursor.current = event.nativeEvent.selection.start)}
       />
-      {conversion?.changes.body === body && (
+      {undoConversion && (
         <Banner
           icon="auto-fix-high"
           message={t('chart.converted')}
-          action={{ label: t('common:actions.undo'), onPress: () => undoConversion(conversion) }}
+          action={{ label: t('common:actions.undo'), onPress: undoConversion }}
         />
       )}
       <ChipRow>

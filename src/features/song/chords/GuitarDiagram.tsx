@@ -26,6 +26,32 @@ function StringMark({ fret, x }: { fret: number; x: number }): ReactElement | nu
   return null;
 }
 
+function Fretboard(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <G stroke={colors.outline} strokeWidth={1.25} strokeLinecap="square">
+      {Array.from({ length: FRET_COUNT + 1 }, (_, fret) => (
+        <Line
+          key={fret}
+          x1={MARGIN}
+          x2={MARGIN + GRID_WIDTH}
+          y1={getFretY(fret)}
+          y2={getFretY(fret)}
+        />
+      ))}
+      {Array.from({ length: STRING_COUNT }, (_, index) => (
+        <Line
+          key={index}
+          x1={MARGIN + index * STRING_GAP}
+          x2={MARGIN + index * STRING_GAP}
+          y1={MARGIN}
+          y2={getFretY(FRET_COUNT)}
+        />
+      ))}
+    </G>
+  );
+}
+
 interface GuitarDiagramProps {
   shape: GuitarShape;
   isLeftHanded: boolean;
@@ -40,26 +66,7 @@ export function GuitarDiagram({ shape, isLeftHanded }: GuitarDiagramProps): Reac
 
   return (
     <Svg width="100%" height="100%" viewBox={VIEW_BOX}>
-      <G stroke={colors.outline} strokeWidth={1.25} strokeLinecap="square">
-        {Array.from({ length: FRET_COUNT + 1 }, (_, fret) => (
-          <Line
-            key={fret}
-            x1={MARGIN}
-            x2={MARGIN + GRID_WIDTH}
-            y1={getFretY(fret)}
-            y2={getFretY(fret)}
-          />
-        ))}
-        {shape.frets.map((_, index) => (
-          <Line
-            key={index}
-            x1={getStringX(index)}
-            x2={getStringX(index)}
-            y1={MARGIN}
-            y2={getFretY(FRET_COUNT)}
-          />
-        ))}
-      </G>
+      <Fretboard />
       {shape.baseFret === 1 ? (
         <Rect
           x={MARGIN - 1}

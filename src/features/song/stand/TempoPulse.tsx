@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +18,6 @@ const DEFAULT_BPM = 80;
 const MIN_BPM = 30;
 const MAX_BPM = 240;
 const BPM_STEP = 2;
-const MINUTE_MS = 60_000;
 
 interface TempoPulseProps {
   tempoBpm: number | null;
@@ -31,7 +31,11 @@ function BeatLight({ bpm }: { bpm: number }): ReactElement {
   useEffect(() => {
     // One animation spans a minute, because restarting on every beat would lose a frame each time.
     // The light is the information that the user asked for, so it runs under reduced motion too.
-    const timing = { duration: MINUTE_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+    const timing = {
+      duration: millisecondsInMinute,
+      easing: Easing.linear,
+      reduceMotion: ReduceMotion.Never,
+    };
     beatCount.set(0);
     beatCount.set(withRepeat(withTiming(bpm, timing), -1, false, undefined, ReduceMotion.Never));
     return () => cancelAnimation(beatCount);
