@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps extends RowContentProps {
   onPress?: () => void;
   disabled?: boolean;
-  /** Drawn beside the pressable area, so it can be a control of its own. */
+  /** Rendered beside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
 }
 

@@ -11,7 +11,7 @@ interface QueryBoundaryProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Draws each state of a query. Data that is already loaded stays visible when a refresh fails. */
+/** Renders each state of a query. Data that is already loaded stays visible when a refresh fails. */
 export function QueryBoundary<Data>({
   query,
   isEmpty,

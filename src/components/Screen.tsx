@@ -43,7 +43,7 @@ interface ScreenProps {
   width?: ScreenWidth;
   /** Stays visible under the content and above the keyboard. On a tablet, it rises to a short form. */
   footer?: ReactNode;
-  /** Drawn over the bottom of the content. */
+  /** Rendered over the bottom of the content. */
   floating?: ReactNode;
   children?: ReactNode;
 }

@@ -25,7 +25,7 @@ test('a second snackbar gets its own full duration', async () => {
   expect(screen.queryByText('Second')).toBeNull();
 });
 
-test('an open sheet draws the snackbar in place of the screen', async () => {
+test('an open sheet renders the snackbar in place of the screen', async () => {
   await renderScreen(
     <Screen title="Song">
       <Sheet isOpen title="Share" onClose={jest.fn()} />

@@ -41,7 +41,7 @@ function Snackbar({ snackbar }: { snackbar: SnackbarMessage }): ReactElement {
   );
 }
 
-/** Each screen and overlay has a host, placed clear of its controls. Only the topmost one draws. */
+/** Each screen and overlay has a host, placed clear of its controls. Only the topmost one renders. */
 export function SnackbarHost({ overlayId }: { overlayId?: string }): ReactElement {
   const snackbar = useSnackbarStore((state) => state.snackbar);
   const isTopmost = useOverlayStore(({ overlayIds }) => overlayIds.at(-1) === overlayId);

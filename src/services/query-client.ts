@@ -11,7 +11,7 @@ function shouldRetry(failureCount: number, error: Error): boolean {
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // "always" runs queries offline too, because many of them can answer from device storage.
+    // "always" runs queries offline too, because many of them can resolve from device storage.
     queries: {
       networkMode: 'always',
       refetchOnReconnect: true,

@@ -2,7 +2,7 @@ import { FontDisplay, loadAsync } from 'expo-font';
 import { create } from 'zustand';
 import type { Font } from './fonts';
 
-/** Maps a font family to true once it can be drawn. */
+/** Maps a font family to true once it can be rendered. */
 export const useLoadedFonts = create<Record<string, boolean>>(() => ({}));
 
 const loadsByFamily = new Map<string, Promise<void>>();

@@ -35,7 +35,7 @@ interface RenderOptions {
 
 interface ScreenOptions extends RenderOptions {
   params?: Record<string, string>;
-  /** Further routes to draw, by file name, such as `{ 'sign-in': SignInScreen }`. */
+  /** Further routes to render, by file name, such as `{ 'sign-in': SignInScreen }`. */
   routes?: Record<string, () => ReactElement | null>;
 }
 
@@ -78,7 +78,7 @@ export async function renderRoutes(routes, initialUrl: string, options: RenderOp
   return backend;
 }
 
-/** Renders `element` at /screen-under-test. Every other address opens an empty screen. */
+/** Renders `element` at /screen-under-test. Every other URL opens an empty screen. */
 export function renderScreen(element: ReactElement, options: ScreenOptions = {}) {
   const routes = {
     _layout: () => (

@@ -63,25 +63,27 @@ test('a display name is saved to the account', async () => {
 test("a change made offline merges with another device's change", async () => {
   const { database, services } = await renderAsMember();
   await services.api.account.updateProfile({ preferredLanguages: ['te'] });
-  const outage = jest.spyOn(services.api.account, 'updateProfile').mockRejectedValue(NETWORK_ERROR);
+  const updateSpy = jest
+    .spyOn(services.api.account, 'updateProfile')
+    .mockRejectedValue(NETWORK_ERROR);
   await chooseOption('Sharps or flats', 'Flats');
-  outage.mockRestore();
+  updateSpy.mockRestore();
   await reconnect();
   await waitForServerUser(database, { accidentalPref: 'flat', preferredLanguages: ['te'] });
   expect(await screen.findByText('Telugu')).toBeOnTheScreen();
 });
 
-test('a slow reply does not undo a later change', async () => {
+test('a slow response does not undo a later change', async () => {
   const { database, services } = await renderAsMember();
   const { updateProfile } = services.api.account;
-  let deliverReply;
+  let resolveResponse;
   jest.spyOn(services.api.account, 'updateProfile').mockImplementationOnce(async (changes) => {
-    await new Promise((resolve) => (deliverReply = resolve));
+    await new Promise((resolve) => (resolveResponse = resolve));
     return updateProfile(changes);
   });
   await chooseOption('Sharps or flats', 'Flats');
   await chooseOption('Sharps or flats', 'Sharps');
-  await act(async () => deliverReply());
+  await act(async () => resolveResponse());
   await waitForServerUser(database, { accidentalPref: 'sharp' });
 });
 

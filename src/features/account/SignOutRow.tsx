@@ -24,7 +24,7 @@ export function SignOutRow(): ReactElement {
   });
 
   function openDialog(): void {
-    // The warning goes away by itself when this round sends the edits.
+    // The warning disappears by itself when this round sends the edits.
     void syncNow();
     setIsOpen(true);
   }

@@ -2,7 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { renderScreen } from '../../../test/native/render-screen';
 import { CategorySongsScreen } from './CategorySongsScreen';
 
-test('the filters in the address all apply', async () => {
+test('the filters in the URL all apply', async () => {
   await renderScreen(<CategorySongsScreen />, {
     params: { facet: 'christmas', key: 'D', lang: 'en' },
   });

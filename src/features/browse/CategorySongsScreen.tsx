@@ -22,7 +22,7 @@ function setFilters(filters: SongFilter[]): void {
   router.setParams(formatFilterParams(filters));
 }
 
-/** The address holds the filters and the sort, so a list can be reloaded or shared. */
+/** The URL holds the filters and the sort, so a list can be reloaded or shared. */
 export function CategorySongsScreen(): ReactElement {
   const { t } = useTranslation(['browse', 'search']);
   const { getFullLabel } = useFilterLabel();

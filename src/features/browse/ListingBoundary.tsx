@@ -12,7 +12,7 @@ const EMPTY_STATES = {
   emptyDevice: { icon: 'cloud-off', href: '/downloads' },
 } as const;
 
-/** Loads the categories of the preferred languages, and draws every state in which there are none. */
+/** Loads the categories of the preferred languages, and renders every state in which there are none. */
 export function ListingBoundary({
   children,
 }: {

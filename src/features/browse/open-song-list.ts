@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { usePreferences } from '@/services/preferences/preferences-store';
 import type { SongFilter } from './song-filters';
 
-/** The preferred languages go in the address, so the list shows them as filters that can be removed. */
+/** The preferred languages go in the URL, so the list shows them as filters that can be removed. */
 export function openSongList(filter?: SongFilter): void {
   const { songLanguages } = usePreferences.getState();
   const params: Record<string, string> = {};

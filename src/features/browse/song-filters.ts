@@ -2,7 +2,7 @@ import type { SongQuery, SongSort } from '@stuti/types';
 
 const FILTER_PARAMETERS = ['book', 'facet', 'key', 'time', 'lang'] as const;
 type FilterParameter = (typeof FILTER_PARAMETERS)[number];
-type AddressParams = Record<string, string | string[] | undefined>;
+type UrlParams = Record<string, string | string[] | undefined>;
 
 export interface SongFilter {
   parameter: FilterParameter;
@@ -34,7 +34,7 @@ export function toggleFilter(filters: SongFilter[], filter: SongFilter): SongFil
 }
 
 /** A repeatable parameter may be repeated or hold comma-separated values. */
-export function parseFilters(params: AddressParams): SongFilter[] {
+export function parseFilters(params: UrlParams): SongFilter[] {
   return FILTER_PARAMETERS.flatMap((parameter) => {
     const texts = [params[parameter] ?? []].flat();
     const values = isRepeatable(parameter) ? texts.join(',').split(',') : texts.slice(0, 1);
@@ -42,7 +42,7 @@ export function parseFilters(params: AddressParams): SongFilter[] {
   });
 }
 
-/** Unused parameters are undefined, which removes them from the address. */
+/** Unused parameters are undefined, which removes them from the URL. */
 export function formatFilterParams(filters: SongFilter[]): Record<string, string | undefined> {
   return Object.fromEntries(
     FILTER_PARAMETERS.map((parameter) => [parameter, getValues(filters, parameter)?.join(',')]),

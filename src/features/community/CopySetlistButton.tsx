@@ -21,7 +21,7 @@ export function CopySetlistButton({ setlist }: { setlist: SetlistHeading }): Rea
   const { api } = useServices();
   const { syncNow } = useSyncStatus();
   const isOwner = useSession().accountId === setlist.ownerId;
-  // The id lasts until a copy succeeds, so pressing again after a lost reply makes no second copy.
+  // The id lasts until a copy succeeds, so pressing again after a lost response makes no second copy.
   const [copyId, setCopyId] = useState(createId);
   const copy = useMutation({
     mutationFn: () => api.community.copySetlist(setlist.id, copyId),

@@ -71,7 +71,7 @@ describe('detail', () => {
     );
   });
 
-  test('pressing Copy again after a lost reply makes one copy', async () => {
+  test('pressing Copy again after a lost response makes one copy', async () => {
     const { database, services } = await renderDetail();
     const { copySetlist } = services.api.community;
     jest

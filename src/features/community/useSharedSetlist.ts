@@ -32,7 +32,7 @@ async function fetchSetlist(
   }
 }
 
-/** A private link is drawn from the device's copy until the server answers. */
+/** A private link is rendered from the device's copy until the server responds. */
 export function useSharedSetlist({ community, link }: SharedSetlistParams): SharedSetlistQuery {
   const { api } = useServices();
   const { links, saveLink, removeLink } = useSavedLinks();

@@ -9,7 +9,7 @@ export interface DownloadItem {
   language: string;
   status: DownloadStatus;
   storedCount: number;
-  /** The server's figures, absent while it is out of reach. */
+  /** The server's counts, absent while it is unreachable. */
   offer?: LanguageDownload;
   error?: unknown;
 }

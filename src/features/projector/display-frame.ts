@@ -2,7 +2,7 @@ import type { SlideState } from '@stuti/core/projector/projector-state';
 import type { SongsById } from '@stuti/core/projector/running-order';
 import type { Song } from '@stuti/types';
 
-/** A state together with the songs that are needed to draw it. */
+/** A state together with the songs that are needed to render it. */
 export interface DisplayFrame {
   state: SlideState;
   song: Song;

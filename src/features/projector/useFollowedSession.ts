@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { followSession, type FollowerStatus } from '@/services/realtime/session-follower';
 import { useServices } from '@/services/services';
 import { createDisplayFrame, type DisplayFrame } from './display-frame';
-import { useDrawableFrame } from './useDrawableFrame';
+import { useRenderableFrame } from './useRenderableFrame';
 import { useSongsWithRetry } from './useSongsWithRetry';
 
 interface FollowedSession {
@@ -24,6 +24,6 @@ export function useFollowedSession(code: string): FollowedSession {
   );
 
   const songs = useSongsWithRetry([state?.songId, state?.nextSongId].flatMap((id) => id ?? []));
-  const frame = useDrawableFrame(useMemo(() => createDisplayFrame(state, songs), [state, songs]));
+  const frame = useRenderableFrame(useMemo(() => createDisplayFrame(state, songs), [state, songs]));
   return { status, frame, isBlank: state?.blank ?? false };
 }

@@ -6,7 +6,7 @@ import { useSongCache } from '@/services/songs/useSongCache';
 
 const RETRY_INTERVAL_MS = 2000;
 
-/** Like `useSongs`, but retries failed loads by itself, because nobody attends a display. */
+/** Like `useSongs`, but retries failed loads by itself, because a display is unattended. */
 export function useSongsWithRetry(ids: string[]): SongsById {
   const songs = useSongs(ids);
   const queryClient = useQueryClient();

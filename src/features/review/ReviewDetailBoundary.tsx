@@ -16,7 +16,7 @@ interface ReviewDetailBoundaryProps {
   children: (detail: ReviewDetail) => ReactElement;
 }
 
-/** Loads the submission that the address names, and draws `children` while it is open. */
+/** Loads the submission that the URL names, and renders `children` while it is open. */
 export function ReviewDetailBoundary({ children }: ReviewDetailBoundaryProps): ReactElement {
   const { t } = useTranslation('submissions');
   const { api } = useServices();

@@ -20,7 +20,7 @@ import { useSearchRecorder } from './useSearchRecorder';
 
 export interface SongActionProps {
   onPick?: (song: SongSummary) => void;
-  /** Buttons to draw under each song. */
+  /** Buttons to render under each song. */
   renderActions?: (song: SongSummary) => ReactNode;
 }
 

@@ -12,7 +12,7 @@ import type { SongPagesQuery } from './useCatalogQueries';
 interface SongListProps {
   query: SongPagesQuery;
   renderSong: (song: SongResult) => ReactNode;
-  /** Drawn beside the number of songs. */
+  /** Rendered beside the number of songs. */
   headerAction?: ReactNode;
   empty: ReactNode;
 }

@@ -18,7 +18,7 @@ interface SongRowProps {
   /** The hymn book whose number to show, for a song that is in several. */
   bookName?: string;
   onPress?: () => void;
-  /** Drawn beside the pressable area, so it can be a control of its own. */
+  /** Rendered beside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
 }
 

@@ -6,7 +6,7 @@ interface SongTitleProps extends Omit<SongTextProps, 'text' | 'language'> {
   song: Pick<SongSummary, 'title' | 'language'>;
 }
 
-/** Draws two lines when the preferred script is "both", so its parent must be a column. */
+/** Renders two lines when the preferred script is "both", so its parent must be a column. */
 export function SongTitle({ song, ...textProps }: SongTitleProps): ReactElement {
   return (
     <SongText

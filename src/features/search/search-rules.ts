@@ -18,7 +18,7 @@ export interface SearchCriteria {
 /** The language preference is not a default here: it would hide songs without the user's asking. */
 export const EMPTY_CRITERIA: SearchCriteria = { query: '', scope: 'all', language: null };
 
-export type QueryStatus = 'empty' | 'too-short' | 'invalid-year' | 'valid';
+type SearchQueryStatus = 'empty' | 'too-short' | 'invalid-year' | 'valid';
 
 /** Whether `query` is searched only on submit, because more characters are likely to follow. */
 export function isIncompleteQuery(query: string, scope: SearchScope): boolean {
@@ -26,7 +26,7 @@ export function isIncompleteQuery(query: string, scope: SearchScope): boolean {
   return countCharacters(query) < MIN_QUERY_LENGTH;
 }
 
-export function getQueryStatus({ query, scope }: SearchCriteria): QueryStatus {
+export function getQueryStatus({ query, scope }: SearchCriteria): SearchQueryStatus {
   if (!query) return 'empty';
   if (scope === 'year') return parseSongYear(query) === null ? 'invalid-year' : 'valid';
   const isHymnNumber = /^\d$/.test(foldDigits(query));

@@ -20,7 +20,7 @@ type SourcedFacets = Awaited<ReturnType<Catalog['getFacets']>>;
 export type SongPages = InfiniteData<SongPage>;
 export type SongPagesQuery = UseInfiniteQueryResult<SongPages>;
 
-/** An offline answer is partial and comes from one account's cache, so both are in the query key. */
+/** An offline result is partial and comes from one account's cache, so both are in the query key. */
 function useCatalogKey(): unknown[] {
   return [QUERY_KEYS.catalog, useSession().accountId, useIsOnline()];
 }

@@ -4,7 +4,7 @@ import { SyncManager } from '@/features/sync/SyncManager';
 import { useDownloadUpdates } from '@/services/downloads/useDownloadUpdates';
 import { useProfileSync } from '@/services/session/useProfileSync';
 
-/** Work that continues whichever screen is open. Draws nothing. */
+/** Work that continues whichever screen is open. Renders nothing. */
 export function BackgroundTasks(): ReactElement {
   useProfileSync();
   useDownloadUpdates();

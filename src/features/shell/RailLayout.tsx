@@ -6,7 +6,7 @@ import { useLayout } from '@/theme/useLayout';
 import { TabBar } from './TabBar';
 import { EDGES_BESIDE_RAIL } from './tabs';
 
-/** The tabs draw their own rail, and the others need the whole window or an answer first. */
+/** The tabs render their own rail, and the others need the whole window or must be completed first. */
 const SEGMENTS_WITHOUT_RAIL = [
   '(tabs)',
   'song',

@@ -8,7 +8,7 @@ import { TabButton } from './TabButton';
 import { TABS, type Tab } from './tabs';
 
 interface TabBarProps {
-  /** Draws a vertical rail in place of a bottom bar. */
+  /** Renders a vertical rail in place of a bottom bar. */
   isRail: boolean;
   selectedRouteName?: string;
   onSelect: (tab: Tab) => void;

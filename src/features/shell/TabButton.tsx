@@ -10,7 +10,7 @@ interface TabButtonProps {
   label: string;
   icon: IconName;
   isSelected: boolean;
-  /** Draws a filled circle with no visible label. */
+  /** Renders a filled circle with no visible label. */
   isRound: boolean;
   onPress: () => void;
 }

@@ -63,7 +63,7 @@ test.each(['Setlists', 'Library', 'Search'])('the %s tab opens its screen', asyn
   expect(screen.getByRole('tab', { name })).toBeSelected();
 });
 
-test('an unknown address offers the way to Home', async () => {
+test('an unknown URL offers the way to Home', async () => {
   await renderRoutes(ROUTES, '/nowhere');
   await pressButton('Go to Home');
   expect(await screen.findByText('Home screen')).toBeOnTheScreen();

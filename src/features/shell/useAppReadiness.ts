@@ -32,7 +32,7 @@ async function loadInterfaceStrings(language: UiLanguage): Promise<void> {
   }
 }
 
-/** Keeps the interface language applied, and returns true once the first screen can be drawn. */
+/** Keeps the interface language applied, and returns true once the first screen can be rendered. */
 export function useAppReadiness(): boolean {
   const [arePreferencesLoaded, setArePreferencesLoaded] = useState(false);
   const language = usePreferences((preferences) => preferences.uiLanguage) ?? getDeviceLanguage();

@@ -14,7 +14,7 @@ export function ChartPreview({
   language,
 }: Pick<SongDraft, 'body' | 'language'>): ReactElement {
   const { t } = useTranslation('submissions');
-  // Typing does not wait for a long chart to be drawn.
+  // Typing does not wait for a long chart to be rendered.
   const deferredBody = useDeferredValue(body);
   const chart = useMemo(() => parseChart(deferredBody.slice(0, MAX_BODY_LENGTH)), [deferredBody]);
   const hasLines = chart.sections.some((section) => section.lines.length > 0);

@@ -23,9 +23,9 @@ interface SongFormScreenProps {
   backHref?: Href;
   /** With "chords", the lyrics come before the other fields. */
   initialTool?: ChartTool;
-  /** Drawn above the fields. */
+  /** Rendered above the fields. */
   notice?: ReactNode;
-  /** Further fields, drawn under the title and the language. */
+  /** Further fields, rendered under the title and the language. */
   children?: ReactNode;
 }
 

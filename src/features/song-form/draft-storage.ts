@@ -21,7 +21,7 @@ export function saveDraft(
   return draft ? AsyncStorage.setItem(key, JSON.stringify(draft)) : AsyncStorage.removeItem(key);
 }
 
-/** A member without a draft takes over the one that they wrote as a guest. */
+/** A member without a draft inherits the one that they wrote as a guest. */
 export async function loadDraft<Values>(
   accountId: string,
   name: string,

@@ -1,7 +1,7 @@
 import type { Instrument } from '@stuti/types';
 import { createDeviceSettings } from '@/services/preferences/device-settings';
 
-/** How every song is drawn on this device. */
+/** How every song is rendered on this device. */
 export interface ReaderSettings {
   showsChords: boolean;
   textScale: number;

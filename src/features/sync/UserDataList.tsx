@@ -21,7 +21,7 @@ interface UserDataListProps<Row> {
   empty: ReactNode;
 }
 
-/** A member's list is known to be empty only after the server has answered once. */
+/** A member's list is known to be empty only after the server has responded once. */
 function EmptyContent({ children }: { children: ReactNode }): ReactNode {
   const { user } = useSession();
   const isLoaded = useIsUserDataLoaded();
@@ -30,7 +30,7 @@ function EmptyContent({ children }: { children: ReactNode }): ReactNode {
   return syncError ? null : <Skeleton />;
 }
 
-/** A list of cards that is drawn from the device's copy of the user's data. */
+/** A list of cards that is rendered from the device's copy of the user's data. */
 export function UserDataList<Row>({
   rows,
   renderRow,

@@ -21,7 +21,7 @@ export function isServerError(error: unknown): boolean {
   return error instanceof ApiError && error.status >= 500;
 }
 
-/** Checks the code, because a captive portal or a proxy can also answer 404. */
+/** Checks the code, because a captive portal or a proxy can also respond with 404. */
 export function isNotFoundError(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'not_found';
 }

@@ -71,12 +71,12 @@ describe('offline', () => {
 });
 
 describe('online', () => {
-  test('prefers a prompt server to a download', async () => {
+  test('prefers a fast server to a download', async () => {
     await manager.downloadLanguage('te');
     expect(await catalog.listSongs({ q: 'krupa' })).toMatchObject({ source: 'server' });
   });
 
-  test('does not wait for a slow server when a download has the answer', async () => {
+  test('does not wait for a slow server when a download has a result', async () => {
     await manager.downloadLanguage('te');
     delayServer(10_000);
     expect(await listSongsWithin(SERVER_TIMEOUTS_MS.download, { q: 'krupa' })).toMatchObject({
@@ -84,7 +84,7 @@ describe('online', () => {
     });
   });
 
-  test('waits for a slow server when the device has no answer', async () => {
+  test('waits for a slow server when the device has no result', async () => {
     await manager.downloadLanguage('te');
     delayServer(10_000);
     expect(await listSongsWithin(10_000, { q: 'silver meadow' })).toMatchObject({
@@ -99,7 +99,7 @@ describe('online', () => {
     expect(await catalog.listSongs({ q: 'krupa', page: 2 })).toMatchObject({ source: 'cache' });
   });
 
-  test('reports a server failure when the cache has no answer', async () => {
+  test('reports a server failure when the cache has no result', async () => {
     const error = new ApiError(500, 'internal', 'Internal server error.');
     server.listSongs.mockRejectedValue(error);
     await expect(catalog.listSongs({ q: 'silver meadow' })).rejects.toBe(error);

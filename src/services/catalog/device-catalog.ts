@@ -12,7 +12,7 @@ function mergePages(downloaded: Page<SongResult>, cached: Page<SongResult>): Pag
   return { items, total: downloaded.total + cached.total, page: downloaded.page };
 }
 
-/** Answers without a server: from downloaded languages, and from the titles of cached songs. */
+/** Needs no server: it queries downloaded languages and the titles of cached songs. */
 export function createDeviceCatalog(
   downloads: Pick<DownloadManager, 'listLanguages' | 'getStore'>,
   loadCachedSongs: () => Promise<Song[]>,

@@ -44,7 +44,7 @@ function encodeBody(body: unknown): { headers: Record<string, string>; body?: Bo
 async function readResponse<Result>(response: Response): Promise<Result> {
   if (response.status === 204) return undefined as Result;
   if (response.ok) return response.json();
-  // A proxy in front of the server can answer with HTML.
+  // A proxy in front of the server can respond with HTML.
   const payload: Partial<ErrorResponse> = await response.json().catch(() => ({}));
   const { code, message } = payload.error ?? { code: 'unavailable', message: response.statusText };
   throw new ApiError(response.status, code, message);

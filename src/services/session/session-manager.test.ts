@@ -98,10 +98,10 @@ describe('with an expired access token', () => {
     expect(await api.community.listSetlists()).toMatchObject({ page: 1 });
   });
 
-  test('a lost refresh reply fails one call and keeps the session', async () => {
+  test('a lost refresh response fails one call and keeps the session', async () => {
     const { api, guestAccountApi, user } = await startSignedInApp();
     const { refreshSession } = guestAccountApi;
-    const replyLoss = vi
+    const responseLoss = vi
       .spyOn(guestAccountApi, 'refreshSession')
       .mockImplementation(async (token) => {
         await refreshSession(token);
@@ -109,7 +109,7 @@ describe('with an expired access token', () => {
       });
     expireAccessTokens();
     await expect(api.account.getUser()).rejects.toBe(NETWORK_ERROR);
-    replyLoss.mockRestore();
+    responseLoss.mockRestore();
     expect(await api.account.getUser()).toEqual(user);
   });
 
@@ -169,13 +169,13 @@ describe('signing out', () => {
     expect(queryClient.getQueryData(['submissions'])).toBeUndefined();
   });
 
-  test('discards a refresh reply that arrives afterwards', async () => {
+  test('discards a refresh response that arrives afterwards', async () => {
     const { guestAccountApi, session } = await startSignedInApp();
     const { refreshSession } = guestAccountApi;
     vi.spyOn(guestAccountApi, 'refreshSession').mockImplementation(async (token) => {
-      const reply = await refreshSession(token);
+      const response = await refreshSession(token);
       await session.signOut();
-      return reply;
+      return response;
     });
     expect(await session.refreshAccessToken()).toBeNull();
     expect(keychainItems.size).toBe(0);

@@ -102,7 +102,7 @@ export function createSessionManager(guestAccountApi: AccountApi): SessionManage
     store,
     refreshAccessToken,
 
-    // Never waits for the network: public routes ignore a stale token, and others answer 401.
+    // Never waits for the network: public routes ignore a stale token, and others respond with 401.
     async getAccessToken() {
       await restoration;
       if (!tokens) return null;

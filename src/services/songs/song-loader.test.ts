@@ -43,7 +43,7 @@ test('pinned songs are kept beyond the limit', async () => {
   expect(await cache.getSong('favorite')).toMatchObject({ id: 'favorite' });
 });
 
-test('a cached song opens while the server never answers', async () => {
+test('a cached song opens while the server never responds', async () => {
   const { loader, fetchSong, loadSong } = createDevice();
   await loader.markOpened('cached');
   fetchSong.mockReturnValue(new Promise(() => {}));

@@ -55,7 +55,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     if (isStored) await guestStorage.remove(guestQueue.map(({ id }) => id));
   }
 
-  /** Sends `queuedEdits` and stores the answer. Returns whether the server has more changes. */
+  /** Sends `queuedEdits` and stores the response. Returns whether the server has more changes. */
   async function exchangeChanges(
     api: Pick<UserDataApi, 'sync'>,
     queuedEdits: QueuedEdit[],

@@ -13,7 +13,7 @@ export interface SyncState {
   refusedEdits: RefusedEdit[];
   /** The device's storage has been read. */
   isLoaded: boolean;
-  /** The server has answered at least once on this device. */
+  /** The server has responded at least once on this device. */
   hasSynced: boolean;
   isSyncing: boolean;
   /** The failure of the latest sync, or null. */
@@ -34,7 +34,7 @@ export function createSyncState(accountId: string): SyncState {
   };
 }
 
-/** History is recorded in passing, so its edits are never reported as unsent or refused. */
+/** History is recorded implicitly, so its edits are never reported as unsent or refused. */
 export function isDeliberateEdit({ change }: { change: UserDataChange }): boolean {
   return !('kind' in change);
 }

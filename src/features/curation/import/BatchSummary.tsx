@@ -15,7 +15,7 @@ const OUTCOMES: ImportEntryOutcome[] = [
   'retained',
 ];
 
-function Figure({ label, count = 0 }: { label: string; count?: number }): ReactElement | null {
+function Statistic({ label, count = 0 }: { label: string; count?: number }): ReactElement | null {
   const { t } = useTranslation('curation');
   if (count === 0) return null;
   return (
@@ -47,16 +47,18 @@ export function BatchSummary({ batch }: { batch: ImportBatchDetail }): ReactElem
         tone={batch.status === 'imported' ? 'success' : 'neutral'}
       />
       <View className="flex-row flex-wrap gap-x-8 gap-y-3">
-        <Figure label={t('batch.files')} count={batch.fileCount} />
-        {batch.status === 'preview' && <Figure label={t('batch.songs')} count={batch.songCount} />}
+        <Statistic label={t('batch.files')} count={batch.fileCount} />
+        {batch.status === 'preview' && (
+          <Statistic label={t('batch.songs')} count={batch.songCount} />
+        )}
         {OUTCOMES.map((outcome) => (
-          <Figure
+          <Statistic
             key={outcome}
             label={t(`outcomes.${outcome}`)}
             count={batch.outcomeCounts[outcome]}
           />
         ))}
-        <Figure label={t('filters.problems')} count={batch.problemCount} />
+        <Statistic label={t('filters.problems')} count={batch.problemCount} />
       </View>
       {note ? (
         <Text variant="small" color="muted">

@@ -21,7 +21,7 @@ export function EntrySheet({ batchId, entry, onClose }: EntrySheetProps): ReactE
   const query = useCurationQuery(['entry', batchId, entry.index], (api) =>
     api.getEntry(batchId, entry.index),
   );
-  const answer = useCurationMutation((api, language: string) =>
+  const languageChange = useCurationMutation((api, language: string) =>
     api.setLanguage(batchId, { language, entryIndex: entry.index }),
   );
   return (
@@ -30,8 +30,8 @@ export function EntrySheet({ batchId, entry, onClose }: EntrySheetProps): ReactE
         {({ record, language }) =>
           record && (
             <>
-              <LanguageField value={language} onChange={answer.mutate} />
-              <ErrorBanner error={answer.error} />
+              <LanguageField value={language} onChange={languageChange.mutate} />
+              <ErrorBanner error={languageChange.error} />
               <FactList
                 facts={[
                   [t('submissions:fields.songwriters'), record.songwriters?.join(', ') ?? null],

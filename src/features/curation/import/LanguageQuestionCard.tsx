@@ -22,7 +22,7 @@ export function LanguageQuestionCard({
   const { candidates, songCount } = question;
   const { t } = useTranslation('curation');
   const getLanguageName = useLanguageName();
-  const answer = useCurationMutation((api, language: string) =>
+  const languageChange = useCurationMutation((api, language: string) =>
     api.setLanguage(batchId, { language, candidates }),
   );
   const title = t('language.question', { count: songCount });
@@ -36,17 +36,17 @@ export function LanguageQuestionCard({
               key={code}
               label={getLanguageName(code)}
               isSelected={code === question.language}
-              onPress={() => answer.mutate(code)}
+              onPress={() => languageChange.mutate(code)}
             />
           ))}
         </ChipRow>
       ) : (
-        <LanguageField value={question.language} onChange={answer.mutate} />
+        <LanguageField value={question.language} onChange={languageChange.mutate} />
       )}
       <Text variant="caption" color="muted">
         {t('language.hint')}
       </Text>
-      <ErrorBanner error={answer.error} />
+      <ErrorBanner error={languageChange.error} />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 export interface PickedFile {
-  /** The file's name, after the names of the picked folder and its subfolders. */
+  /** The file's name, after the names of the picked directory and its subdirectories. */
   path: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;

@@ -50,7 +50,7 @@ test('a chosen file is published with the recorded permission', async () => {
   expect([...database.songs.values()].at(-1)).toMatchObject({ title: 'Lamp', status: 'published' });
 });
 
-test('a folder is read with its subfolders', async () => {
+test('a directory is read with its subdirectories', async () => {
   await renderImportScreen();
   const directory = new Directory('Songs', [new Directory('Evening', [new File('lamp.cho')])]);
   Directory.pickDirectoryAsync.mockResolvedValue(directory);

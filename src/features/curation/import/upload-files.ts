@@ -28,7 +28,7 @@ function groupFiles(files: PickedFile[]): PickedFile[][] {
   return groups;
 }
 
-/** The name of the folder or of the first file, and the number of others: "Grace.cho +2". */
+/** The name of the directory or of the first file, and the number of others: "Grace.cho +2". */
 function getBatchName(files: PickedFile[]): string {
   const [firstName, ...otherNames] = new Set(files.map(({ path }) => path.split('/')[0]));
   const name = Array.from(firstName).slice(0, MAX_NAME_CHARACTER_COUNT).join('');

@@ -8,7 +8,7 @@ import type { DisplayFrame } from '../display-frame';
 import { FullScreenButton } from '../stage/FullScreenButton';
 import { Stage } from '../stage/Stage';
 import { useFullScreen } from '../stage/useFullScreen';
-import { useDrawableFrame } from '../useDrawableFrame';
+import { useRenderableFrame } from '../useRenderableFrame';
 import { useSlideKeys } from '../useSlideKeys';
 import { windowChannel } from '../window-channel';
 
@@ -16,7 +16,7 @@ import { windowChannel } from '../window-channel';
 export function SecondWindowScreen(): ReactElement {
   const { t } = useTranslation('projector');
   const [receivedFrame, setReceivedFrame] = useState<DisplayFrame | null>(null);
-  const frame = useDrawableFrame(receivedFrame);
+  const frame = useRenderableFrame(receivedFrame);
   const fullScreen = useFullScreen();
   useDocumentTitle(t('display.title'));
   useScreenAwake();

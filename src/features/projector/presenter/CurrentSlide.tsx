@@ -12,7 +12,7 @@ import { UnavailableSong } from './UnavailableSong';
 import { useCueLabel } from './useCueLabel';
 import type { PresentationControl } from './usePresentation';
 
-/** The slide on the wall, and a chip for each section of its song. */
+/** The slide on the display, and a chip for each section of its song. */
 export function CurrentSlide({ control }: { control: PresentationControl }): ReactElement | null {
   const { t } = useTranslation('projector');
   const getSectionLabel = useSectionLabel();

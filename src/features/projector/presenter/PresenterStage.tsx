@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { FullScreenButton } from '../stage/FullScreenButton';
 import { Stage } from '../stage/Stage';
 import type { FullScreenControl } from '../stage/useFullScreen';
-import { useDrawableFrame } from '../useDrawableFrame';
+import { useRenderableFrame } from '../useRenderableFrame';
 import type { PresentationControl } from './usePresentation';
 
 interface PresenterStageProps {
@@ -18,7 +18,7 @@ interface PresenterStageProps {
 export function PresenterStage({ control, fullScreen }: PresenterStageProps): ReactElement {
   const { t } = useTranslation('projector');
   const { presentation, runCommand } = control;
-  const frame = useDrawableFrame(control.frame);
+  const frame = useRenderableFrame(control.frame);
   const controls = (
     <>
       <Text variant="caption" color="on-tonal" className="shrink self-center pl-4 pr-1">

@@ -7,7 +7,7 @@ import { ThemeScope } from '@/theme/ThemeScope';
 import type { DisplayFrame } from '../display-frame';
 import { SlideView } from '../stage/SlideView';
 
-/** While the wall is blank, the preview is dimmed, so the leader can still line up a slide. */
+/** While the display is blank, the preview is dimmed, so the leader can still line up a slide. */
 export function SlidePreview({ frame }: { frame: DisplayFrame }): ReactElement {
   const { t } = useTranslation('projector');
   const [width, setWidth] = useState(0);

@@ -16,7 +16,7 @@ interface StageProps {
   script?: LyricScript | null;
   /** Buttons that appear on a tap or a mouse move, and then hide again. */
   controls: ReactNode;
-  /** Drawn over the slide and centred. */
+  /** Rendered over the slide and centred. */
   children?: ReactNode;
 }
 

@@ -27,8 +27,8 @@ export function ChordPlacer({ form }: { form: SongForm }): ReactElement {
   const sections = useMemo(() => listSlotSections(body), [body]);
   const [sectionIndex, setSectionIndex] = useState(0);
   const [selectedSlot, setSelectedSlot] = useState<ChordSlot | null>(null);
-  const shownSection = sections[sectionIndex] ?? sections[0];
-  if (!shownSection) return <Banner message={t('chart.noLyrics')} />;
+  const currentSection = sections[sectionIndex] ?? sections[0];
+  if (!currentSection) return <Banner message={t('chart.noLyrics')} />;
 
   function placeChord(slot: ChordSlot, chord: string | null): void {
     void form.setFieldValue('body', setSlotChord(body, slot, chord));
@@ -51,13 +51,13 @@ export function ChordPlacer({ form }: { form: SongForm }): ReactElement {
           <Chip
             key={index}
             label={getSectionLabel(section)}
-            isSelected={section === shownSection}
+            isSelected={section === currentSection}
             onPress={() => setSectionIndex(index)}
           />
         ))}
       </ChipRow>
       <Card className="gap-5 px-3" accessibilityLabel={t('chart.chords')}>
-        {shownSection.lines.map((line, index) => (
+        {currentSection.lines.map((line, index) => (
           <SyllableLine
             key={index}
             words={listSlotWords(body, line, language)}

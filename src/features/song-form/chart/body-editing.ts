@@ -29,7 +29,7 @@ function isSectionMarker(line: string): boolean {
 
 /**
  * Text inputs have no paste event, so several lines that arrive in one change count as a paste.
- * A mistyped bracket is left for its author to mend, where a conversion would have to guess.
+ * A mistyped bracket is left for its author to fix, where a conversion would have to guess.
  */
 export function isConvertiblePaste(before: string, after: string): boolean {
   const lines = getInsertedText(before, after).trim().split('\n');

@@ -15,7 +15,7 @@ interface ChordDiagramProps {
   instrument: Instrument;
 }
 
-/** Draws the bundled shapes at once, and adds the server's if and when they arrive. */
+/** Renders the bundled shapes at once, and adds the server's if and when they arrive. */
 export function ChordDiagram({ symbol, instrument }: ChordDiagramProps): ReactElement {
   const { t } = useTranslation('song');
   const { api } = useServices();

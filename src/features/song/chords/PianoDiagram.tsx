@@ -21,7 +21,7 @@ interface PianoKey {
   centerX: number;
 }
 
-/** White keys come first, so that the black keys are drawn over them. */
+/** White keys come first, so that the black keys are rendered over them. */
 function createKeys(): PianoKey[] {
   const whiteKeys: PianoKey[] = [];
   const blackKeys: PianoKey[] = [];

@@ -8,7 +8,7 @@ import type { SheetName } from './reader-types';
 
 interface SongActionsProps {
   songId: string;
-  /** Differs from `songId` when the address names a duplicate that was merged into this song. */
+  /** Differs from `songId` when the URL names a duplicate that was merged into this song. */
   requestedId: string;
   onOpenSheet: (name: SheetName) => void;
 }

@@ -9,7 +9,7 @@ import { useServices } from '@/services/services';
 import { useSession } from '@/services/session/useSession';
 import { SubmissionCard } from '../SubmissionCard';
 
-const SHOWN_COUNT = 3;
+const MAX_ROW_COUNT = 3;
 
 export function RecentSuggestions(): ReactElement | null {
   const { t } = useTranslation(['submissions', 'common']);
@@ -29,7 +29,7 @@ export function RecentSuggestions(): ReactElement | null {
         title={t('suggest.recent')}
         action={{ label: t('common:actions.seeAll'), onPress: () => router.push('/submissions') }}
       />
-      {data.items.slice(0, SHOWN_COUNT).map((suggestion) => (
+      {data.items.slice(0, MAX_ROW_COUNT).map((suggestion) => (
         <SubmissionCard key={suggestion.id} submission={suggestion} />
       ))}
     </View>

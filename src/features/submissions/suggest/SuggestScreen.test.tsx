@@ -35,7 +35,7 @@ test('a prefilled artist goes when the title changes', async () => {
   await waitFor(() => expect(screen.getByLabelText('Artist')).toHaveDisplayValue(''));
 });
 
-test('sending before the lookup has answered stops at the notice', async () => {
+test('sending before the lookup has responded stops at the notice', async () => {
   const submissions = await renderSuggestScreen();
   fireEvent.changeText(screen.getByLabelText('Title'), SONG.title);
   fireEvent.press(screen.getByText('Send suggestion'));

@@ -55,11 +55,11 @@ export function useSuggestionForm(initialTitle: string): SuggestionForm {
 
   /** Stops at a match that the user has not seen yet, so that fast typing cannot skip the notice. */
   async function sendSuggestion(): Promise<void> {
-    const shownIds = lookup.result.matches.map(({ id }) => id);
+    const visibleIds = lookup.result.matches.map(({ id }) => id);
     setIsChecking(true);
     const { matches } = await lookup.fetchResult();
     setIsChecking(false);
-    if (matches.every(({ id }) => shownIds.includes(id))) submitAsMember();
+    if (matches.every(({ id }) => visibleIds.includes(id))) submitAsMember();
   }
 
   return {

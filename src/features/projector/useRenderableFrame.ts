@@ -17,11 +17,11 @@ function useIsFontReady(text: string): boolean {
 }
 
 /** Keeps the previous frame until the next one has its song and font. `frame` must be memoized. */
-export function useDrawableFrame(frame: DisplayFrame | null): DisplayFrame | null {
-  const [drawableFrame, setDrawableFrame] = useState<DisplayFrame | null>(null);
+export function useRenderableFrame(frame: DisplayFrame | null): DisplayFrame | null {
+  const [renderableFrame, setRenderableFrame] = useState<DisplayFrame | null>(null);
   const isFontReady = useIsFontReady(frame?.song.body ?? '');
   // Preloads the next song's font.
   useScriptFont(frame?.nextSong?.body ?? '', 'serif');
-  if (frame && isFontReady && frame !== drawableFrame) setDrawableFrame(frame);
-  return drawableFrame;
+  if (frame && isFontReady && frame !== renderableFrame) setRenderableFrame(frame);
+  return renderableFrame;
 }
