@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createSongDraft } from '@stuti/core/submissions/song-draft';
 import { onlineManager } from '@tanstack/react-query';
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 import { saveDraft } from '@/features/song-form/draft-storage';
 import { toSongFormValues } from '@/features/song-form/song-form-values';
 import { SAMPLE_SONGS } from '../../../../dev/samples/sample-songs';
