@@ -4,13 +4,13 @@ import { LAYOUT } from '@stuti/tokens';
 import { strings as englishStrings } from '@/i18n/locales/en';
 import { strings as tamilStrings } from '@/i18n/locales/ta';
 import { test } from './fixtures';
-import { checkEveryScreen } from './screen-tour';
+import { checkEveryScreen } from './screen-checks';
 
 // Sheets open at once, so nothing is measured while it moves or fades.
 test.use({ contextOptions: { reducedMotion: 'reduce' }, serviceWorkers: 'block' });
 
 /** The "region" rule, of moderate impact, finds content outside a landmark. */
-async function findAxeFaults(page, selector) {
+async function findAxeViolations(page, selector) {
   const { violations } = await new AxeBuilder({ page }).include(selector).setLegacyMode().analyze();
   return violations
     .filter(({ id, impact }) => impact === 'serious' || impact === 'critical' || id === 'region')
@@ -52,12 +52,15 @@ for (const [colorScheme, width] of [
   test.describe(`in the ${colorScheme} theme at ${width} pixels`, () => {
     test.use({ colorScheme, viewport: { width, height: 900 } });
 
-    test('no screen has a serious axe fault or a small touch target', async ({ page, stack }) => {
-      const findFaults = async (selector) => [
-        ...(await findAxeFaults(page, selector)),
+    test('no screen has a serious axe violation or a small touch target', async ({
+      page,
+      stack,
+    }) => {
+      const findViolations = async (selector) => [
+        ...(await findAxeViolations(page, selector)),
         ...(await findSmallTargets(page.locator(selector))),
       ];
-      await checkEveryScreen({ page, stack, strings: englishStrings, findFaults });
+      await checkEveryScreen({ page, stack, strings: englishStrings, findViolations });
     });
   });
 }
@@ -66,10 +69,10 @@ test.describe('in Tamil at 360 pixels', () => {
   test.use({ preferences: { uiLanguage: 'ta' }, viewport: { width: 360, height: 740 } });
 
   test('no screen overflows at 200% text', async ({ page, stack }) => {
-    async function findFaults(selector) {
+    async function findViolations(selector) {
       await page.addStyleTag({ content: 'html { font-size: 200% }' });
       return findOverflowingText(page.locator(selector));
     }
-    await checkEveryScreen({ page, stack, strings: tamilStrings, findFaults });
+    await checkEveryScreen({ page, stack, strings: tamilStrings, findViolations });
   });
 });

@@ -5,6 +5,7 @@ import { findTablesContaining } from '../support/database-scan';
 import { goOffline } from '../support/offline';
 import { createTestEmail } from '../support/sign-in';
 import { createTestMember } from '../support/test-member';
+import { readBrowserStorage } from './browser-storage';
 import { expect, test } from './fixtures';
 import { completeSignInForm, signInBrowser, submitEmailedCode } from './sign-in';
 
@@ -18,10 +19,6 @@ async function chooseFlats(page: Page) {
 async function confirmAction(page: Page, rowName: string, confirmName: string) {
   await page.getByRole('button', { name: rowName }).click();
   await page.getByRole('dialog').getByRole('button', { name: confirmName }).click();
-}
-
-async function readBrowserStorage(page: Page) {
-  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
 }
 
 test("signing in applies the account's interface language", async ({ page, stack }) => {

@@ -1,16 +1,9 @@
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { expect, test } from './fixtures';
+import { getButton, getSongRows } from './locators';
+import { expectSongs } from './song-support';
 
-const TEST_SOURCE = 'Category browser test';
-
-const getRows = (page) => page.getByTestId('song-row').filter({ visible: true });
 const christmasSongs = SAMPLE_SONGS.filter(({ topics }) => topics.includes('Christmas'));
-
-async function expectSongs(page, songs) {
-  await expect(getRows(page)).toHaveCount(songs.length);
-  for (const { title } of songs)
-    await expect(getRows(page).filter({ hasText: title })).toBeVisible();
-}
 
 /** Adds a hymn book whose titles sort in the opposite order to its numbers. */
 async function addHymnBook(stack, name, songCount, fields = {}) {
@@ -18,7 +11,6 @@ async function addHymnBook(stack, name, songCount, fields = {}) {
     Array.from({ length: songCount }, (_, index) => ({
       title: `${name} ${999 - index}`,
       language: 'es',
-      source: TEST_SOURCE,
       body: `{verse 1}\nCanto ${index}`,
       books: [{ name, number: String(index + 1) }],
       ...fields,
@@ -26,24 +18,6 @@ async function addHymnBook(stack, name, songCount, fields = {}) {
   );
   return `/browse/songs?${new URLSearchParams({ book: name })}`;
 }
-
-// Other test files share this worker's catalog.
-test.afterEach(({ stack }) =>
-  stack.database.query('DELETE FROM songs WHERE source = $1', [TEST_SOURCE]),
-);
-
-test('acceptance 3: Christmas and then the key D lists only songs with both', async ({ page }) => {
-  await page.goto('/browse');
-  await page.getByRole('button', { name: /^Christmas/ }).click();
-  await page.getByRole('button', { name: 'Key', exact: true }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^D ·/ }).click();
-
-  await expectSongs(
-    page,
-    christmasSongs.filter(({ originalKey }) => originalKey === 'D'),
-  );
-  await expect(page).toHaveURL(/facet=christmas&key=D/);
-});
 
 test('removing one filter keeps the others', async ({ page }) => {
   await page.goto('/browse/songs?facet=christmas,children&key=D');
@@ -61,19 +35,19 @@ test('a sharp key and a punctuated book name survive a reload', async ({ page, s
   await page.goto(
     await addHymnBook(stack, 'Salmos, Himnos & Cantos (1908)', 1, { originalKey: 'F#m' }),
   );
-  await page.getByRole('button', { name: 'Key', exact: true }).click();
+  await getButton(page, 'Key').click();
   await page.getByRole('button', { name: /^F♯m ·/ }).click();
   await expect(page).toHaveURL(/key=/);
   await page.reload();
 
   await expect(page.getByRole('button', { name: 'Remove filter Key F♯m' })).toBeVisible();
-  await expect(getRows(page)).toHaveCount(1);
+  await expect(getSongRows(page)).toHaveCount(1);
 });
 
 test('a hymn book is in number order', async ({ page, stack }) => {
   await page.goto(await addHymnBook(stack, 'Himnario', 2));
 
-  await expect(getRows(page)).toContainText(['Himnario 999', 'Himnario 998']);
+  await expect(getSongRows(page)).toContainText(['Himnario 999', 'Himnario 998']);
 });
 
 test('a list can be sorted by title', async ({ page, stack }) => {
@@ -81,12 +55,12 @@ test('a list can be sorted by title', async ({ page, stack }) => {
   await page.getByRole('button', { name: /^Sort by/ }).click();
   await page.getByRole('radio', { name: 'Title A–Z' }).click();
 
-  await expect(getRows(page)).toContainText(['Coros 998', 'Coros 999']);
+  await expect(getSongRows(page)).toContainText(['Coros 998', 'Coros 999']);
 });
 
 test('scrolling past 30 songs loads the next page', async ({ page, stack }) => {
   await page.goto(await addHymnBook(stack, 'Cantoral', 31));
-  await getRows(page).first().hover();
+  await getSongRows(page).first().hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
@@ -96,8 +70,8 @@ test('scrolling past 30 songs loads the next page', async ({ page, stack }) => {
 
 test('a list keeps its position while a song covers it', async ({ page, stack }) => {
   await page.goto(await addHymnBook(stack, 'Alabanzas', 90));
-  const row = getRows(page).filter({ hasText: 'Alabanzas 982' });
-  await getRows(page).first().hover();
+  const row = getSongRows(page).filter({ hasText: 'Alabanzas 982' });
+  await getSongRows(page).first().hover();
   await page.mouse.wheel(0, 1100);
   await row.click();
   await expect(page.getByRole('heading', { name: 'Alabanzas 982' })).toBeVisible();

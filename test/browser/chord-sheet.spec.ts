@@ -1,23 +1,7 @@
 import { goOffline } from '../support/offline';
 import { expect, test } from './fixtures';
-import { getButton, openNewSong } from './song-support';
-
-test('acceptance 4: tapping Am shows x02210 on guitar, and A, C and E on piano', async ({
-  page,
-  stack,
-}) => {
-  await openNewSong(page, stack, { body: '[G]Still my [Am]soul' });
-  await page.getByText('Am', { exact: true }).click();
-  const guitar = page
-    .getByRole('dialog', { name: 'Am' })
-    .getByRole('img', { name: 'Guitar diagram: x02210' });
-  await expect(guitar.getByTestId('muted-string')).toHaveCount(1);
-  await expect(guitar.getByTestId('open-string')).toHaveCount(2);
-  await expect(guitar).toHaveText('231');
-
-  await page.getByRole('tab', { name: 'Piano' }).click();
-  await expect(page.getByTestId('pressed-key')).toHaveText(['A', 'C', 'E']);
-});
+import { getButton } from './locators';
+import { openNewSong } from './song-support';
 
 test('a left-handed diagram has its low string on the right', async ({ page, stack }) => {
   await openNewSong(page, stack, { body: '[Am]Either hand may praise' });

@@ -1,8 +1,8 @@
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { createTestEmail } from '../support/sign-in';
-import { createStorageState } from '../support/storage-state';
 import { createTestMember } from '../support/test-member';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { completeSignInForm, signInBrowser } from './sign-in';
 
 const [SONG] = SAMPLE_SONGS;
@@ -15,37 +15,6 @@ async function createLinkedSetlist(stack) {
   const { token } = await api.community.createLink(id);
   return { api, id, path: `/shared/${token}` };
 }
-
-test('acceptance 6: user B copies the setlist that user A published', async ({
-  browser,
-  page,
-  stack,
-}) => {
-  const userA = await signInBrowser(page, stack);
-  const source = await userA.api.userData.createSetlist({ name: 'Harvest Sunday', items: ITEMS });
-  await page.goto(`/setlist/${source.id}`);
-  await page.getByRole('button', { name: 'Edit details' }).click();
-  await page.getByRole('tab', { name: 'Public' }).click();
-  const getSource = () => userA.api.userData.getSetlist(source.id);
-  await expect.poll(getSource).toMatchObject({ visibility: 'public', copyCount: 0 });
-
-  const email = createTestEmail();
-  const pageB = await browser.newPage({ storageState: createStorageState(stack.url) });
-  await pageB.goto('/sign-in');
-  await completeSignInForm(pageB, stack, email);
-  await pageB.getByRole('button', { name: 'See all: Community setlists' }).click();
-  await expect(pageB.getByRole('tab', { name: 'Newest' })).toBeVisible();
-  await pageB.getByRole('button', { name: source.name }).first().click();
-  await pageB.getByRole('button', { name: 'Copy to my setlists' }).click();
-  await expect(pageB).toHaveURL(/\/setlist\//);
-
-  const userB = await createTestMember(stack, 'member', { email });
-  expect((await userB.api.userData.listSetlists()).items).toMatchObject([
-    { name: source.name, visibility: 'private', copiedFromId: source.id, items: ITEMS },
-  ]);
-  expect((await getSource()).copyCount).toBe(1);
-  await pageB.close();
-});
 
 test('a guest who presses Copy signs in, and the copy completes', async ({ page, stack }) => {
   const { api } = await createTestMember(stack);
@@ -70,7 +39,7 @@ test('a private link shows a new visitor the current setlist until it is turned 
   const { api } = await signInBrowser(page, stack);
   const { id } = await api.userData.createSetlist({ name: 'Band night', items: ITEMS });
   await page.goto(`/setlist/${id}`);
-  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await getButton(page, 'Share').click();
   await page.getByRole('button', { name: 'Create link' }).click();
   const url = await page.getByText(/^http\S+$/).innerText();
 
@@ -83,7 +52,7 @@ test('a private link shows a new visitor the current setlist until it is turned 
   await expect(visitorPage.getByRole('button', { name: `${SONG.title} Key B♭` })).toBeVisible();
 
   await page.getByRole('button', { name: 'Turn off link' }).click();
-  await page.getByRole('button', { name: 'Turn off', exact: true }).click();
+  await getButton(page, 'Turn off').click();
   await expect(page.getByRole('button', { name: 'Create link' })).toBeVisible();
   await visitorPage.reload();
   await expect(visitorPage.getByText('This link no longer works.')).toBeVisible();

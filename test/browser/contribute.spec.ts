@@ -1,8 +1,9 @@
 import { createTestEmail } from '../support/sign-in';
 import { createTestSong } from '../support/test-song';
 import { expect, test } from './fixtures';
+import { getButton, getField } from './locators';
 import { completeSignInForm, signInBrowser } from './sign-in';
-import { chooseOption, getButton, getField } from './submission-support';
+import { chooseOption } from './user-actions';
 
 const BODY = '{verse 1}\n[G]Bells across the [C]valley ring';
 const CHORD_SHEET =
@@ -34,17 +35,17 @@ test('a pasted chord sheet is converted, and the conversion can be undone', asyn
   await expect(getBodyField(page)).toHaveValue(CHORD_SHEET);
 });
 
-test('after a lost reply and a restart, sending the draft again makes one record', async ({
+test('after a lost response and a restart, sending the draft again makes one record', async ({
   page,
   stack,
 }) => {
   const { api } = await signInBrowser(page, stack);
   await writeSong(page);
-  const dropReply = async (route) => {
+  const dropResponse = async (route) => {
     await route.fetch();
     await route.abort();
   };
-  await page.context().route('**/api/contributions', dropReply, { times: 1 });
+  await page.context().route('**/api/contributions', dropResponse, { times: 1 });
   await getButton(page, 'Send for review').click();
   await expect(page.getByRole('alert')).toContainText('Couldn’t reach the server');
 

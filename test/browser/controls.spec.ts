@@ -1,6 +1,9 @@
 import { getRgbChannels, THEMES } from '@stuti/tokens';
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
+import { waitForCachedSong } from './browser-storage';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
+import { dragElement, swipeLeft } from './user-actions';
 
 const MIDNIGHT_INK = `rgb(${getRgbChannels(THEMES.midnight.colors.ink).join(', ')})`;
 
@@ -10,15 +13,6 @@ async function openThemeSheet(page) {
   const sheet = page.getByRole('dialog', { name: 'Theme' });
   await expect(sheet.getByRole('switch')).toBeInViewport({ ratio: 1 });
   return sheet;
-}
-
-async function dragElement(locator, deltaX, deltaY) {
-  const { mouse } = locator.page();
-  await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
-  await mouse.down();
-  await mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 10 });
-  await mouse.up();
 }
 
 test('a chosen theme reaches an open sheet and survives a reload', async ({ page }) => {
@@ -63,14 +57,11 @@ test('a swipe runs the action of a row without opening it', async ({ page }) => 
   const [song] = SAMPLE_SONGS;
   await page.goto(`/song/${song.id}`);
   await expect(page.getByRole('heading', { name: song.title })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await waitForCachedSong(page, song.id);
+  await getButton(page, 'Back').click();
   await page.getByRole('tab', { name: 'Library' }).click();
   await page.getByRole('button', { name: 'History' }).click();
-  await dragElement(
-    page.getByRole('button', { name: new RegExp(`^(?!Remove).*${song.title}`) }),
-    -140,
-    0,
-  );
+  await swipeLeft(page.getByRole('button', { name: new RegExp(`^(?!Remove).*${song.title}`) }));
   await expect(page.getByRole('button', { name: song.title })).toHaveCount(0);
   await expect(page).toHaveURL(/\/history/);
 });

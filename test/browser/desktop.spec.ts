@@ -1,5 +1,6 @@
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { expectItemOrder, openStoredSetlist, SONGS } from './setlist-support';
 
 // A laptop's browser window can be shorter than a tablet's shortest side.
@@ -33,7 +34,7 @@ test('a song is added from the search beside a setlist', async ({ page, stack })
 
 test("the presenter's section chips are in view under the slide", async ({ page }) => {
   await page.goto(`/present?song=${SONGS[0].id}`);
-  await expect(page.getByRole('button', { name: 'Chorus', exact: true })).toBeInViewport({
+  await expect(getButton(page, 'Chorus')).toBeInViewport({
     ratio: 1,
   });
 });

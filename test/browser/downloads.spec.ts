@@ -2,9 +2,10 @@ import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { goOffline } from '../support/offline';
 import { createTestSongRecord } from '../support/test-song';
 import { expect, test } from './fixtures';
+import { getButton, getSongRows } from './locators';
 import { getLyrics } from './projector-fixtures';
-import { getButton } from './song-support';
 import { signInBrowser } from './sign-in';
+import { searchSongs } from './song-support';
 
 const SONG = createTestSongRecord({
   language: 'te',
@@ -13,17 +14,10 @@ const SONG = createTestSongRecord({
 });
 const LATIN_LYRIC = 'kondala meedha kurisenu';
 
-const getSongRow = (page, title) => page.getByTestId('song-row').filter({ hasText: title });
-
 async function downloadLanguage(page, name) {
   await page.goto('/downloads');
   await getButton(page, `Download ${name}`).click();
   await expect(page.getByRole('group', { name })).toContainText('Ready offline');
-}
-
-async function searchFor(page, text) {
-  await page.goto('/search');
-  await page.getByRole('searchbox').fill(text);
 }
 
 test.beforeEach(({ stack }) => stack.addSongs([SONG]));
@@ -36,9 +30,9 @@ test('a downloaded song is found by a Latin lyric, added to a setlist and presen
   await downloadLanguage(page, 'Telugu');
   await goOffline(page);
 
-  await searchFor(page, LATIN_LYRIC);
+  await searchSongs(page, LATIN_LYRIC);
   await expect(page.getByTestId('highlight')).toHaveText('కొండల మీద కురిసెను');
-  await getSongRow(page, SONG.title).click();
+  await getSongRows(page, SONG.title).click();
   await getButton(page, 'Add to setlist').click();
   await getButton(page, 'New setlist').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Sunday');
@@ -57,7 +51,7 @@ test('categories browse offline in a downloaded language', async ({ page }) => {
   await page.goto('/browse');
   await page.getByRole('button', { name: /^Christmas/ }).click();
 
-  await expect(getSongRow(page, SAMPLE_SONGS[1].title)).toBeVisible();
+  await expect(getSongRows(page, SAMPLE_SONGS[1].title)).toBeVisible();
 });
 
 test('a second tab searches downloads, before and after the first tab closes', async ({
@@ -68,8 +62,8 @@ test('a second tab searches downloads, before and after the first tab closes', a
   const secondPage = await context.newPage();
   await secondPage.goto('/');
   await goOffline(page);
-  await searchFor(secondPage, LATIN_LYRIC);
-  await expect(getSongRow(secondPage, SONG.title)).toBeVisible();
+  await searchSongs(secondPage, LATIN_LYRIC);
+  await expect(getSongRows(secondPage, SONG.title)).toBeVisible();
 
   await page.close();
   await secondPage.getByRole('searchbox').fill('velugu virisenu');
@@ -98,7 +92,7 @@ test('a removed language gives limited results again', async ({ page }) => {
   await getButton(page, 'Remove').click();
   await expect(getButton(page, 'Download Telugu')).toBeVisible();
   await goOffline(page);
-  await searchFor(page, LATIN_LYRIC);
+  await searchSongs(page, LATIN_LYRIC);
 
   await expect(page.getByText('Offline – limited results')).toBeVisible();
 });

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { zipSync } from 'fflate';
 import { createTestHymn, createTestStanza, importRecords } from '../support/test-hymn';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { signInBrowser } from './sign-in';
 
 let api, hymn;
@@ -10,10 +11,6 @@ test.beforeEach(async ({ page, stack }) => {
   ({ api } = await signInBrowser(page, stack, { role: 'editor' }));
   hymn = createTestHymn();
 });
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function chooseFiles(page, buttonName, files) {
   await page.goto('/editor/import');
@@ -53,7 +50,7 @@ test('a zip is previewed, given a language, imported and undone', async ({ page 
   expect(await listTitles()).not.toContain('जय जय');
 });
 
-test('a folder that takes several requests is imported whole', async ({ page }, testInfo) => {
+test('a directory that takes several requests is imported whole', async ({ page }, testInfo) => {
   const directory = testInfo.outputPath('hymns');
   mkdirSync(directory);
   for (let index = 0; index < 250; index++) {

@@ -1,11 +1,13 @@
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { goOffline } from '../support/offline';
+import { waitForCachedSong } from './browser-storage';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { signInBrowser } from './sign-in';
 
 test('a language chip narrows the category that a tile opens', async ({ page }) => {
   await page.goto('/');
-  await page.getByRole('button', { name: 'Telugu', exact: true }).click();
+  await getButton(page, 'Telugu').click();
   await page.getByRole('button', { name: 'Christmas 1 song' }).click();
 
   await expect(page.getByRole('button', { name: 'Remove filter Telugu' })).toBeVisible();
@@ -17,7 +19,8 @@ test('a recent song is listed after a reload with no connection', async ({ page 
   const recentSongs = page.getByRole('region', { name: 'Recently opened' });
   await page.goto(`/song/${id}`);
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await waitForCachedSong(page, id);
+  await getButton(page, 'Back').click();
   await expect(recentSongs).toContainText(title);
   await goOffline(page);
   await page.reload();

@@ -2,6 +2,7 @@ import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { goOffline } from '../support/offline';
 import { createTestSong } from '../support/test-song';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import {
   hasPoppler,
   interceptPrinting,
@@ -11,7 +12,7 @@ import {
   renderBelowWord,
 } from './pdf-support';
 import { signInBrowser } from './sign-in';
-import { createVerses, getButton, openNewSong } from './song-support';
+import { createVerses, openNewSong } from './song-support';
 
 const ZERO_WIDTH_NON_JOINER = '\u200c';
 const SAME_SHAPING_OVERLAP = 0.5;

@@ -2,8 +2,8 @@ import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { goOffline } from '../support/offline';
 import { createTestMember } from '../support/test-member';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { hasPoppler, interceptPrinting, readPageTexts } from './pdf-support';
-import { getButton } from './song-support';
 
 const [FIRST_SONG, SECOND_SONG] = SAMPLE_SONGS;
 const SETLIST_INPUT = {

@@ -47,7 +47,7 @@ function createSlideCases({ song, sectionIndex }, viewport) {
   });
 }
 
-/** Draws each slide on the real display, and returns those whose text leaves the screen or meets the credit. */
+/** Renders each slide on the real display, and returns those whose text leaves the screen or meets the credit. */
 async function findOverflowingSlides(page: Page, sections, viewport) {
   await page.setViewportSize(viewport);
   await page.goto('/display/local');

@@ -1,11 +1,12 @@
 import type { BrowserContext, Page } from '@playwright/test';
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { expect, test as base } from './fixtures';
+import { getButton } from './locators';
 
 export const [SHEPHERD_SONG, LANTERNS_SONG] = SAMPLE_SONGS;
 export const TELUGU_SONG = SAMPLE_SONGS.find(({ language }) => language === 'te')!;
 
-/** `openDevice` opens an address in another browser that has never run the app. */
+/** `openDevice` opens a URL in another browser that has never run the app. */
 export const test = base.extend<{ openDevice: (path: string, options?: object) => Promise<Page> }>({
   openDevice: async ({ browser }, provide) => {
     const contexts: BrowserContext[] = [];
@@ -28,8 +29,6 @@ export const test = base.extend<{ openDevice: (path: string, options?: object) =
 export const getLyrics = (page: Page) => page.getByTestId('slide-lyrics');
 export const getStatus = (page: Page, name: string) =>
   page.getByRole('status', { name, exact: true });
-export const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 export async function readSessionCode(presenter: Page) {
   await expect(getStatus(presenter, 'Live')).toBeVisible();
@@ -42,7 +41,7 @@ export async function readSessionCode(presenter: Page) {
 /** Clicks one of a display's controls, which hide a few seconds after the mouse stops. */
 export async function clickStageControl(page: Page, name: string) {
   await expect(async () => {
-    await clickButton(page, 'Show controls');
-    await page.getByRole('button', { name, exact: true }).click({ timeout: 3000 });
+    await getButton(page, 'Show controls').click();
+    await getButton(page, name).click({ timeout: 3000 });
   }).toPass();
 }

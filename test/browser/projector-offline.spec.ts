@@ -1,8 +1,8 @@
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { goOffline } from '../support/offline';
 import { expect } from './fixtures';
+import { getButton } from './locators';
 import {
-  clickButton,
   clickStageControl,
   getLyrics,
   getStatus,
@@ -33,8 +33,8 @@ test('a display catches up untouched after the server is killed and restarted', 
   await stack.killServer();
   try {
     await expect(getStatus(display, 'Reconnecting')).toBeVisible();
-    await clickButton(page, 'Next slide');
-    await clickButton(page, 'Next slide');
+    await getButton(page, 'Next slide').click();
+    await getButton(page, 'Next slide').click();
     await expect(getLyrics(page)).toContainText(VERSE_2_TEXT);
     await expect(getLyrics(display)).toContainText(VERSE_1_TEXT);
   } finally {
@@ -64,7 +64,7 @@ test('a display follows on plain HTTP, outside a secure context', async ({
   try {
     const display = await browser.newPage();
     await display.goto(`${stack.url.replace('127.0.0.1', 'church.test')}/display/${code}`);
-    await clickButton(page, 'Next slide');
+    await getButton(page, 'Next slide').click();
     await expect(getLyrics(display)).toContainText(CHORUS_TEXT);
     expect(await display.evaluate(() => window.isSecureContext)).toBe(false);
   } finally {
@@ -89,7 +89,7 @@ test.describe('a guest with no connection', () => {
 
   test('presents to a second window', async ({ page }) => {
     const secondWindow = await openSecondWindow(page);
-    await clickButton(page, 'Next slide');
+    await getButton(page, 'Next slide').click();
     await expect(getLyrics(secondWindow)).toContainText(CHORUS_TEXT);
   });
 
@@ -100,9 +100,9 @@ test.describe('a guest with no connection', () => {
   });
 
   test('presents in full screen on the same device', async ({ page }) => {
-    await clickButton(page, 'Full screen');
+    await getButton(page, 'Full screen').click();
     await page.waitForFunction(() => document.fullscreenElement !== null);
-    await clickButton(page, 'Next slide');
+    await getButton(page, 'Next slide').click();
     await expect(getLyrics(page)).toContainText(CHORUS_TEXT);
     await clickStageControl(page, 'Exit full screen');
     await expect(page.getByRole('button', { name: 'Chorus', pressed: true })).toBeVisible();

@@ -1,8 +1,9 @@
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { createTestEmail } from '../support/sign-in';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { completeSignInForm } from './sign-in';
-import { closeSheet, getButton } from './song-support';
+import { closeSheet } from './user-actions';
 
 const [SONG_IN_G, SONG_IN_D] = SAMPLE_SONGS;
 

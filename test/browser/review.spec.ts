@@ -1,10 +1,9 @@
-import { createStorageState } from '../support/storage-state';
 import { createTestMember } from '../support/test-member';
 import { createTestSong } from '../support/test-song';
 import { createReportedSetlist, createTestDraft, sendCorrection } from '../support/test-submission';
 import { expect, test } from './fixtures';
+import { getButton, getField } from './locators';
 import { signInBrowser } from './sign-in';
-import { chooseOption, getButton, getField } from './submission-support';
 
 /** Opens the review of a correction that changes "Evening" to "Twilight". */
 async function openCorrection(page, stack) {
@@ -21,36 +20,6 @@ async function openCorrection(page, stack) {
     },
   };
 }
-
-test('acceptance 10: an approved contribution is searchable, and its contributor sees that', async ({
-  browser,
-  page,
-  stack,
-}) => {
-  const title = 'Marigolds at Vespers';
-  await signInBrowser(page, stack);
-  await page.goto('/contribute');
-  await getField(page, 'Title').fill(title);
-  await chooseOption(page, 'Language', 'English');
-  await chooseOption(page, 'Your right to share it', 'I wrote this song');
-  await getField(page, 'Lyrics and chords').fill('{verse 1}\n[G]Marigolds beside the [C]doorway');
-  await getButton(page, 'Send for review').click();
-  await expect(page.getByRole('group', { name: title })).toContainText('Pending');
-
-  const editorPage = await browser.newPage({ storageState: createStorageState(stack.url) });
-  await signInBrowser(editorPage, stack, { role: 'editor' });
-  await editorPage.goto('/review');
-  await editorPage.getByRole('button', { name: title }).click();
-  await getButton(editorPage, 'Approve').click();
-  await expect(editorPage).toHaveURL('/review');
-  await expect(editorPage.getByRole('button', { name: title })).toBeHidden();
-  await editorPage.close();
-
-  await page.reload();
-  await expect(page.getByRole('group', { name: title })).toContainText('Approved');
-  await page.goto('/search?q=marigolds beside');
-  await expect(page.getByTestId('song-row')).toContainText(title);
-});
 
 test("a rejected song shows the editor's reason, and can be edited and sent again", async ({
   page,

@@ -1,7 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
+import { getButton } from './locators';
 import { signInBrowser } from './sign-in';
-import { getButton } from './song-support';
 
 export const SONGS = SAMPLE_SONGS.slice(0, 3);
 
@@ -33,12 +33,4 @@ export async function addSong(page: Page, title: string) {
 export async function expectItemOrder(page: Page, songs: { title: string }[]) {
   const titlePatterns = songs.map(({ title }) => new RegExp(title));
   await expect(page.getByTestId('setlist-item')).toHaveText(titlePatterns);
-}
-
-export async function swipeLeft(page: Page, row: Locator) {
-  await row.hover();
-  const { x, y, height } = await row.boundingBox();
-  await page.mouse.down();
-  await page.mouse.move(x, y + height / 2, { steps: 12 });
-  await page.mouse.up();
 }

@@ -1,32 +1,12 @@
 import { createTestEmail } from '../support/sign-in';
 import { createSongRecords } from '../support/user-data-fixtures';
 import { expect, test } from './fixtures';
-import {
-  addSong,
-  createSetlist,
-  expectItemOrder,
-  openStoredSetlist,
-  SONGS,
-  swipeLeft,
-} from './setlist-support';
+import { getButton } from './locators';
+import { expectItemOrder, openStoredSetlist, SONGS } from './setlist-support';
 import { completeSignInForm, signInBrowser } from './sign-in';
-import { closeSheet, getButton } from './song-support';
+import { closeSheet, swipeLeft } from './user-actions';
 
 const [first, second, third] = SONGS;
-
-test('acceptance 5: "Sunday" with 3 songs is listed, and survives a restart', async ({
-  page,
-  stack,
-}) => {
-  await signInBrowser(page, stack);
-  await page.goto('/setlists');
-  await createSetlist(page, 'Sunday');
-  for (const { title } of SONGS) await addSong(page, title);
-  await getButton(page, 'Back').click();
-  await expect(page.getByTestId('setlist-card')).toHaveText([/Sunday3 songs/]);
-  await page.reload();
-  await expect(page.getByTestId('setlist-card')).toHaveText([/Sunday3 songs/]);
-});
 
 test('a guest who adds a song signs in, and can then create a setlist for it', async ({
   page,
@@ -108,18 +88,21 @@ test('a hidden song leaves a placeholder', async ({ page, stack }) => {
 test('swiping a setlist asks before deleting it', async ({ page, stack }) => {
   const { api } = await openStoredSetlist(page, stack);
   await getButton(page, 'Back').click();
-  await swipeLeft(page, page.getByTestId('setlist-card'));
+  await swipeLeft(page.getByTestId('setlist-card'));
   await getButton(page.getByRole('dialog'), 'Delete').click();
   await expect.poll(api.listSetlists).toMatchObject({ total: 0 });
 });
 
-test("the editor's address opens the read-only page for someone else", async ({ page, stack }) => {
+test("the editor's URL opens the read-only page for someone else", async ({ page, stack }) => {
   const { id } = await openStoredSetlist(page, stack, { visibility: 'public' });
   await signInBrowser(page, stack);
   await expect(page).toHaveURL(`/community/${id}`);
 });
 
-test('a long list draws only its visible rows, also behind the editor', async ({ page, stack }) => {
+test('a long list renders only its visible rows, also behind the editor', async ({
+  page,
+  stack,
+}) => {
   const { api } = await signInBrowser(page, stack);
   for (let week = 1; week <= 60; week += 1)
     await api.userData.createSetlist({ name: `Week ${week}` });

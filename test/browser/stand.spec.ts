@@ -1,7 +1,8 @@
 import { createTestSong } from '../support/test-song';
 import { expect, test } from './fixtures';
+import { getButton } from './locators';
 import { signInBrowser } from './sign-in';
-import { createVerses, getButton, openNewSong } from './song-support';
+import { createVerses, openNewSong } from './song-support';
 
 function getVerse(page, number) {
   return page.getByRole('heading', { name: `Verse ${number}`, exact: true });

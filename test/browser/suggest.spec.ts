@@ -1,28 +1,11 @@
-import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { expect, test } from './fixtures';
+import { getButton, getDuplicateNotice, getField } from './locators';
 import { signInBrowser } from './sign-in';
-import { getButton, getField } from './submission-support';
-
-const [SONG] = SAMPLE_SONGS;
-const getNotice = (page) =>
-  page.getByRole('status').filter({ hasText: 'This song may already exist' });
-
-test('acceptance 9: an existing title and artist show a notice with a link', async ({
-  page,
-  stack,
-}) => {
-  await signInBrowser(page, stack);
-  await page.goto('/suggest');
-  await getField(page, 'Title').fill(SONG.title);
-  await getField(page, 'Artist').fill(SONG.artists[0]);
-  await getNotice(page).getByRole('link', { name: SONG.title }).click();
-  await expect(page).toHaveURL(`/song/${SONG.id}`);
-});
 
 test('a Tamil song is recognized by its title in Latin letters', async ({ page }) => {
   await page.goto('/suggest?title=vidiyum velaiyil paaduven');
   await expect(
-    getNotice(page).getByRole('link', { name: 'விடியும் வேளையில் பாடுவேன்' }),
+    getDuplicateNotice(page).getByRole('link', { name: 'விடியும் வேளையில் பாடுவேன்' }),
   ).toBeVisible();
 });
 

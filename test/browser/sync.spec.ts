@@ -1,6 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { goOffline } from '../support/offline';
 import { createStorageState } from '../support/storage-state';
+import { waitForCachedSong } from './browser-storage';
 import { test as base, expect } from './fixtures';
+import { getButton } from './locators';
 import {
   addSong,
   createSetlist,
@@ -9,9 +12,8 @@ import {
   SONGS,
 } from './setlist-support';
 import { signInBrowser, submitEmailedCode } from './sign-in';
-import { closeSheet, getButton } from './song-support';
+import { closeSheet } from './user-actions';
 
-const DAY_MS = 86_400_000;
 const [first, second] = SONGS;
 
 const test = base.extend({
@@ -36,7 +38,7 @@ test('a device that was idle for 60 days only downloads', async ({ page, stack }
     name: 'Easter',
     items: [{ songId: second.id }],
   });
-  await page.clock.setSystemTime(Date.now() + 60 * DAY_MS);
+  await page.clock.setSystemTime(Date.now() + 60 * millisecondsInDay);
   await page.goto('/setlists');
   await expect(page.getByTestId('setlist-card')).toHaveText([/Easter1 song/]);
   await expect(getButton(page, 'Everything is synced')).toBeVisible();
@@ -54,6 +56,7 @@ test('a song added offline and a later rename on another device both survive', a
   await api.addFavorite(second.id);
   await page.goto('/favorites');
   await expect(page.getByTestId('song-row')).toBeVisible();
+  for (const song of [first, second]) await waitForCachedSong(page, song.id);
   await goOffline(page);
   await page.goto(`/setlist/${id}`);
   await addSong(page, second.title);

@@ -5,8 +5,9 @@ import { signInBrowser } from './sign-in';
 
 const songId = SAMPLE_SONGS[0].id;
 
+/** Home's song of the day and seasonal tiles depend on the date. */
+const HOME_DATE = new Date(2026, 11, 1, 12);
 const STATIC_PATHS = [
-  '/',
   '/browse',
   '/community',
   `/contribute?song=${songId}&mode=chords`,
@@ -60,12 +61,12 @@ async function prepareSheetOpeners(api, strings) {
   };
 }
 
-/** Opens each screen, sheet and dialog, and expects `findFaults` to return an empty list for it. */
-export async function checkEveryScreen({ page, stack, strings, findFaults }) {
-  async function expectNoFaults(selector, label) {
+/** Opens each screen, sheet and dialog, and expects `findViolations` to return an empty list for it. */
+export async function checkEveryScreen({ page, stack, strings, findViolations }) {
+  async function expectNoViolations(selector, label) {
     await expect(page.locator('[role=progressbar]:not([aria-valuenow])')).toHaveCount(0);
     await page.evaluate(() => document.fonts.ready);
-    expect.soft(await findFaults(selector), label).toEqual([]);
+    expect.soft(await findViolations(selector), label).toEqual([]);
   }
 
   async function checkScreen(path, openerNames = []) {
@@ -73,11 +74,11 @@ export async function checkEveryScreen({ page, stack, strings, findFaults }) {
     await expect(
       page.getByRole('heading').or(page.getByTestId('slide-lyrics')).first(),
     ).toBeVisible();
-    await expectNoFaults('html', path);
+    await expectNoViolations('html', path);
     for (const name of openerNames) {
       await page.getByRole('button', { name }).first().click();
       await expect(page.getByRole('dialog')).toBeVisible();
-      await expectNoFaults('[role=dialog]', `${path}: ${name}`);
+      await expectNoViolations('[role=dialog]', `${path}: ${name}`);
       await page.keyboard.press('Escape');
       await expect(page.getByRole('dialog')).toBeHidden();
     }
@@ -92,4 +93,6 @@ export async function checkEveryScreen({ page, stack, strings, findFaults }) {
   const code = await page.getByText(/^[2-9A-Z]{6}$/).innerText();
   await checkScreen(`/band/${code}`);
   await checkScreen(`/display/${code}`);
+  await page.clock.setFixedTime(HOME_DATE);
+  await checkScreen('/');
 }
