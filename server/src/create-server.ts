@@ -1,13 +1,13 @@
 import { createServer as createHttpServer, type Server as HttpServer } from 'node:http';
 import cors from 'cors';
-import express, { type Express, type RequestHandler } from 'express';
+import express, { type Express } from 'express';
 import { createApiRouter } from './api-router';
 import type { ServerDependencies } from './dependencies';
 import { createErrorHandler } from './http/error-handler';
 import { createRequestLog } from './http/request-log';
 import { createRequestRateLimit } from './http/request-rate-limit';
 import { createResponseCompression } from './http/response-compression';
-import { createSecurityHeaders } from './http/security-headers';
+import { createPageHeaders, setApiHeaders } from './http/security-headers';
 import { createWebAppRouter } from './http/web-app';
 import { scheduleCleanup } from './operations/expired-rows';
 import { attachProjectorServer } from './projector/projector-server';
@@ -38,18 +38,19 @@ function createApp(dependencies: ServerDependencies): Express {
   app.set('trust proxy', settings.trustedProxyCount);
   // API responses are not cached, and static files get their ETag from their own middleware.
   app.disable('etag');
-  app.use(createSecurityHeaders(settings.publicUrl));
+  app.disable('x-powered-by');
   app.use(
     '/api',
     createRequestLog(logger),
+    setApiHeaders,
     // Any origin may call the API, because credentials are bearer tokens and never cookies.
     cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS }),
     createRequestRateLimit(settings.requestsPerMinute),
-    disableCaching,
     createResponseCompression(),
     express.json({ limit: MAX_JSON_BODY_SIZE, type: JSON_BODY_TYPES }),
     createApiRouter(dependencies),
   );
+  app.use(createPageHeaders(settings.publicUrl));
   if (settings.webDirectory) app.use(createWebAppRouter(settings.webDirectory));
   app.use(createErrorHandler(logger));
   return app;

@@ -94,6 +94,16 @@ test.each([
   );
 });
 
+test('API responses are not cached, sniffed or framed', async () => {
+  const { url } = await startServer();
+  const { headers } = await fetch(`${url}/api/songs`);
+  expect(Object.fromEntries(headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    'content-security-policy': expect.stringContaining("frame-ancestors 'none'"),
+  });
+});
+
 test('the address of a song serves the app, revalidated on every load', async () => {
   const { url } = await startServer({ webDirectory });
   const response = await fetch(`${url}/song/some-id`);

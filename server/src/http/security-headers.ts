@@ -1,7 +1,15 @@
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
-export function createSecurityHeaders(publicUrl: string): RequestHandler {
+/** JSON is never rendered, so it needs few of a page's headers. A route can allow caching again. */
+export const setApiHeaders: RequestHandler = (_request, response, next) => {
+  response.setHeader('Cache-Control', 'no-store');
+  response.setHeader('Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'");
+  response.setHeader('X-Content-Type-Options', 'nosniff');
+  next();
+};
+
+export function createPageHeaders(publicUrl: string): RequestHandler {
   // A display on a church's LAN can use plain HTTP, where upgrading requests would break the page.
   const isHttps = publicUrl.startsWith('https:');
   return helmet({
