@@ -26,12 +26,6 @@ interface StutiServer {
   close(): Promise<void>;
 }
 
-// A cached response would outlive a sign-out, a revoked link or an unpublished setlist.
-const disableCaching: RequestHandler = (_request, response, next) => {
-  response.setHeader('Cache-Control', 'no-store');
-  next();
-};
-
 function createApp(dependencies: ServerDependencies): Express {
   const { logger, settings } = dependencies;
   const app = express();

@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
-/** JSON is never rendered, so it needs few of a page's headers. A route can allow caching again. */
+/** JSON is never rendered, so it needs few of a page's headers. */
 export const setApiHeaders: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   response.setHeader('Content-Security-Policy', "default-src 'none'; frame-ancestors 'none'");
