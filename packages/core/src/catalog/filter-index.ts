@@ -16,6 +16,7 @@ export type FilterableSong = Pick<
 export type FilterSnapshot = [name: FilterName, value: string, slots: number[]][];
 
 const NO_SLOTS = new TypedFastBitSet();
+const MAX_CACHED_LISTING_COUNT = 200;
 
 function getSongValues(song: FilterableSong): Record<FilterName, (string | number | null)[]> {
   return {
@@ -55,6 +56,8 @@ export class FilterIndex {
   private readonly slotSets = new Map(
     FILTER_NAMES.map((name) => [name, new Map<string, TypedFastBitSet>()]),
   );
+  /** Counting takes time in proportion to the catalog, and most callers use the same filters. */
+  private readonly cachedListings = new Map<string, FacetListing>();
 
   constructor(snapshot: FilterSnapshot = []) {
     for (const [name, value, slots] of snapshot) {
@@ -64,6 +67,7 @@ export class FilterIndex {
 
   /** Null clears the slot. */
   setSong(slot: number, song: FilterableSong | null): void {
+    this.cachedListings.clear();
     if (this.allSlots.has(slot)) {
       this.allSlots.remove(slot);
       this.slotSets.forEach((sets) => sets.forEach((slots) => slots.remove(slot)));
@@ -84,22 +88,14 @@ export class FilterIndex {
     }, this.allSlots);
   }
 
+  /** The caller must not change the result. */
   getFacets(filters: SongFilters): FacetListing {
-    // A song has one language, key and time, so their counts show what switching would give.
-    const countAlternatives = (name: FilterName): ValueCount[] =>
-      this.countValues(name, { ...filters, [name]: undefined });
-    const facetCounts = this.countValues('facet', filters);
-    const items = FACETS.flatMap((facet) => {
-      const count = facetCounts.find(({ value }) => value === facet.slug);
-      return count ? { ...facet, songCount: count.songCount } : [];
-    });
-    return {
-      ...createSinglePage(items),
-      keys: countAlternatives('key'),
-      timeSignatures: countAlternatives('time'),
-      books: countAlternatives('book'),
-      languages: countAlternatives('lang'),
-    };
+    const cacheKey = JSON.stringify(listConditions(filters));
+    if (!this.cachedListings.has(cacheKey)) {
+      if (this.cachedListings.size >= MAX_CACHED_LISTING_COUNT) this.cachedListings.clear();
+      this.cachedListings.set(cacheKey, this.countFacets(filters));
+    }
+    return this.cachedListings.get(cacheKey)!;
   }
 
   serialize(): FilterSnapshot {
@@ -121,6 +117,24 @@ export class FilterIndex {
     if (!sets.has(value)) sets.set(value, new TypedFastBitSet());
     sets.get(value)!.add(slot);
     this.allSlots.add(slot);
+  }
+
+  private countFacets(filters: SongFilters): FacetListing {
+    // A song has one language, key and time, so their counts show what switching would give.
+    const countAlternatives = (name: FilterName): ValueCount[] =>
+      this.countValues(name, { ...filters, [name]: undefined });
+    const facetCounts = this.countValues('facet', filters);
+    const items = FACETS.flatMap((facet) => {
+      const count = facetCounts.find(({ value }) => value === facet.slug);
+      return count ? { ...facet, songCount: count.songCount } : [];
+    });
+    return {
+      ...createSinglePage(items),
+      keys: countAlternatives('key'),
+      timeSignatures: countAlternatives('time'),
+      books: countAlternatives('book'),
+      languages: countAlternatives('lang'),
+    };
   }
 
   /** Lists the values that have songs, the most frequent first. */
