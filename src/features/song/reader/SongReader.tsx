@@ -1,6 +1,6 @@
 import { getReadingOrder } from '@stuti/core/chart/section-order';
 import type { Song } from '@stuti/types';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { useLayout } from '@/theme/useLayout';
@@ -27,7 +27,8 @@ interface SongReaderProps {
   position: SetlistPosition | null;
 }
 
-export function SongReader({
+// Memoized, because the router renders a new screen a second time before it is painted.
+export const SongReader = memo(function SongReader({
   song,
   requestedId,
   linkKey,
@@ -96,4 +97,4 @@ export function SongReader({
       )}
     </Screen>
   );
-}
+});
