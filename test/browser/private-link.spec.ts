@@ -4,6 +4,8 @@ import { createTestMember } from '../support/test-member';
 import { expect, test } from './fixtures';
 import { getButton } from './locators';
 import { hasPoppler, interceptPrinting, readPageTexts } from './pdf-support';
+import { getLyrics, readSessionCode } from './projector-fixtures';
+import { signInBrowser } from './sign-in';
 
 const [FIRST_SONG, SECOND_SONG] = SAMPLE_SONGS;
 const SETLIST_INPUT = {
@@ -96,6 +98,49 @@ test("a captive portal's 404 does not remove a saved link", async ({ page }) => 
   await page.reload();
   await expect(getButton(page, 'Try again')).toBeVisible();
   await expect(page.getByRole('button', { name: FIRST_SONG.title })).toBeVisible();
+});
+
+test.describe('presenting from a link', () => {
+  const FIRST_CHORUS_LINE = 'I have all I need';
+  const SECOND_SONG_LINE = 'Lanterns burn low';
+  const showSecondSong = (page) => page.getByRole('radio', { name: SECOND_SONG.title }).click();
+
+  test('a guest presents the whole setlist with no connection', async ({ page }) => {
+    await saveLink(page);
+    await goOffline(page);
+    await page.reload();
+    await getButton(page, 'Present').click();
+    await expect(getLyrics(page)).toContainText(FIRST_CHORUS_LINE);
+    await showSecondSong(page);
+    await expect(getLyrics(page)).toContainText(SECOND_SONG_LINE);
+  });
+
+  test('the presentation goes on after the link is turned off', async ({ page }) => {
+    await page.clock.install();
+    await page.goto(linkPath);
+    await getButton(page, 'Present').click();
+    await expect(getLyrics(page)).toContainText(FIRST_CHORUS_LINE);
+    await api.community.revokeLink(setlistId);
+    await expect(async () => {
+      const refusal = page.waitForResponse((reply) => reply.status() === 404, { timeout: 2000 });
+      await page.clock.fastForward('00:20');
+      await (await refusal).finished();
+    }).toPass();
+    await showSecondSong(page);
+    await expect(getLyrics(page)).toContainText(SECOND_SONG_LINE);
+  });
+
+  test('a member resumes the session from Home', async ({ page, stack }) => {
+    await signInBrowser(page, stack);
+    await page.goto(linkPath);
+    await getButton(page, 'Present').click();
+    await readSessionCode(page);
+    await showSecondSong(page);
+    await expect(getLyrics(page)).toContainText(SECOND_SONG_LINE);
+    await page.goto('/');
+    await getButton(page, 'Resume').click();
+    await expect(getLyrics(page)).toContainText(SECOND_SONG_LINE);
+  });
 });
 
 test("a link prints each song in the set's key", async ({ page }, testInfo) => {

@@ -36,6 +36,16 @@ export interface SharedSetlist extends SetlistHeading {
   items: SharedSetlistItem[];
 }
 
+/** Route parameters that name a setlist. One of them is set. */
+export type SetlistSource = {
+  /** The id of one of the user's own setlists. */
+  setlist?: string;
+  /** The id of a public setlist. */
+  community?: string;
+  /** The token of a private link. */
+  link?: string;
+};
+
 export interface SetlistLink {
   /** Null when the setlist has no private link. */
   token: string | null;

@@ -1,4 +1,4 @@
-import type { SharedSetlist } from '@stuti/types';
+import type { SetlistSource, SharedSetlist } from '@stuti/types';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
@@ -12,8 +12,7 @@ import { useServices } from '@/services/services';
 /** A band keeps the page open at rehearsal, while the leader changes keys. */
 const REFRESH_INTERVAL_MS = 20_000;
 
-/** The id of a public setlist, or the token of a private link. The song route takes the same names. */
-export type SharedSetlistParams = { community?: string; link?: string };
+export type SharedSetlistParams = Pick<SetlistSource, 'community' | 'link'>;
 
 export interface SharedSetlistQuery extends QueryStatus {
   /** Null when the setlist is gone or no longer shared. */

@@ -20,12 +20,13 @@ function ServiceRow({ setlist }: ServiceRowProps): ReactElement {
   const { t } = useTranslation('home');
   const summary = useSetlistSummary(setlist);
   const { id, name, items, token } = setlist;
-  const presentButton = !token && items.length > 0 && (
+  const source = token ? { link: token } : { setlist: id };
+  const presentButton = items.length > 0 && (
     <IconButton
       icon="play-arrow"
       variant="filled"
       label={t('present', { name })}
-      onPress={() => router.push({ pathname: '/present', params: { setlist: id } })}
+      onPress={() => router.push({ pathname: '/present', params: source })}
       className="mr-1"
     />
   );

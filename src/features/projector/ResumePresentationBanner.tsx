@@ -11,10 +11,8 @@ export function ResumePresentationBanner(): ReactElement | null {
   const record = usePresenterRecord();
   if (!record?.session) return null;
 
-  const { setlistId, entries } = record.presentation;
-  const params = setlistId
-    ? { setlist: setlistId }
-    : { song: entries[0].songId, key: entries[0].key ?? '' };
+  const { source, entries } = record.presentation;
+  const params = source ?? { song: entries[0].songId, key: entries[0].key ?? '' };
   return (
     <Banner
       icon="cast-connected"

@@ -1,4 +1,4 @@
-import type { Setlist } from '@stuti/types';
+import type { Setlist, SetlistSource } from '@stuti/types';
 import type { SlideStyle } from '../slides/slide-deck';
 
 /** One song of the running order. */
@@ -25,6 +25,8 @@ export interface Position {
 export interface PresentationPlan {
   id: string;
   setlistId: string | null;
+  /** How to load the setlist again when the presentation resumes. It stays on this device. */
+  source: SetlistSource | null;
   entries: PresentationEntry[];
 }
 
@@ -40,10 +42,13 @@ export function createStartPosition(entryId: string): Position {
 
 export function createSongPlan(songId: string, key: string | null): PresentationPlan {
   const entry = { id: songId, itemId: null, songId, key, order: [] };
-  return { id: songId, setlistId: null, entries: [entry] };
+  return { id: songId, setlistId: null, source: null, entries: [entry] };
 }
 
-export function createSetlistPlan(setlist: Setlist): PresentationPlan {
+export function createSetlistPlan(
+  setlist: Pick<Setlist, 'id' | 'items'>,
+  source: SetlistSource,
+): PresentationPlan {
   const entries = setlist.items.map(({ id, songId, keyOverride, order }) => ({
     id,
     itemId: id,
@@ -51,7 +56,7 @@ export function createSetlistPlan(setlist: Setlist): PresentationPlan {
     key: keyOverride,
     order,
   }));
-  return { id: setlist.id, setlistId: setlist.id, entries };
+  return { id: setlist.id, setlistId: setlist.id, source, entries };
 }
 
 /** `plan` must have an entry. */
@@ -76,7 +81,7 @@ export function applyPlan(presentation: Presentation, plan: PresentationPlan): P
       insertionIndex += 1;
     }
   }
-  return { ...presentation, entries };
+  return { ...presentation, source: plan.source, entries };
 }
 
 /** Inserts a song after the current one. The setlist itself is not changed. */

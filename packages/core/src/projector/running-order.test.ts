@@ -23,13 +23,16 @@ const SONGS = new Map([
 
 function createPlan(...items) {
   const defaults = { keyOverride: null, order: [], note: '' };
-  return createSetlistPlan({
-    id: 'setlist',
-    items: items.map((item) => ({
-      ...defaults,
-      ...(typeof item === 'string' ? { id: item, songId: item } : item),
-    })),
-  });
+  return createSetlistPlan(
+    {
+      id: 'setlist',
+      items: items.map((item) => ({
+        ...defaults,
+        ...(typeof item === 'string' ? { id: item, songId: item } : item),
+      })),
+    },
+    { setlist: 'setlist' },
+  );
 }
 
 const startSetlist = (...items) =>

@@ -19,8 +19,8 @@ interface SongToolbarProps {
 export function SongToolbar({ reading, position, onOpenSheet }: SongToolbarProps): ReactElement {
   const { t } = useTranslation('song');
   const { song, display } = reading;
-  const presenterParams = position?.isOwnSetlist
-    ? { setlist: position.setlist.id, item: position.item.id }
+  const presenterParams = position
+    ? { ...position.source, item: position.item.id }
     : { song: song.id, key: display?.soundingKey };
   const presentAction = {
     icon: 'slideshow',

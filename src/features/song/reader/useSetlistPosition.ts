@@ -1,25 +1,24 @@
-import type { Setlist, SetlistItem } from '@stuti/types';
+import type { Setlist, SetlistItem, SetlistSource } from '@stuti/types';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useSharedSetlist, type SharedSetlistParams } from '@/features/community/useSharedSetlist';
-import { useSetlist } from '@/services/sync/useSetlists';
+import { useSourceSetlist } from '@/features/setlists/useSourceSetlist';
 
 export type Direction = 1 | -1;
 
-/** `setlist` is the id of one of the user's own setlists, and `item` the id of an item. */
-export type SetlistParams = SharedSetlistParams & { setlist?: string; item?: string };
+/** `item` is the id of one of the setlist's items. */
+export type SetlistParams = SetlistSource & { item?: string };
 
 export interface SetlistPosition {
   setlist: Pick<Setlist, 'id' | 'name' | 'items'>;
   setlistHref: string;
-  isOwnSetlist: boolean;
+  source: SetlistSource;
   item: SetlistItem;
   index: number;
   /** Does nothing at either end of the setlist. */
   openAdjacentSong: (direction: Direction) => void;
 }
 
-function getSetlistHref({ link, community, setlist }: SetlistParams): string {
+function getSetlistHref({ link, community, setlist }: SetlistSource): string {
   if (link) return `/shared/${link}`;
   return community ? `/community/${community}` : `/setlist/${setlist}`;
 }
@@ -29,18 +28,15 @@ export function useSetlistPosition(params: SetlistParams): {
   position: SetlistPosition | null;
   isLoading: boolean;
 } {
-  const { setlist: ownSetlist, isLoaded } = useSetlist(params.setlist);
-  const { data: sharedSetlist, error } = useSharedSetlist(params);
-  const setlistHref = getSetlistHref(params);
+  const { setlist, source, isLoading } = useSourceSetlist(params);
 
   const position = useMemo(() => {
-    const setlist = ownSetlist ?? sharedSetlist;
     const index = setlist?.items.findIndex(({ id }) => id === params.item) ?? -1;
     if (!setlist || index === -1) return null;
     return {
       setlist,
-      setlistHref,
-      isOwnSetlist: setlist === ownSetlist,
+      setlistHref: getSetlistHref(source),
+      source,
       item: setlist.items[index],
       index,
       openAdjacentSong(direction: Direction): void {
@@ -48,11 +44,7 @@ export function useSetlistPosition(params: SetlistParams): {
         if (item) router.setParams({ id: item.songId, item: item.id });
       },
     };
-  }, [ownSetlist, sharedSetlist, setlistHref, params.item]);
+  }, [setlist, source, params.item]);
 
-  const isLoading =
-    params.link || params.community
-      ? sharedSetlist === undefined && !error
-      : params.setlist !== undefined && !isLoaded;
-  return { position, isLoading };
+  return { position, isLoading: isLoading && params.item !== undefined };
 }
