@@ -22,6 +22,7 @@ interface MemoryCode {
 interface AccountTables {
   codesByEmail: Map<string, MemoryCode[]>;
   accessTokensByRefreshToken: Map<string, string>;
+  deletedUserIds: Set<string>;
 }
 
 async function exportUserData(context: MemoryContext): Promise<object> {
@@ -40,12 +41,17 @@ const SUBJECT_EXPORTERS: ((context: MemoryContext) => Promise<object>)[] = [
 ];
 
 function createAccountTables(): AccountTables {
-  return { codesByEmail: new Map(), accessTokensByRefreshToken: new Map() };
+  return {
+    codesByEmail: new Map(),
+    accessTokensByRefreshToken: new Map(),
+    deletedUserIds: new Set(),
+  };
 }
 
 export function createMemoryAccountApi(context: MemoryContext): AccountApi {
   const { database, requireMember } = context;
-  const { codesByEmail, accessTokensByRefreshToken } = database.getTables(createAccountTables);
+  const { codesByEmail, accessTokensByRefreshToken, deletedUserIds } =
+    database.getTables(createAccountTables);
 
   function consumeCode(email: string, code: string): boolean {
     const codes = codesByEmail.get(email) ?? [];
@@ -79,7 +85,9 @@ export function createMemoryAccountApi(context: MemoryContext): AccountApi {
 
     async refreshSession(refreshToken) {
       const accessToken = accessTokensByRefreshToken.get(refreshToken) ?? '';
-      const user = database.users.get(database.userIdsByAccessToken.get(accessToken) ?? '');
+      const userId = database.userIdsByAccessToken.get(accessToken) ?? '';
+      if (deletedUserIds.has(userId)) throw createApiError('account_deleted');
+      const user = database.users.get(userId);
       if (!user) throw createApiError('unauthorized');
       return issueTokens(user, accessToken);
     },
@@ -112,6 +120,7 @@ export function createMemoryAccountApi(context: MemoryContext): AccountApi {
     async deleteAccount() {
       const user = await requireMember();
       database.users.delete(user.id);
+      deletedUserIds.add(user.id);
       for (const listener of database.userDeletionListeners) listener(user.id);
     },
   };

@@ -32,3 +32,10 @@ CREATE TABLE auth_sessions (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX auth_sessions_user_id_index ON auth_sessions (user_id);
+
+-- Tells the other devices of a deleted account to erase their copy. A user's id is random, so its
+-- hash reveals nothing about the person.
+CREATE TABLE account_tombstones (
+  user_id_hash bytea PRIMARY KEY,
+  expires_at timestamptz NOT NULL
+);

@@ -101,6 +101,23 @@ test('deleting the account removes the email and refuses its tokens', async ({ p
   await expect(api.account.getUser()).rejects.toMatchObject({ status: 401 });
 });
 
+test('a deletion on another device leaves nothing of the member in the browser', async ({
+  page,
+  stack,
+}) => {
+  const { api, user } = await signInBrowser(page, stack);
+  const setlist = await api.userData.createSetlist({ name: 'Wedding rehearsal' });
+  await page.goto('/account');
+  await expect.poll(() => readBrowserStorage(page)).toContain(setlist.name);
+  await api.account.deleteAccount();
+  await page.reload();
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await expect(page.getByText(GUEST_NOTICE)).toBeVisible();
+  expect(await readBrowserStorage(page)).not.toMatch(
+    new RegExp([user.id, user.email, setlist.name].join('|')),
+  );
+});
+
 test("a guest erases the device's data and is welcomed again", async ({ page }) => {
   const query = 'a private search';
   await page.goto('/search');

@@ -170,6 +170,16 @@ describeContract('accounts', (getBackend) => {
     await expect(api.account.getUser()).rejects.toMatchObject(UNAUTHORIZED);
   });
 
+  test("a refresh on another device reports the account's deletion", async () => {
+    const { api, user } = await getBackend().signIn();
+    const { refreshToken } = await startSession(user.email);
+    await api.account.deleteAccount();
+    await expect(getGuestAccount().refreshSession(refreshToken)).rejects.toMatchObject({
+      status: 401,
+      code: 'account_deleted',
+    });
+  });
+
   test('signing in after deletion creates a new account', async () => {
     const { api, user } = await getBackend().signIn();
     await api.account.deleteAccount();

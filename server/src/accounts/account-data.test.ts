@@ -4,6 +4,7 @@ import { findTablesContaining } from '../../../test/support/database-scan';
 import { createTestMember } from '../../../test/support/test-member';
 import { startTestServer, type TestServer } from '../../../test/support/test-server';
 import { createTestSong } from '../../../test/support/test-song';
+import { deleteExpiredRows } from '../operations/expired-rows';
 
 /** The export's list for each table that references a user. Null: sync bookkeeping only. */
 const EXPORT_LISTS_BY_TABLE = {
@@ -90,6 +91,18 @@ test("deletion revokes both tokens of the member's other devices", async () => {
   await phone.api.account.deleteAccount();
   await expect(api.account.getUser()).rejects.toMatchObject({ status: 401 });
   await expect(api.account.refreshSession(refreshToken)).rejects.toMatchObject({ status: 401 });
+});
+
+test('the cleanup removes the record of a deletion after 180 days', async () => {
+  const { api, refreshToken } = await createTestMember(server);
+  await api.account.deleteAccount();
+  await server.database.query(
+    "UPDATE account_tombstones SET expires_at = expires_at - interval '180 days'",
+  );
+  await deleteExpiredRows(server.database);
+  await expect(api.account.refreshSession(refreshToken)).rejects.toMatchObject({
+    code: 'unauthorized',
+  });
 });
 
 test("deletion leaves other members' copies of a setlist", async () => {

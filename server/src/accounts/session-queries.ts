@@ -3,7 +3,7 @@ import type { Queryable } from '../database/pool';
 import type { RefreshClaims } from './tokens';
 
 /** Each refresh restarts this interval. */
-const SESSION_IDLE_LIFETIME = '180 days';
+export const SESSION_IDLE_LIFETIME = '180 days';
 
 export interface Caller {
   userId: string;

@@ -3,7 +3,7 @@ import type { Queryable } from '../database/pool';
 import { createHttpError } from '../http/http-error';
 import { deleteSession, insertSession, recordRefresh } from './session-queries';
 import { createTokenSigner } from './tokens';
-import { findUser } from './user-queries';
+import { findUser, isUserDeleted } from './user-queries';
 
 const FIRST_GENERATION = 1;
 
@@ -18,7 +18,8 @@ export function createSessionService(database: Queryable, tokenSecret: string): 
   return {
     async startSession(user) {
       const sessionId = await insertSession(database, user.id);
-      return { ...(await signer.signTokens(sessionId, FIRST_GENERATION)), user };
+      const claims = { sessionId, userId: user.id, generation: FIRST_GENERATION };
+      return { ...(await signer.signTokens(claims)), user };
     },
 
     async refreshSession(refreshToken) {
@@ -29,9 +30,13 @@ export function createSessionService(database: Queryable, tokenSecret: string): 
       if (!user) {
         // A retired token in use means that it was copied, so the session ends for both holders.
         await deleteSession(database, claims.sessionId);
-        throw createHttpError('unauthorized');
+        const isDeleted = await isUserDeleted(database, claims.userId);
+        throw createHttpError(isDeleted ? 'account_deleted' : 'unauthorized');
       }
-      return { ...(await signer.signTokens(claims.sessionId, claims.generation + 1)), user };
+      return {
+        ...(await signer.signTokens({ ...claims, generation: claims.generation + 1 })),
+        user,
+      };
     },
 
     async revokeSession(refreshToken) {

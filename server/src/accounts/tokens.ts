@@ -9,6 +9,8 @@ interface AccessClaims {
 }
 
 export interface RefreshClaims extends AccessClaims {
+  /** Identifies a deleted account, whose session rows are gone. */
+  userId: string;
   /** 1 at sign-in, and one more after each rotation. */
   generation: number;
   tokenId: string;
@@ -20,7 +22,7 @@ interface TokenPair {
 }
 
 interface TokenSigner {
-  signTokens(sessionId: string, generation: number): Promise<TokenPair>;
+  signTokens(claims: Omit<RefreshClaims, 'tokenId'>): Promise<TokenPair>;
   verifyAccessToken(token: string): Promise<AccessClaims | null>;
   verifyRefreshToken(token: string): Promise<RefreshClaims | null>;
 }
@@ -46,7 +48,7 @@ export function createTokenSigner(tokenSecret: string): TokenSigner {
   }
 
   return {
-    async signTokens(sessionId, generation) {
+    async signTokens({ sessionId, userId, generation }) {
       const accessToken = await new SignJWT({ sessionId })
         .setProtectedHeader({ alg: ALGORITHM })
         .setAudience('access')
@@ -54,7 +56,8 @@ export function createTokenSigner(tokenSecret: string): TokenSigner {
         .setExpirationTime(ACCESS_TOKEN_LIFETIME)
         .sign(await signingKey);
       // A refresh token expires with its session row.
-      const refreshToken = await new SignJWT({ sessionId, generation, tokenId: randomUUID() })
+      const refreshClaims = { sessionId, userId, generation, tokenId: randomUUID() };
+      const refreshToken = await new SignJWT(refreshClaims)
         .setProtectedHeader({ alg: ALGORITHM })
         .setAudience('refresh')
         .sign(await signingKey);

@@ -1,5 +1,6 @@
 import type { Profile, Role, User } from '@stuti/types';
 import type { Queryable } from '../database/pool';
+import { SESSION_IDLE_LIFETIME } from './session-queries';
 
 const USER_COLUMNS = `
   id, email, display_name AS "displayName", role, ui_language AS "uiLanguage",
@@ -76,7 +77,21 @@ export async function setUserRole(
   return rowCount === 1;
 }
 
-/** Foreign keys remove the user's sessions and data with the row. */
+/** Foreign keys remove the user's sessions and data. The tombstone outlasts every session. */
 export async function deleteUser(database: Queryable, userId: string): Promise<void> {
-  await database.query('DELETE FROM users WHERE id = $1', [userId]);
+  await database.query(
+    `WITH deletion AS (DELETE FROM users WHERE id = $1 RETURNING id)
+     INSERT INTO account_tombstones (user_id_hash, expires_at)
+     SELECT sha256(uuid_send(id)), now() + $2 FROM deletion`,
+    [userId, SESSION_IDLE_LIFETIME],
+  );
+}
+
+/** False for a user that is only unknown, such as one that a restored backup lacks. */
+export async function isUserDeleted(database: Queryable, userId: string): Promise<boolean> {
+  const { rowCount } = await database.query(
+    'SELECT FROM account_tombstones WHERE user_id_hash = sha256(uuid_send($1))',
+    [userId],
+  );
+  return rowCount === 1;
 }

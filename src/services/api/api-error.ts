@@ -13,6 +13,10 @@ export function hasErrorStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.status === status;
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 export function isNetworkError(error: unknown): boolean {
   return hasErrorStatus(error, 0);
 }
@@ -23,5 +27,5 @@ export function isServerError(error: unknown): boolean {
 
 /** Checks the code, because a captive portal or a proxy can also respond with 404. */
 export function isNotFoundError(error: unknown): boolean {
-  return error instanceof ApiError && error.code === 'not_found';
+  return hasErrorCode(error, 'not_found');
 }

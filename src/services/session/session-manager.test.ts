@@ -1,5 +1,6 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { createTestEmail } from '../../../test/support/sign-in';
+import { createTestMember } from '../../../test/support/test-member';
 import { startTestServer, type TestServer } from '../../../test/support/test-server';
 import { ApiError } from '../api/api-error';
 import { createHttpApi } from '../http/http-api';
@@ -132,6 +133,22 @@ describe('a member who must sign in again', () => {
     expect(deviceItems.has(queueKey)).toBe(true);
   });
 
+  test('keeps identity and data when a restored database lacks the account', async () => {
+    const { api, session, user, queueKey } = await startSignedInApp();
+    deviceItems.set(queueKey, 'unsent edit');
+    await server.database.query('DELETE FROM users WHERE id = $1', [user.id]);
+    await expect(api.account.getUser()).rejects.toMatchObject({ status: 401 });
+    expect(session.store.getState()).toMatchObject({ user, isExpired: true });
+    expect(deviceItems.has(queueKey)).toBe(true);
+  });
+
+  test('is still asked to after a restart', async () => {
+    const { session } = await startSignedInApp();
+    await server.database.query('DELETE FROM auth_sessions');
+    await session.refreshAccessToken();
+    expect((await startApp()).session.store.getState().isExpired).toBe(true);
+  });
+
   test('keeps their data through a restart without tokens and the next sign-in', async () => {
     const { user, queueKey } = await startSignedInApp();
     deviceItems.set(queueKey, 'unsent edit');
@@ -139,6 +156,39 @@ describe('a member who must sign in again', () => {
     const { session } = await startSignedInApp(user.email);
     expect(session.store.getState()).toMatchObject({ user, isExpired: false });
     expect(deviceItems.has(queueKey)).toBe(true);
+  });
+});
+
+describe('after the account is deleted on another device', () => {
+  async function deleteAccountElsewhere({ email }) {
+    const { api } = await createTestMember(server, 'member', { email });
+    await api.account.deleteAccount();
+  }
+
+  test('the next call makes the user a guest', async () => {
+    const { api, session, user } = await startSignedInApp();
+    await deleteAccountElsewhere(user);
+    await expect(api.account.getUser()).rejects.toMatchObject({ status: 401 });
+    expect(session.store.getState()).toMatchObject({ user: null, isAccountDeleted: true });
+  });
+
+  test('the next call leaves nothing in storage', async () => {
+    const { api, user, queueKey } = await startSignedInApp();
+    deviceItems.set(queueKey, 'unsent edit');
+    await deleteAccountElsewhere(user);
+    await expect(api.account.getUser()).rejects.toMatchObject({ status: 401 });
+    expect([...deviceItems, ...keychainItems]).toEqual([]);
+  });
+
+  test('a device whose session had already expired erases its data too', async () => {
+    const { session, user, queueKey } = await startSignedInApp();
+    deviceItems.set(queueKey, 'unsent edit');
+    await server.database.query('DELETE FROM auth_sessions');
+    await session.refreshAccessToken();
+    await deleteAccountElsewhere(user);
+    expireAccessTokens();
+    await startApp();
+    await expect.poll(() => [...deviceItems, ...keychainItems], { timeout: 10_000 }).toEqual([]);
   });
 });
 

@@ -1,7 +1,7 @@
 import type { AuthSession, Profile, SessionRequest, User } from '@stuti/types';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountApi } from '../api/account-api';
-import { hasErrorStatus } from '../api/api-error';
+import { hasErrorCode, hasErrorStatus } from '../api/api-error';
 import type { AccessTokenProvider } from '../http/http-client';
 import { eraseAccountData } from './account-cleanup';
 import { createSessionState, type SessionState } from './session-state';
@@ -37,7 +37,7 @@ export function createSessionManager(guestAccountApi: AccountApi): SessionManage
 
   function setSession(identity: Identity | null, newTokens: Tokens | null): void {
     tokens = newTokens?.userId === identity?.user.id ? newTokens : null;
-    store.setState(createSessionState(identity, tokens !== null));
+    store.setState(createSessionState(identity, Boolean(tokens?.accessToken)));
   }
 
   async function replaceSession(
@@ -59,13 +59,23 @@ export function createSessionManager(guestAccountApi: AccountApi): SessionManage
     await replaceSession(identity, loadedTokens);
   }
 
-  /** Returns null when the server refuses `refreshToken`. Any other failure rejects. */
-  async function requestTokens(refreshToken: string): Promise<Tokens | null> {
+  async function eraseSession(): Promise<void> {
+    await Promise.all([
+      storedIdentity.save(null),
+      storedTokens.save(null),
+      replaceSession(null, null),
+    ]);
+  }
+
+  /** Returns null when the account was deleted. A failure other than a refusal rejects. */
+  async function requestTokens(currentTokens: Tokens): Promise<Tokens | null> {
     try {
-      return extractTokens(await guestAccountApi.refreshSession(refreshToken));
+      return extractTokens(await guestAccountApi.refreshSession(currentTokens.refreshToken));
     } catch (error) {
-      if (hasErrorStatus(error, 401)) return null;
-      throw error;
+      if (hasErrorCode(error, 'account_deleted')) return null;
+      if (!hasErrorStatus(error, 401)) throw error;
+      // Renewal keeps sending the refused token, so the device still learns of a later deletion.
+      return { ...currentTokens, accessToken: null, receivedAt: Date.now() };
     }
   }
 
@@ -79,13 +89,18 @@ export function createSessionManager(guestAccountApi: AccountApi): SessionManage
       await loadSession();
       return null;
     }
-    const newTokens = await requestTokens(latestTokens.refreshToken);
+    const newTokens = await requestTokens(latestTokens);
     const hasSignedOut = tokens?.userId !== userId;
     if (hasSignedOut) return null;
+    if (!newTokens) {
+      await eraseSession();
+      store.setState({ isAccountDeleted: true });
+      return null;
+    }
     tokens = newTokens;
-    store.setState({ isExpired: newTokens === null });
+    store.setState({ isExpired: newTokens.accessToken === null });
     await storedTokens.save(newTokens);
-    return newTokens?.accessToken ?? null;
+    return newTokens.accessToken;
   }
 
   function refreshAccessToken(): Promise<string | null> {
@@ -112,7 +127,8 @@ export function createSessionManager(guestAccountApi: AccountApi): SessionManage
     },
 
     async signIn(request) {
-      await restoration;
+      // Settles the previous session first, so its refusal cannot overwrite the new tokens.
+      await refreshAccessToken();
       const authSession = await guestAccountApi.createSession(request);
       const { accountId, pendingProfile: previousChanges } = store.getState();
       const pendingProfile = accountId === authSession.user.id ? previousChanges : null;
@@ -127,11 +143,7 @@ export function createSessionManager(guestAccountApi: AccountApi): SessionManage
       await restoration;
       // Sign-out works offline too: the device discards the only copy of the tokens.
       if (tokens) guestAccountApi.revokeSession(tokens.refreshToken).catch(() => null);
-      await Promise.all([
-        storedIdentity.save(null),
-        storedTokens.save(null),
-        replaceSession(null, null),
-      ]);
+      await eraseSession();
     },
 
     async saveProfile(user, pendingProfile) {

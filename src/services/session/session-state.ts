@@ -11,14 +11,20 @@ export interface SessionState {
   isRestored: boolean;
   /** The member's tokens were refused or lost, so they must sign in again to reach the server. */
   isExpired: boolean;
+  /** The user became a guest because the server reported their account as deleted. */
+  isAccountDeleted: boolean;
 }
 
-export function createSessionState(identity: Identity | null, hasTokens: boolean): SessionState {
+export function createSessionState(
+  identity: Identity | null,
+  hasAccessToken: boolean,
+): SessionState {
   return {
     user: identity?.user ?? null,
     accountId: identity?.user.id ?? GUEST_ACCOUNT_ID,
     pendingProfile: identity?.pendingProfile ?? null,
     isRestored: true,
-    isExpired: identity !== null && !hasTokens,
+    isExpired: identity !== null && !hasAccessToken,
+    isAccountDeleted: false,
   };
 }

@@ -18,7 +18,8 @@ export interface Identity {
 
 export interface Tokens {
   userId: string;
-  accessToken: string;
+  /** Null after the server refused `refreshToken`. */
+  accessToken: string | null;
   refreshToken: string;
   /** By the device's clock, in milliseconds. */
   receivedAt: number;

@@ -4,6 +4,7 @@ import { DAILY_LIMITS } from '../submissions/submission-rules';
 /** The status and message of each error code that both the server and the in-memory API return. */
 export const API_ERRORS = {
   unauthorized: [401, 'A valid token is required.'],
+  account_deleted: [401, 'The account of refreshToken was deleted.'],
   invalid_code: [401, 'code is wrong, expired or already used.'],
   session_not_found: [404, 'The session code is unknown or has expired.'],
 
