@@ -11,12 +11,15 @@ CREATE TABLE users (
   created_at timestamptz NOT NULL DEFAULT now()
 );
 
--- Both hashes are keyed with the token secret, so a database dump reveals neither value.
+-- The hashes are keyed with the token secret, so a database dump reveals none of the values.
 CREATE TABLE sign_in_codes (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   email_hash text NOT NULL,
   code_hash text NOT NULL,
+  -- The network address that requested the code, its attempts, and those of all other addresses.
+  address_hash text NOT NULL,
   attempt_count integer NOT NULL DEFAULT 0,
+  foreign_attempt_count integer NOT NULL DEFAULT 0,
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX sign_in_codes_email_hash_index ON sign_in_codes (email_hash);

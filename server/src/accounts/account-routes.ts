@@ -36,7 +36,7 @@ export function createAccountRouter(dependencies: ServerDependencies): Router {
 
   router.post('/auth/session', async (request, response) => {
     const { email, code, initialProfile } = parseInput(sessionRequestSchema, request.body);
-    await codes.redeemCode(email, code);
+    await codes.redeemCode(email, code, request.ip ?? '');
     const user = await findOrCreateUser(database, email, initialProfile);
     response.json(await sessions.startSession(user));
   });

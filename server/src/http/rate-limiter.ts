@@ -35,3 +35,8 @@ export async function tryConsumeQuota(limiter: RateLimiterAbstract, key: string)
     throw rejection;
   }
 }
+
+/** Deletes the counters of every shared limiter whose key contains `keyPart`. */
+export async function deleteSharedCounters(database: Database, keyPart: string): Promise<void> {
+  await database.query('DELETE FROM rate_limits WHERE strpos(key, $1) > 0', [keyPart]);
+}
