@@ -1,5 +1,6 @@
 import { createServer } from '@stuti/server/create-server';
 import { createPool } from '@stuti/server/database/pool';
+import type { ServerDependencies } from '@stuti/server/dependencies';
 import { listenOnPort } from '@stuti/server/http/listen';
 import { createLogger } from '@stuti/server/operations/logger';
 import { onTestFinished } from 'vitest';
@@ -29,10 +30,13 @@ export async function joinAsDisplay(url: string, code: string, options?: object)
 }
 
 /** Starts another server, with its own pool, on the database of `server`. */
-export async function startPeerServer(server: TestServer) {
+export async function startPeerServer(
+  server: TestServer,
+  overrides: Partial<ServerDependencies> = {},
+) {
   const logger = createLogger('silent');
   const database = createPool(server.databaseUrl);
-  const peer = createServer({ ...server.dependencies, database, logger });
+  const peer = createServer({ ...server.dependencies, database, logger, ...overrides });
   const port = await listenOnPort(peer.httpServer, 0, '127.0.0.1');
   let closing: Promise<void> | undefined;
   const close = () => (closing ??= peer.close().then(() => database.end()));

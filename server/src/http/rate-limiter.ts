@@ -9,6 +9,8 @@ interface RateLimit {
   name: string;
   maxCount: number;
   windowSeconds: number;
+  /** Refuses a key past its limit without a query, until its window ends. */
+  cachesRefusals?: boolean;
 }
 
 /** Creates a limiter that counts in PostgreSQL, so the limit holds across server processes. */
@@ -22,6 +24,7 @@ export function createSharedRateLimiter(database: Database, limit: RateLimit): R
     keyPrefix: limit.name,
     points: limit.maxCount,
     duration: limit.windowSeconds,
+    inMemoryBlockOnConsumed: limit.cachesRefusals ? limit.maxCount + 1 : undefined,
   });
 }
 

@@ -1,9 +1,11 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { findTablesContaining } from '../../../test/support/database-scan';
 import { FIRST_STATE } from '../../../test/support/projector-client';
 import {
   connectTestSocket,
   joinAsDisplay,
   startHostedSession,
+  startPeerServer,
 } from '../../../test/support/projector-cluster';
 import { createTestMember } from '../../../test/support/test-member';
 import { startTestServer, type TestServer } from '../../../test/support/test-server';
@@ -136,6 +138,11 @@ describe('join throttling', () => {
     extraHeaders: { 'X-Forwarded-For': address },
   });
 
+  const connectDisplays = (url: string, address: string) =>
+    Promise.all(
+      Array.from({ length: 100 }, () => connectTestSocket(url, createAddressOptions(address))),
+    );
+
   async function exhaustFailedJoins(addressOptions: object) {
     const socket = await connectTestSocket(server.url, addressOptions);
     for (let index = 0; index < MAX_FAILED_CODE_COUNT; index += 1) {
@@ -169,6 +176,55 @@ describe('join throttling', () => {
     await exhaustFailedJoins(createAddressOptions('192.0.2.3'));
     const lateDisplay = await joinAsDisplay(server.url, code, createAddressOptions('192.0.2.3'));
     expect(lateDisplay.joinResult).toMatchObject(FIRST_STATE);
+  });
+
+  it('refuses an address whose wrong codes went to another process', async () => {
+    const peer = await startPeerServer(server);
+    const { code } = await startHostedSession(server);
+    await exhaustFailedJoins(createAddressOptions('192.0.2.5'));
+    const display = await joinAsDisplay(peer.url, code, createAddressOptions('192.0.2.5'));
+    expect(display.errors).toMatchObject([{ code: 'too_many_joins' }]);
+  });
+
+  it('admits a throttled address to the session that it created on another process', async () => {
+    const peer = await startPeerServer(server);
+    await exhaustFailedJoins(createAddressOptions('192.0.2.6'));
+    const { code } = await startHostedSession(server, createAddressOptions('192.0.2.6'));
+    const display = await joinAsDisplay(peer.url, code, createAddressOptions('192.0.2.6'));
+    expect(display.joinResult).toMatchObject(FIRST_STATE);
+  });
+
+  it('looks up no more simultaneous guesses than the limit', async () => {
+    const displays = await connectDisplays(server.url, '192.0.2.7');
+    const results = await Promise.all(
+      displays.map((display, index) =>
+        display.emitWithAck('session:join', { code: `WRONG${index}` }),
+      ),
+    );
+    expect(results.filter(({ error }) => error.code === 'session_not_found')).toHaveLength(
+      MAX_FAILED_CODE_COUNT,
+    );
+  });
+
+  it('queries the counters as often for a congregation as for one display', async () => {
+    const peer = await startPeerServer(server);
+    const { code } = await startHostedSession(server);
+    const query = vi.spyOn(peer.database, 'query');
+    const countCounterQueries = () =>
+      query.mock.calls.filter(([{ text }]) => text?.includes('rate_limits')).length;
+    await joinAsDisplay(peer.url, code, createAddressOptions('192.0.2.8'));
+    const expectedCount = countCounterQueries();
+    query.mockClear();
+    const displays = await connectDisplays(peer.url, '192.0.2.9');
+    await Promise.all(displays.map((display) => display.emitWithAck('session:join', { code })));
+    expect(countCounterQueries()).toBe(expectedCount);
+  });
+
+  it('stores no network address', async () => {
+    const { code } = await startHostedSession(server);
+    await joinAsDisplay(server.url, code, createAddressOptions('192.0.2.10'));
+    await joinAsDisplay(server.url, 'ZZZZZZ', createAddressOptions('192.0.2.10'));
+    expect(await findTablesContaining(server.database, '192.0.2.10')).toEqual([]);
   });
 
   it('counts an outdated code once, however many phones retry it', async () => {

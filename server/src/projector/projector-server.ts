@@ -6,6 +6,7 @@ import getProxiedAddress from 'proxy-addr';
 import { Server } from 'socket.io';
 import { createAuthentication } from '../accounts/authentication';
 import type { ServerDependencies } from '../dependencies';
+import { getClientNetwork } from '../http/client-network';
 import { createSharedRateLimiter } from '../http/rate-limiter';
 import { createClusterAdapter } from './cluster-adapter';
 import { JoinThrottle } from './join-throttle';
@@ -76,11 +77,12 @@ export function attachProjectorServer(
     pingTimeout: PING_TIMEOUT_MS,
   });
   const writer = createStateWriter(database);
+  const registry = new SessionRegistry(io, database, writer);
   const context = {
     database,
     authentication: createAuthentication(dependencies),
-    registry: new SessionRegistry(io, database, writer),
-    joinThrottle: new JoinThrottle(),
+    registry,
+    joinThrottle: new JoinThrottle(database, settings.tokenSecret, registry),
     creationLimiter: createSharedRateLimiter(database, CREATION_LIMIT),
   };
   const isTrustedProxy = (_address: string, hopIndex: number): boolean =>
@@ -90,10 +92,10 @@ export function attachProjectorServer(
     // The handshake is used in place of the request, whose TCP socket may have closed by now.
     const { headers, address: remoteAddress } = socket.handshake;
     const request = { headers, socket: { remoteAddress } } as typeof socket.request;
-    const address = getProxiedAddress(request, isTrustedProxy);
+    const address = getClientNetwork(getProxiedAddress(request, isTrustedProxy));
     registerHandlers(socket, createSessionHandlers(context, socket, address), logger);
   });
-  const stopReconciliation = scheduleReconciliation(context.registry, logger);
+  const stopReconciliation = scheduleReconciliation(registry, logger);
 
   return {
     async close() {

@@ -52,7 +52,11 @@ export function createSessionHandlers(
     if (socket.data.code) void socket.leave(socket.data.code);
     socket.data.code = code;
     void socket.join(code);
-    void joinThrottle.recordSuccess(address, code);
+  }
+
+  async function enterRoomAsHost(code: string): Promise<void> {
+    enterRoom(code);
+    await joinThrottle.recordAdmission(address, code);
   }
 
   async function createSession(payload: unknown): Promise<{ code: string }> {
@@ -65,20 +69,15 @@ export function createSessionHandlers(
     const { code } = registry.mergeSession(
       await insertSession(database, { hostUserId, setlistId, state }),
     );
-    enterRoom(code);
+    await enterRoomAsHost(code);
     return { code };
   }
 
   async function joinSession(payload: unknown): Promise<ProjectorState> {
     const { code } = parseInput(joinSessionSchema, payload);
-    await joinThrottle.assertAllowed(address, code);
+    await joinThrottle.assertAdmitted(address, code);
     const session = await registry.loadSession(code);
-    // Parallel guesses all pass the first check, so the lookup's result is guarded as well.
-    await joinThrottle.assertAllowed(address, code);
-    if (!session) {
-      await joinThrottle.recordFailure(address, code);
-      throw createSessionNotFoundError();
-    }
+    if (!session) throw createSessionNotFoundError();
     enterRoom(code);
     return session.state;
   }
@@ -91,7 +90,7 @@ export function createSessionHandlers(
     const session = code && (registry.getCachedSession(code) ?? (await registry.loadSession(code)));
     // Another member's code gets the error of an unknown one, so host events cannot probe codes.
     if (!session || session.hostUserId !== userId) throw createSessionNotFoundError();
-    if (socket.data.code !== session.code) enterRoom(session.code);
+    if (socket.data.code !== session.code) await enterRoomAsHost(session.code);
     return session;
   }
 
