@@ -10,6 +10,7 @@ import { createResponseCompression } from './http/response-compression';
 import { createPageHeaders, setApiHeaders } from './http/security-headers';
 import { createWebAppRouter } from './http/web-app';
 import { scheduleCleanup } from './operations/expired-rows';
+import { createWorkTracker, type WorkTracker } from './operations/work-tracker';
 import { attachProjectorServer } from './projector/projector-server';
 
 const MAX_JSON_BODY_SIZE = '1mb';
@@ -22,11 +23,11 @@ const IDLE_CONNECTION_POLL_MS = 50;
 
 interface StutiServer {
   httpServer: HttpServer;
-  /** Stops accepting connections, and resolves when the requests in progress have finished. */
+  /** Stops accepting connections, and resolves when all work has finished and the pool can end. */
   close(): Promise<void>;
 }
 
-function createApp(dependencies: ServerDependencies): Express {
+function createApp(dependencies: ServerDependencies, workTracker: WorkTracker): Express {
   const { logger, settings } = dependencies;
   const app = express();
   app.set('trust proxy', settings.trustedProxyCount);
@@ -35,6 +36,7 @@ function createApp(dependencies: ServerDependencies): Express {
   app.disable('x-powered-by');
   app.use(
     '/api',
+    workTracker.trackRequest,
     createRequestLog(logger),
     setApiHeaders,
     // Any origin may call the API, because credentials are bearer tokens and never cookies.
@@ -51,11 +53,12 @@ function createApp(dependencies: ServerDependencies): Express {
 }
 
 export function createServer(dependencies: ServerDependencies): StutiServer {
+  const workTracker = createWorkTracker(dependencies.database);
   const httpServer = createHttpServer(
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    createApp(dependencies),
+    createApp(dependencies, workTracker),
   );
-  const projectorServer = attachProjectorServer(httpServer, dependencies);
+  const projectorServer = attachProjectorServer(httpServer, dependencies, workTracker);
   const stopCleanup = scheduleCleanup(dependencies.database, dependencies.logger);
   return {
     httpServer,
@@ -69,6 +72,7 @@ export function createServer(dependencies: ServerDependencies): StutiServer {
       // Closing Socket.IO also closes the HTTP server.
       await projectorServer.close();
       clearInterval(timer);
+      await workTracker.waitUntilIdle();
     },
   };
 }

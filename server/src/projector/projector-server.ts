@@ -8,6 +8,7 @@ import { createAuthentication } from '../accounts/authentication';
 import type { ServerDependencies } from '../dependencies';
 import { getClientNetwork } from '../http/client-network';
 import { createSharedRateLimiter } from '../http/rate-limiter';
+import type { WorkTracker } from '../operations/work-tracker';
 import { createClusterAdapter } from './cluster-adapter';
 import { JoinThrottle } from './join-throttle';
 import { convertToSessionError } from './session-errors';
@@ -33,13 +34,18 @@ interface ProjectorServer {
 }
 
 /** The payload and the acknowledgement callback are both optional on the wire. */
-function registerHandlers(socket: ClientSocket, handlers: ProjectorHandlers, logger: Logger): void {
+function registerHandlers(
+  socket: ClientSocket,
+  handlers: ProjectorHandlers,
+  workTracker: WorkTracker,
+  logger: Logger,
+): void {
   for (const event of Object.keys(handlers) as (keyof ProjectorHandlers)[]) {
     socket.on(event, async (...eventArguments) => {
       const acknowledge = eventArguments.find((argument) => typeof argument === 'function');
       const payload = eventArguments.find((argument) => argument !== acknowledge);
       try {
-        const result = await handlers[event](payload);
+        const result = await workTracker.trackTask<object>(handlers[event](payload));
         acknowledge?.(result);
       } catch (thrownError) {
         const error = convertToSessionError(thrownError, logger);
@@ -64,6 +70,7 @@ function scheduleReconciliation(registry: SessionRegistry, logger: Logger): () =
 export function attachProjectorServer(
   httpServer: HttpServer,
   dependencies: ServerDependencies,
+  workTracker: WorkTracker,
 ): ProjectorServer {
   const { database, logger, settings } = dependencies;
   const cluster = createClusterAdapter(database, logger);
@@ -93,7 +100,7 @@ export function attachProjectorServer(
     const { headers, address: remoteAddress } = socket.handshake;
     const request = { headers, socket: { remoteAddress } } as typeof socket.request;
     const address = getClientNetwork(getProxiedAddress(request, isTrustedProxy));
-    registerHandlers(socket, createSessionHandlers(context, socket, address), logger);
+    registerHandlers(socket, createSessionHandlers(context, socket, address), workTracker, logger);
   });
   const stopReconciliation = scheduleReconciliation(registry, logger);
 
