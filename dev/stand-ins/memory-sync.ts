@@ -1,9 +1,14 @@
 import { selectNewEdits } from '@stuti/core/sync/merge-batch';
 import type { ReceivedSyncRequest } from '@stuti/core/sync/request-schemas';
-import { removeMergeMetadata } from '@stuti/core/sync/user-data';
 import type { SyncDelta, SyncResponse } from '@stuti/types';
 import type { MemoryDatabase } from './memory-database';
-import { getMemoryAccount, writeMemoryEdits, type MemoryAccount } from './memory-user-data';
+import { createApiError } from './memory-errors';
+import {
+  getMemoryAccount,
+  raiseMemoryRevision,
+  writeMemoryEdits,
+  type MemoryAccount,
+} from './memory-user-data';
 
 function getDelta({ data, revision, recordRevisions }: MemoryAccount, cursor: number): SyncDelta {
   const isChanged = (record: object | string): boolean =>
@@ -11,7 +16,7 @@ function getDelta({ data, revision, recordRevisions }: MemoryAccount, cursor: nu
   return {
     cursor: Math.max(revision, cursor),
     hasMore: false,
-    setlists: [...data.setlists.values()].filter(isChanged).map(removeMergeMetadata),
+    setlists: [...data.setlists.values()].filter(isChanged),
     deletedSetlistIds: [...data.deletedSetlistIds].filter(isChanged),
     favorites: [...data.favorites.values()].filter(isChanged),
     histories: [...data.histories.values()]
@@ -25,6 +30,10 @@ export function syncMemoryAccount(
   { userId, cursor, edits }: ReceivedSyncRequest,
 ): SyncResponse {
   const account = getMemoryAccount(database, userId);
+  if (!account.issuedRevisions.has(cursor)) {
+    raiseMemoryRevision(account, cursor);
+    throw createApiError('cursor_lost');
+  }
   const storedReceipts = edits.flatMap(({ id }) => account.receipts.get(id) ?? []);
   const newEdits = selectNewEdits(edits, storedReceipts, Date.now());
   const receipts = newEdits.length > 0 ? writeMemoryEdits(database, userId, newEdits) : [];

@@ -1,5 +1,6 @@
 import { planSetlistCreation } from '@stuti/core/setlists/setlist-changes';
 import { mergeBatch, type MergedBatch, type ReceivedEdit } from '@stuti/core/sync/merge-batch';
+import { getMinimumRevision } from '@stuti/core/sync/revisions';
 import {
   createUserData,
   removeMergeMetadata,
@@ -16,6 +17,7 @@ import { createMemoryId } from './memory-id';
 export interface MemoryAccount {
   data: UserData;
   revision: number;
+  issuedRevisions: Set<number>;
   /** The revision of each record, or of the id of a deleted setlist. */
   recordRevisions: Map<object | string, number>;
   receipts: Map<string, EditReceipt>;
@@ -37,6 +39,7 @@ export function getMemoryAccount(database: MemoryDatabase, userId: string): Memo
   const account = accounts.get(userId) ?? {
     data: createUserData(userId),
     revision: 0,
+    issuedRevisions: new Set([0]),
     recordRevisions: new Map(),
     receipts: new Map(),
   };
@@ -49,10 +52,15 @@ export function getPublicationTimes(database: MemoryDatabase): Map<string, numbe
   return database.getTables(createTables).publicationTimes;
 }
 
+export function raiseMemoryRevision(account: MemoryAccount, lostCursor?: number): void {
+  account.revision = Math.max(account.revision + 1, getMinimumRevision(Date.now(), lostCursor));
+  account.issuedRevisions.add(account.revision);
+}
+
 function saveRecords(database: MemoryDatabase, userId: string, records: RecordSet): void {
   const account = getMemoryAccount(database, userId);
   account.data = replaceRecords(account.data, records);
-  account.revision = Math.max(account.revision + 1, Date.now());
+  raiseMemoryRevision(account);
   for (const record of Object.values(records).flat())
     account.recordRevisions.set(record, account.revision);
   const publicationTimes = getPublicationTimes(database);

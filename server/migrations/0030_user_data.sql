@@ -6,6 +6,26 @@ CREATE TABLE user_revisions (
   revision bigint NOT NULL
 );
 
+-- Each step of a user's revision. A cursor inside a step was issued before a backup was restored.
+CREATE TABLE revision_log (
+  user_id uuid NOT NULL REFERENCES users (id) ON DELETE CASCADE,
+  revision bigint NOT NULL,
+  previous_revision bigint NOT NULL,
+  expires_at timestamptz NOT NULL DEFAULT now() + interval '30 days',
+  PRIMARY KEY (user_id, revision)
+);
+CREATE INDEX revision_log_expiry_index ON revision_log (expires_at);
+
+CREATE FUNCTION log_user_revision() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO revision_log (user_id, revision, previous_revision)
+  VALUES (NEW.user_id, NEW.revision, coalesce(OLD.revision, 0));
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER user_revisions_log AFTER INSERT OR UPDATE ON user_revisions
+  FOR EACH ROW EXECUTE FUNCTION log_user_revision();
+
 CREATE TABLE setlists (
   id uuid PRIMARY KEY,
   owner_id uuid NOT NULL REFERENCES users (id) ON DELETE CASCADE,

@@ -108,6 +108,35 @@ describeContract('sync', (getBackend) => {
     ).rejects.toMatchObject({ status: 409, code: 'account_mismatch' });
   });
 
+  test('a cursor ahead of the server is refused, with its edits', async () => {
+    await expect(sendEdits([createRename('Easter')], Date.now() + YEAR_MS)).rejects.toMatchObject({
+      status: 409,
+      code: 'cursor_lost',
+    });
+    expect(await getName()).toBe('Sunday');
+  });
+
+  test('a cursor that the revisions have skipped is refused', async () => {
+    const { cursor } = await sendEdits([]);
+    await expect.poll(() => Date.now()).toBeGreaterThan(cursor + 1);
+    await sendEdits([createRename('Easter')]);
+    await expect(sendEdits([], cursor + 1)).rejects.toMatchObject({ code: 'cursor_lost' });
+  });
+
+  test('a download after a lost cursor ends past that cursor', async () => {
+    const lostCursor = Date.now() + YEAR_MS;
+    await expect(sendEdits([], lostCursor)).rejects.toMatchObject({ code: 'cursor_lost' });
+    expect((await sendEdits([])).cursor).toBeGreaterThan(lostCursor);
+  });
+
+  test('the largest cursor leaves the account able to sync', async () => {
+    await expect(sendEdits([], Number.MAX_SAFE_INTEGER)).rejects.toMatchObject({ status: 409 });
+    const { cursor } = await sendEdits([]);
+    expect(await sendEdits([createRename('Easter')], cursor)).toMatchObject({
+      setlists: [{ name: 'Easter' }],
+    });
+  });
+
   test('a request past the edit limit is refused', async () => {
     const edits = Array.from({ length: MAX_EDITS_PER_REQUEST + 1 }, () => createRename('Easter'));
     await expect(sendEdits(edits)).rejects.toMatchObject({ status: 400 });

@@ -5,7 +5,7 @@ import { listenOnPort } from '@stuti/server/http/listen';
 import { createLogger } from '@stuti/server/operations/logger';
 import { startMailbox } from '../../dev/mailbox/mailbox';
 import { createTestDatabase } from './test-database';
-import { TEST_MAIL_FROM, TEST_TOKEN_SECRET } from './test-settings';
+import { TEST_MAIL_FROM, TEST_SERVER_SETTINGS } from './test-settings';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -20,13 +20,7 @@ export async function startTestServer(
     database,
     logger,
     codeDelivery: createSmtpCodeDelivery(mailbox.smtpUrl, TEST_MAIL_FROM),
-    settings: {
-      publicUrl: 'http://127.0.0.1',
-      tokenSecret: TEST_TOKEN_SECRET,
-      trustedProxyCount: 0,
-      requestsPerMinute: 1_000_000,
-      ...settings,
-    },
+    settings: { ...TEST_SERVER_SETTINGS, ...settings },
   };
   const server = createServer(dependencies);
   const port = await listenOnPort(server.httpServer, 0, '127.0.0.1');

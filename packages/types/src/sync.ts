@@ -12,6 +12,13 @@ export interface SyncedSetlist extends Setlist {
   items: SyncedItem[];
 }
 
+/** Devices keep it so that they can upload a setlist again after the server's database is restored. */
+export interface SetlistMergeMetadata {
+  /** The time of the winning edit, by field name or by "<item id>.<field name>". */
+  fieldTimes?: Record<string, number>;
+  removedItemIds?: string[];
+}
+
 export interface SyncedFavorite {
   songId: string;
   isFavorite: boolean;
@@ -92,7 +99,7 @@ export interface SyncRequest {
 export interface SyncDelta {
   cursor: number;
   hasMore: boolean;
-  setlists: SyncedSetlist[];
+  setlists: (SyncedSetlist & SetlistMergeMetadata)[];
   deletedSetlistIds: string[];
   favorites: SyncedFavorite[];
   histories: SyncedHistory[];

@@ -14,6 +14,7 @@ const EXPORT_LISTS_BY_TABLE = {
   history_lists: 'history',
   import_batches: 'importBatches',
   projector_sessions: 'projectorSessions',
+  revision_log: null,
   setlist_reports: 'setlistReports',
   setlist_tombstones: null,
   setlists: 'setlists',

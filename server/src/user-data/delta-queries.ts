@@ -2,7 +2,7 @@ import { SETLISTS_PER_RESPONSE } from '@stuti/core/sync/sync-limits';
 import type { SyncDelta } from '@stuti/types';
 import type { Queryable } from '../database/pool';
 import { FAVORITE_COLUMNS } from './favorite-queries';
-import { SETLIST_COLUMNS } from './setlist-queries';
+import { SETLIST_RECORD_COLUMNS } from './setlist-records';
 
 const IS_IN_RANGE = 'revision > $2 AND revision <= bounds.cursor';
 
@@ -18,7 +18,7 @@ const DELTA_SQL = `
   )
   SELECT greatest(bounds.cursor, $2) AS cursor, bounds.cursor < latest.cursor AS "hasMore",
     array_to_json(ARRAY(SELECT setlist FROM (
-      SELECT ${SETLIST_COLUMNS} FROM setlists WHERE owner_id = $1 AND ${IS_IN_RANGE}
+      SELECT ${SETLIST_RECORD_COLUMNS} FROM setlists WHERE owner_id = $1 AND ${IS_IN_RANGE}
     ) setlist)) AS setlists,
     ARRAY(
       SELECT setlist_id FROM setlist_tombstones WHERE user_id = $1 AND ${IS_IN_RANGE}

@@ -4,6 +4,9 @@ import { createHttpError } from '../http/http-error';
 import type { UserTransaction } from './revisions';
 import { SETLIST_COLUMNS } from './setlist-queries';
 
+export const SETLIST_RECORD_COLUMNS = `${SETLIST_COLUMNS},
+  field_times AS "fieldTimes", removed_item_ids AS "removedItemIds"`;
+
 /** Loads setlists of any owner, with their merge metadata. */
 export async function loadSetlistRecords(
   queryable: Queryable,
@@ -11,8 +14,7 @@ export async function loadSetlistRecords(
 ): Promise<SetlistRecord[]> {
   if (ids.length === 0) return [];
   const { rows } = await queryable.query<SetlistRecord>(
-    `SELECT ${SETLIST_COLUMNS}, field_times AS "fieldTimes", removed_item_ids AS "removedItemIds"
-     FROM setlists WHERE id = ANY($1)`,
+    `SELECT ${SETLIST_RECORD_COLUMNS} FROM setlists WHERE id = ANY($1)`,
     [ids],
   );
   return rows;

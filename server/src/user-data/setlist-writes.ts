@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { planSetlistCreation, planSetlistPatch } from '@stuti/core/setlists/setlist-changes';
+import { getMinimumRevision } from '@stuti/core/sync/revisions';
 import { removeMergeMetadata, type SetlistRecord } from '@stuti/core/sync/user-data';
 import type { Setlist, SetlistInput, SetlistPatch } from '@stuti/types';
 import type { Queryable } from '../database/pool';
@@ -63,10 +64,10 @@ export async function deleteSetlist(client: Queryable, ownerId: string, id: stri
 export async function markSetlistChanged(database: Queryable, setlistId: string): Promise<void> {
   await database.query(
     `WITH owner AS (
-       UPDATE user_revisions SET revision = revision + 1
+       UPDATE user_revisions SET revision = greatest(revision + 1, $2)
        WHERE user_id = (SELECT owner_id FROM setlists WHERE id = $1) RETURNING revision
      )
      UPDATE setlists SET revision = owner.revision FROM owner WHERE id = $1`,
-    [setlistId],
+    [setlistId, getMinimumRevision(Date.now())],
   );
 }

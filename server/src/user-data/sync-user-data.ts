@@ -2,9 +2,10 @@ import { selectNewEdits } from '@stuti/core/sync/merge-batch';
 import type { ReceivedSyncRequest } from '@stuti/core/sync/request-schemas';
 import type { EditReceipt, SyncResponse } from '@stuti/types';
 import { runTransaction, type Database } from '../database/pool';
+import { createHttpError } from '../http/http-error';
 import { loadDelta } from './delta-queries';
 import { loadReceipts, saveReceipts } from './receipt-queries';
-import { lockUserData } from './revisions';
+import { isCursorLost, lockUserData } from './revisions';
 import { writeEdits } from './write-path';
 
 function pushEdits(
@@ -30,7 +31,13 @@ export async function syncUserData(
   database: Database,
   request: ReceivedSyncRequest,
 ): Promise<SyncResponse> {
+  const { userId, cursor } = request;
+  if (await isCursorLost(database, userId, cursor)) {
+    // A device's cursor never falls, so its next download must end past this one.
+    await runTransaction(database, (client) => lockUserData(client, userId, cursor));
+    throw createHttpError('cursor_lost');
+  }
   const receipts = request.edits.length > 0 ? await pushEdits(database, request) : [];
-  const delta = await loadDelta(database, request.userId, request.cursor);
+  const delta = await loadDelta(database, userId, cursor);
   return { ...delta, receipts, serverTime: Date.now() };
 }

@@ -142,6 +142,25 @@ describe('a member who must sign in again', () => {
     expect(deviceItems.has(queueKey)).toBe(true);
   });
 
+  test('keeps their data when signing in creates the lost account anew', async () => {
+    const { user, queueKey } = await startSignedInApp();
+    deviceItems.set(queueKey, 'unsent edit');
+    await server.database.query('DELETE FROM users WHERE id = $1', [user.id]);
+    const { queueKey: newQueueKey } = await startSignedInApp(user.email);
+    expect([deviceItems.get(queueKey), deviceItems.get(newQueueKey)]).toEqual([
+      undefined,
+      'unsent edit',
+    ]);
+  });
+
+  test('passes no data to another person who signs in', async () => {
+    const { user, queueKey } = await startSignedInApp();
+    deviceItems.set(queueKey, 'unsent edit');
+    await server.database.query('DELETE FROM users WHERE id = $1', [user.id]);
+    await startSignedInApp();
+    expect([...deviceItems.values()]).not.toContain('unsent edit');
+  });
+
   test('is still asked to after a restart', async () => {
     const { session } = await startSignedInApp();
     await server.database.query('DELETE FROM auth_sessions');
@@ -178,6 +197,14 @@ describe('after the account is deleted on another device', () => {
     await deleteAccountElsewhere(user);
     await expect(api.account.getUser()).rejects.toMatchObject({ status: 401 });
     expect([...deviceItems, ...keychainItems]).toEqual([]);
+  });
+
+  test("signing in with the same email does not bring the account's data back", async () => {
+    const { user, queueKey } = await startSignedInApp();
+    deviceItems.set(queueKey, 'unsent edit');
+    await deleteAccountElsewhere(user);
+    await startSignedInApp(user.email);
+    expect([...deviceItems.values()]).not.toContain('unsent edit');
   });
 
   test('a device whose session had already expired erases its data too', async () => {

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountApi } from '../api/account-api';
 import { hasErrorCode, hasErrorStatus } from '../api/api-error';
 import type { AccessTokenProvider } from '../http/http-client';
+import { copyAccountStorage } from '../storage/account-storage';
 import { eraseAccountData } from './account-cleanup';
 import { createSessionState, type SessionState } from './session-state';
 import {
@@ -127,11 +128,15 @@ export function createSessionManager(guestAccountApi: AccountApi): SessionManage
     },
 
     async signIn(request) {
-      // Settles the previous session first, so its refusal cannot overwrite the new tokens.
+      // The previous session settles first, which erases a deleted account before it is copied.
       await refreshAccessToken();
       const authSession = await guestAccountApi.createSession(request);
-      const { accountId, pendingProfile: previousChanges } = store.getState();
-      const pendingProfile = accountId === authSession.user.id ? previousChanges : null;
+      const { user: previousUser, pendingProfile: previousChanges } = store.getState();
+      const isSamePerson = previousUser?.email === authSession.user.email;
+      // An account that a restored backup lacks is created anew, with another id.
+      if (isSamePerson && previousUser.id !== authSession.user.id)
+        await copyAccountStorage(previousUser.id, authSession.user.id);
+      const pendingProfile = isSamePerson ? previousChanges : null;
       const identity = { user: { ...authSession.user, ...pendingProfile }, pendingProfile };
       const newTokens = extractTokens(authSession);
       await storedTokens.save(newTokens);

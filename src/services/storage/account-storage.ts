@@ -19,6 +19,15 @@ export function clearAccountStorage(accountId: string): Promise<void> {
   return removeKeys(getAccountStorageKey(accountId, ''));
 }
 
+export async function copyAccountStorage(sourceId: string, targetId: string): Promise<void> {
+  const sourcePrefix = getAccountStorageKey(sourceId, '');
+  for (const key of await listKeys(AsyncStorage, sourcePrefix)) {
+    const value = await AsyncStorage.getItem(key);
+    const targetKey = getAccountStorageKey(targetId, key.slice(sourcePrefix.length));
+    if (value !== null) await AsyncStorage.setItem(targetKey, value);
+  }
+}
+
 export function clearDeviceStorage(): Promise<void> {
   return removeKeys('stuti:');
 }

@@ -1,4 +1,9 @@
-import { INITIAL_CLOCK, updateClock, type RoundTrip } from '@stuti/core/sync/device-clock';
+import {
+  INITIAL_CLOCK,
+  updateClock,
+  type DeviceClock,
+  type RoundTrip,
+} from '@stuti/core/sync/device-clock';
 import {
   compactGuestQueue,
   compactQueue,
@@ -7,12 +12,13 @@ import {
   type NewEdit,
   type QueuedEdit,
 } from '@stuti/core/sync/edit-queue';
-import { createUserData, replaceRecords } from '@stuti/core/sync/user-data';
+import { createUserData, replaceRecords, type RecordSet } from '@stuti/core/sync/user-data';
 import type { SyncResponse } from '@stuti/types';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createTaskQueue } from '../util/task-queue';
 import { createEditStorage, DurableQueue } from './durable-queue';
 import { createRecordStorage, type StorageLocation } from './record-storage';
+import type { Recovery } from './restore-recovery';
 import { createSnapshotStorage, type Snapshot, type SnapshotStorage } from './snapshot-storage';
 import { createSyncState, getRefusedEdits, type RefusedEdit, type SyncState } from './sync-state';
 
@@ -72,20 +78,24 @@ export class LocalReplica {
 
   applyResponse(response: SyncResponse, roundTrip: RoundTrip): Promise<void> {
     return this.runExclusively(async () => {
-      const previous = this.snapshot;
-      const clock = updateClock(previous.clock, response, roundTrip);
-      const next =
-        response.cursor > previous.cursor
-          ? { data: replaceRecords(previous.data, response), cursor: response.cursor, clock }
-          : { ...previous, clock };
-      await this.accessStorage('saveSnapshot', () => this.snapshotStorage.save(previous, next));
-      this.snapshot = next;
+      const clock = updateClock(this.snapshot.clock, response, roundTrip);
+      await this.updateSnapshot(response, response.cursor, clock);
       // An edit's result may be on a later page, so the edit stays queued until the last one.
       if (!response.hasMore) {
         this.refusals.add(getRefusedEdits(this.queue.edits, response.receipts));
         this.queue.remove(response.receipts.map(({ editId }) => editId));
       }
       await this.flushEdits();
+      this.publishState();
+    });
+  }
+
+  applyRecovery({ records, cursor, refusedEdits }: Recovery): Promise<void> {
+    return this.runExclusively(async () => {
+      // Refusals go first, because the new snapshot lacks what they describe.
+      this.refusals.add(refusedEdits);
+      await this.flushEdits();
+      await this.updateSnapshot(records, cursor, this.snapshot.clock);
       this.publishState();
     });
   }
@@ -100,6 +110,20 @@ export class LocalReplica {
   async close(): Promise<void> {
     this.isClosed = true;
     await this.enqueueTask(() => Promise.resolve());
+  }
+
+  private async updateSnapshot(
+    records: RecordSet,
+    cursor: number,
+    clock: DeviceClock,
+  ): Promise<void> {
+    const previous = this.snapshot;
+    const next =
+      cursor > previous.cursor
+        ? { data: replaceRecords(previous.data, records), cursor, clock }
+        : { ...previous, clock };
+    await this.accessStorage('saveSnapshot', () => this.snapshotStorage.save(previous, next));
+    this.snapshot = next;
   }
 
   private publishState(): void {

@@ -3,11 +3,13 @@ import { getGuestMergeEdits, type NewEdit, type QueuedEdit } from '@stuti/core/s
 import { MAX_EDITS_PER_REQUEST } from '@stuti/core/sync/sync-limits';
 import type { UserDataChange } from '@stuti/types';
 import type { StoreApi } from 'zustand/vanilla';
+import { hasErrorCode } from '../api/api-error';
 import type { UserDataApi } from '../api/user-data-api';
 import { createEditStorage } from './durable-queue';
 import { LocalReplica } from './local-replica';
 import { loadValues, type StorageLocation } from './record-storage';
-import type { SyncState } from './sync-state';
+import { recoverFromRestore } from './restore-recovery';
+import { getSetlistName, type SyncState } from './sync-state';
 
 /** Edits are sent only with a clock offset that was measured this recently. */
 const CLOCK_MEASUREMENT_LIFETIME_MS = 120_000;
@@ -41,8 +43,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let waitingRound: Promise<boolean> | null = null;
 
   function createEdit(change: UserDataChange): NewEdit {
-    const { setlists } = store.getState().data;
-    const setlistName = 'setlistId' in change ? setlists.get(change.setlistId)?.name : undefined;
+    const setlistName = getSetlistName(store.getState().data, change);
     return { id: createId(), deviceTime: getDeviceTime(), change, setlistName };
   }
 
@@ -83,6 +84,16 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     }
   }
 
+  async function exchangeWithRecovery(api: Pick<UserDataApi, 'sync'>): Promise<void> {
+    try {
+      await exchangeAllChanges(api);
+    } catch (error) {
+      if (!hasErrorCode(error, 'cursor_lost')) throw error;
+      await replica.applyRecovery(await recoverFromRestore(api, replica.snapshot, createId));
+      await exchangeAllChanges(api);
+    }
+  }
+
   async function runRound(): Promise<boolean> {
     waitingRound = null;
     await replica.reload();
@@ -91,7 +102,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     await mergeGuestData(member.guestLocation).catch(() =>
       store.setState({ hasStorageError: true }),
     );
-    const syncError = await exchangeAllChanges(member.api).then(
+    const syncError = await exchangeWithRecovery(member.api).then(
       () => null,
       (error: unknown) => error,
     );

@@ -39,6 +39,10 @@ export function isDeliberateEdit({ change }: { change: UserDataChange }): boolea
   return !('kind' in change);
 }
 
+export function getSetlistName(data: UserData, change: UserDataChange): string | undefined {
+  return 'setlistId' in change ? data.setlists.get(change.setlistId)?.name : undefined;
+}
+
 export function getRefusedEdits(edits: QueuedEdit[], receipts: EditReceipt[]): RefusedEdit[] {
   const codes = new Map(receipts.map(({ editId, refusalCode }) => [editId, refusalCode]));
   return edits.filter(isDeliberateEdit).flatMap((edit) => {

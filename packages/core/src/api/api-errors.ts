@@ -9,6 +9,7 @@ export const API_ERRORS = {
   session_not_found: [404, 'The session code is unknown or has expired.'],
 
   account_mismatch: [409, "userId must be the caller's id."],
+  cursor_lost: [409, 'The database lacks the revision of cursor. Sync again from cursor 0.'],
   invalid_input: [400, 'The change is malformed.'],
   song_not_found: [404, 'A songId names no song in the catalog.'],
   setlist_deleted: [409, 'The id belongs to a deleted setlist.'],

@@ -2,7 +2,7 @@ import type { HistoryKind, UserDataChange } from '@stuti/types';
 import { applyEdit } from './apply-edit';
 import type { DeviceClock, EditTiming } from './device-clock';
 import { getHistoryKey, MAX_HISTORY_LENGTH } from './history';
-import { cloneUserData, type UserData } from './user-data';
+import { cloneUserData, removeMergeMetadata, type UserData } from './user-data';
 
 /** An edit that the server has not acknowledged. */
 export interface QueuedEdit extends EditTiming {
@@ -90,7 +90,11 @@ export function createQueuedEdits(
 /** Returns a copy of `data` as the user sees it, with `edits` on top. */
 export function overlayEdits(data: UserData, edits: QueuedEdit[]): UserData {
   const result = cloneUserData(data);
-  for (const { id, change, sequence } of edits)
+  for (const { id, change, sequence } of edits) {
+    // Without edit times, a pending edit wins on the screen until the server has merged it.
+    const setlist = 'setlistId' in change && result.setlists.get(change.setlistId);
+    if (setlist) result.setlists.set(setlist.id, removeMergeMetadata(setlist));
     applyEdit(result, { id, change, updatedAt: sequence });
+  }
   return result;
 }

@@ -58,18 +58,25 @@ function updateItem(
   return { ...setlist, items: sortItems(items), fieldTimes };
 }
 
-function removeItem(setlist: SetlistRecord, { itemId }: ChangeOf<'removeItem'>): MergeResult {
-  if (!hasItem(setlist, itemId)) return setlist;
+/** An unknown item gets a tombstone too: after a restore, its removal can arrive before it. */
+function removeItem(
+  setlist: SetlistRecord,
+  { itemId }: ChangeOf<'removeItem'>,
+  updatedAt: number,
+): MergeResult {
+  if (setlist.removedItemIds?.includes(itemId)) return setlist;
   const items = sortItems(setlist.items.filter(({ id }) => id !== itemId));
-  const remainingTimes = Object.entries(setlist.fieldTimes ?? {}).filter(
-    ([key]) => !key.startsWith(itemId),
+  const fieldTimes = Object.fromEntries(
+    Object.entries(setlist.fieldTimes ?? {}).filter(([key]) => !key.startsWith(itemId)),
   );
+  // A public setlist needs at least one item.
+  const isUnpublished = items.length === 0 && setlist.visibility === 'public';
+  if (isUnpublished) fieldTimes.visibility = Math.max(fieldTimes.visibility ?? 0, updatedAt);
   return {
     ...setlist,
     items,
-    // A public setlist needs at least one item.
-    visibility: items.length === 0 ? 'private' : setlist.visibility,
-    fieldTimes: Object.fromEntries(remainingTimes),
+    visibility: isUnpublished ? 'private' : setlist.visibility,
+    fieldTimes,
     removedItemIds: [...(setlist.removedItemIds ?? []), itemId],
   };
 }
@@ -87,7 +94,7 @@ function mergeChange(
     case 'updateItem':
       return updateItem(setlist, change, updatedAt);
     case 'removeItem':
-      return removeItem(setlist, change);
+      return removeItem(setlist, change, updatedAt);
   }
 }
 

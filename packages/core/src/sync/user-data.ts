@@ -1,20 +1,15 @@
 import type {
   HistoryKind,
+  SetlistMergeMetadata,
   SyncDelta,
   SyncedFavorite,
   SyncedHistory,
   SyncedSetlist,
 } from '@stuti/types';
 
-// The optional members are merge metadata, which only the server keeps. Without it a device's own
-// pending edits always win on its screen, until the server has merged them.
+export type SetlistRecord = SyncedSetlist & SetlistMergeMetadata;
 
-export interface SetlistRecord extends SyncedSetlist {
-  /** The time of the winning edit, by field name or by "<item id>.<field name>". */
-  fieldTimes?: Record<string, number>;
-  removedItemIds?: string[];
-}
-
+/** The optional members are merge metadata, which only the server keeps. */
 export interface HistoryRecord extends SyncedHistory {
   tombstones?: { value: string; updatedAt: number }[];
   clearedAt?: number;
