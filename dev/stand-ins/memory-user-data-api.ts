@@ -13,6 +13,7 @@ import { type MemoryContext } from './memory-context';
 import { createApiError, createNotFoundError } from './memory-errors';
 import { createMemoryId } from './memory-id';
 import { getRequestedPage } from './memory-page';
+import { listMemorySongAliases } from './memory-song-aliases';
 import { syncMemoryAccount } from './memory-sync';
 import {
   createMemorySetlist,
@@ -54,6 +55,7 @@ export function createMemoryUserDataApi({
       if (input.userId !== user.id) throw createApiError('account_mismatch');
       return syncMemoryAccount(database, input);
     },
+    listSongAliases: async (songId) => createSinglePage(listMemorySongAliases(database, songId)),
 
     async listSetlists(page) {
       const items = [...(await getUserData()).setlists.values()]

@@ -59,6 +59,22 @@ test('a member whose session ended signs in again and loses no edit', async ({ p
   await expect.poll(api.account.getUser).toMatchObject({ accidentalPref: 'flat' });
 });
 
+test('a member whose account a restore lost signs in again and loses no setlist', async ({
+  page,
+  stack,
+}) => {
+  const { api, user } = await signInBrowser(page, stack);
+  const { id, name } = await api.userData.createSetlist({ name: 'Wedding rehearsal' });
+  await page.goto('/account');
+  await expect.poll(() => readBrowserStorage(page)).toContain(name);
+  await stack.database.query('DELETE FROM users WHERE id = $1', [user.id]);
+  await page.reload();
+  await page.getByRole('status').getByRole('button', { name: 'Sign in' }).click();
+  await submitEmailedCode(page, stack, user.email);
+  const { userData } = (await createTestMember(stack, 'member', { email: user.email })).api;
+  await expect.poll(() => userData.listSetlists()).toMatchObject({ items: [{ id, name }] });
+});
+
 test('signing out leaves nothing of the member in the browser', async ({ page, stack }) => {
   const { api, user } = await signInBrowser(page, stack);
   const items = [{ songId: SAMPLE_SONGS[0].id }];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import type { UserDataApi } from '@/services/api/user-data-api';
+import { createTestHymn, importRecords } from '../support/test-hymn';
 import { createSongRecords } from '../support/user-data-fixtures';
 import { describeContract } from './backends';
 
@@ -82,5 +83,16 @@ describeContract('favorites and history', (getBackend) => {
     ['a malformed time', { kind: 'search', query: 'grace', at: '2020-13-45T00:00:00Z' }],
   ])('%s is refused', async (_description, entry) => {
     await expect(api.putHistory([entry])).rejects.toMatchObject({ status: 400 });
+  });
+
+  test("a guest gets a merged duplicate as the kept song's alias", async () => {
+    const { chordVersion, lyricVersion } = createTestHymn();
+    const { curation } = (await getBackend().signIn('editor')).api;
+    await importRecords(curation, [
+      { ...chordVersion, originalKey: 'G' },
+      { ...lyricVersion, originalKey: 'A' },
+    ]);
+    const { items } = await getBackend().guestApi.userData.listSongAliases(chordVersion.id);
+    expect(items).toEqual([{ id: lyricVersion.id, keyOffset: 2 }]);
   });
 });

@@ -14,13 +14,13 @@ function LayoutWithSync() {
   );
 }
 
-/** Renders `element` for a member, with sync running. `prepareAccount` gets the member's API. */
+/** Renders `element` for a member, with sync running. `prepareAccount` gets their API and the backend. */
 export async function renderWithSync(element, prepareAccount?, params?) {
   const { services } = await renderScreen(element, {
     role: 'member',
     params,
     routes: { _layout: LayoutWithSync },
-    prepare: (backend) => prepareAccount?.(backend.services.api.userData),
+    prepare: (backend) => prepareAccount?.(backend.services.api.userData, backend),
   });
   return services.api.userData;
 }

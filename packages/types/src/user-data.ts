@@ -16,3 +16,10 @@ export interface HistoryEntry {
 }
 
 export type HistoryEntryInput = Pick<HistoryEntry, 'kind'> & Partial<HistoryEntry>;
+
+/** The id of a song that was merged into another. A user's records may still name it. */
+export interface SongAlias {
+  id: string;
+  /** The semitones from the kept song's original key to this song's. */
+  keyOffset: number;
+}

@@ -8,10 +8,12 @@ import {
 } from '@stuti/core/sync/request-schemas';
 import { Router, type RequestHandler } from 'express';
 import { createAuthentication, getCaller } from '../accounts/authentication';
+import { findSong } from '../catalog/song-queries';
 import { runTransaction, type Database } from '../database/pool';
 import type { ServerDependencies } from '../dependencies';
-import { createHttpError } from '../http/http-error';
+import { createHttpError, createNotFoundError } from '../http/http-error';
 import { getIdParameter, parseInput } from '../http/validation';
+import { listSongAliases } from './alias-queries';
 import { listFavorites } from './favorite-queries';
 import { listHistory } from './history-queries';
 import { lockUserData } from './revisions';
@@ -63,6 +65,12 @@ export function createUserDataRouter(dependencies: ServerDependencies): Router {
       await writeEdits(transaction, createHistoryEdits(entries, transaction.now, randomUUID));
     });
     response.json(createSinglePage(await listHistory(database, userId)));
+  });
+
+  router.get('/songs/:id/aliases', async (request, response) => {
+    const song = await findSong(database, getIdParameter(request));
+    if (!song) throw createNotFoundError('Song');
+    response.json(createSinglePage(await listSongAliases(database, song)));
   });
 
   return router;

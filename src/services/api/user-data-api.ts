@@ -7,6 +7,7 @@ import type {
   Setlist,
   SetlistInput,
   SetlistPatch,
+  SongAlias,
   SyncRequest,
   SyncResponse,
 } from '@stuti/types';
@@ -25,4 +26,6 @@ export interface UserDataApi {
   listHistory(kind?: HistoryKind): Promise<Page<HistoryEntry>>;
   /** Merges `entries` into the stored history, and returns the result. */
   putHistory(entries: HistoryEntryInput[]): Promise<Page<HistoryEntry>>;
+  /** The other ids under which a user may have saved a song. Needs no token. */
+  listSongAliases(songId: string): Promise<Page<SongAlias>>;
 }

@@ -17,5 +17,7 @@ export function createUserDataClient(http: HttpClient): UserDataApi {
     removeFavorite: (songId) => http.request('DELETE', getFavoritePath(songId)),
     listHistory: (kind) => http.request('GET', '/history', { query: { kind } }),
     putHistory: (entries) => http.request('PUT', '/history', { body: { entries } }),
+    listSongAliases: (songId) =>
+      http.request('GET', `/songs/${encodeURIComponent(songId)}/aliases`),
   };
 }

@@ -17,6 +17,7 @@ function createDevice() {
   const cache = new SongCache(storage, 'songs');
   const loader = createSongLoader({
     accountId: 'guest',
+    aliases: { resolveSongId: (songId) => songId, refreshAliases: async () => {} },
     cache,
     queryClient: new QueryClient(),
     fetchSong,

@@ -4,8 +4,16 @@ import { isNotFoundError } from '../api/api-error';
 import { QUERY_KEYS } from '../query-keys';
 import type { SongCache } from './song-cache';
 
+export interface AliasSource {
+  /** The song that `songId` opens, as far as the device knows. */
+  resolveSongId(songId: string): string;
+  /** Downloads and stores the ids that were merged into `keptId`. */
+  refreshAliases(keptId: string): Promise<void>;
+}
+
 interface SongLoaderOptions {
   accountId: string;
+  aliases: AliasSource;
   cache: SongCache;
   queryClient: QueryClient;
   fetchSong(id: string): Promise<Song>;
@@ -27,16 +35,22 @@ export interface SongLoader {
 
 /** Loads songs from the device first, and revalidates them in the background. */
 export function createSongLoader(options: SongLoaderOptions): SongLoader {
-  const { accountId, cache, queryClient, fetchSong, findDownloadedSong } = options;
+  const { accountId, aliases, cache, queryClient, fetchSong, findDownloadedSong } = options;
   const missingSongIds = new Set<string>();
 
   function getQueryKey(id: string): string[] {
     return [QUERY_KEYS.song, id, accountId];
   }
 
+  function refreshAliases(song: Song): void {
+    // Offline, the stored aliases stay in use.
+    aliases.refreshAliases(song.id).catch(() => null);
+  }
+
   async function fetchAndStoreSong(id: string): Promise<Song> {
     const song = await fetchSong(id);
     missingSongIds.delete(id);
+    if (aliases.resolveSongId(id) !== song.id) refreshAliases(song);
     // A full device must not stop a fetched song from opening.
     await cache.updateSong(id, song).catch(console.warn);
     return song;
@@ -83,7 +97,10 @@ export function createSongLoader(options: SongLoaderOptions): SongLoader {
     markOpened: (id) =>
       queryClient
         .ensureQueryData(getQueryOptions(id))
-        .then((song) => cache.addRecentSong(id, song))
+        .then((song) => {
+          refreshAliases(song);
+          return cache.addRecentSong(id, song);
+        })
         .catch(console.warn),
     async setPinnedSongIds(ids) {
       for (const id of await cache.pinSongs(ids)) await storePinnedSong(id);

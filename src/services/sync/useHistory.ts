@@ -1,6 +1,8 @@
 import { getHistoryEntries, getHistoryValue, normalizeQuery } from '@stuti/core/sync/history';
 import type { HistoryChange, HistoryEntry, HistoryKind } from '@stuti/types';
 import { useMemo } from 'react';
+import { removeRepeatedSongs, resolveSongId, type AliasRecords } from '../songs/song-aliases';
+import { useAliasStore, useSongAliases } from '../songs/useSongAliases';
 import type { SyncEngine } from './sync-engine';
 import { useSyncEngine, useSyncState } from './useSyncEngine';
 
@@ -12,14 +14,32 @@ export interface HistoryActions {
   clearHistory(kind: HistoryKind): void;
 }
 
-/** Newest first. */
+/** Newest first. A song and the duplicates that were merged into it are one entry. */
 export function useHistory(kind: HistoryKind): HistoryEntry[] {
   const history = useSyncState(({ data }) => data.histories.get(kind));
-  return useMemo(() => getHistoryEntries(history ? [history] : []), [history]);
+  const aliases = useSongAliases();
+  return useMemo(() => {
+    const entries = getHistoryEntries(history ? [history] : []);
+    return kind === 'song' ? removeRepeatedSongs(aliases, entries, getHistoryValue) : entries;
+  }, [aliases, history, kind]);
 }
 
-function createHistoryActions({ store, submitChanges }: SyncEngine): HistoryActions {
+function createHistoryActions(
+  { store, submitChanges }: SyncEngine,
+  getAliases: () => AliasRecords,
+): HistoryActions {
   const submitChange = (change: HistoryChange): void => void submitChanges([change]);
+
+  function findStoredValues(entry: HistoryEntry): string[] {
+    const value = getHistoryValue(entry);
+    if (entry.kind !== 'song') return [value];
+    const aliases = getAliases();
+    const storedEntries = store.getState().data.histories.get('song')?.entries ?? [];
+    return storedEntries
+      .map((storedEntry) => storedEntry.value)
+      .filter((songId) => resolveSongId(aliases, songId) === resolveSongId(aliases, value));
+  }
+
   return {
     recordSong: (value) => submitChange({ type: 'recordHistory', kind: 'song', value }),
     recordSetlist: (value) => submitChange({ type: 'recordHistory', kind: 'setlist', value }),
@@ -28,7 +48,13 @@ function createHistoryActions({ store, submitChanges }: SyncEngine): HistoryActi
       if (value) submitChange({ type: 'recordHistory', kind: 'search', value });
     },
     removeEntry: (entry) =>
-      submitChange({ type: 'removeHistory', kind: entry.kind, value: getHistoryValue(entry) }),
+      void submitChanges(
+        findStoredValues(entry).map((value) => ({
+          type: 'removeHistory',
+          kind: entry.kind,
+          value,
+        })),
+      ),
     clearHistory: (kind) => submitChange({ type: 'clearHistory', kind }),
   };
 }
@@ -36,5 +62,9 @@ function createHistoryActions({ store, submitChanges }: SyncEngine): HistoryActi
 /** The functions keep their identity until the account changes. */
 export function useHistoryActions(): HistoryActions {
   const engine = useSyncEngine();
-  return useMemo(() => createHistoryActions(engine), [engine]);
+  const aliasStore = useAliasStore();
+  return useMemo(
+    () => createHistoryActions(engine, () => aliasStore.getState().records),
+    [aliasStore, engine],
+  );
 }

@@ -1,3 +1,4 @@
+import { createTestSong } from '../../support/test-song';
 import {
   allowEveryone,
   allowMembers,
@@ -47,6 +48,19 @@ export const rows: AccessRow[] = [
     route: 'PUT /history',
     statuses: allowMembers(200),
     prepare: () => ({ body: { entries: [] } }),
+  },
+  {
+    route: 'GET /songs/:id/aliases',
+    statuses: allowEveryone(200),
+    prepare: async ({ createSong }) => ({ params: { id: await createSong() } }),
+  },
+  {
+    route: 'GET /songs/:id/aliases',
+    description: 'a hidden song',
+    statuses: allowEveryone(404),
+    prepare: async ({ server }) => ({
+      params: { id: await createTestSong(server.database, { rights: 'unknown' }) },
+    }),
   },
   {
     route: 'POST /sync',
