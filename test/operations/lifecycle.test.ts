@@ -21,6 +21,13 @@ function runServer(environment) {
   });
 }
 
+async function waitForBlockedQueries(tableName, minimumCount) {
+  const statement = 'SELECT FROM pg_locks WHERE NOT granted AND relation = $1::regclass';
+  const countQueries = async () =>
+    (await testDatabase.database.query(statement, [tableName])).rowCount;
+  await expect.poll(countQueries, { timeout: 10_000 }).toBeGreaterThanOrEqual(minimumCount);
+}
+
 test('production refuses to start without its settings, and names each one', () => {
   const { status, stderr } = runServer({});
   expect(status).toBe(1);
@@ -55,19 +62,30 @@ test('three processes that start together on an empty database all become ready'
   expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
 });
 
+test('a process is ready only after it has indexed the songs', async () => {
+  const { database, databaseUrl } = testDatabase;
+  const lockingClient = await database.connect();
+  await lockingClient.query('BEGIN; LOCK TABLE songs');
+  const server = await startServerProcess({ databaseUrl, smtpUrl });
+  const events = [];
+  const response = fetch(`${server.url}/api/ready`).then(({ status }) => events.push(status));
+  // One query is the indexing at start, and the other is the readiness check.
+  await waitForBlockedQueries('songs', 2);
+  events.push('songs unlocked');
+  await lockingClient.query('COMMIT');
+  lockingClient.release();
+  await response;
+  await server.stop();
+  expect(events).toEqual(['songs unlocked', 200]);
+});
+
 test('SIGTERM lets a request in progress finish', async () => {
   const { database, databaseUrl } = testDatabase;
   const server = await startServerProcess({ databaseUrl, smtpUrl });
   const lockingClient = await database.connect();
   await lockingClient.query('BEGIN; LOCK TABLE setlists');
   const response = fetch(`${server.url}/api/community/setlists`);
-  const countBlockedQueries = async () =>
-    (
-      await database.query(
-        "SELECT FROM pg_locks WHERE NOT granted AND relation = 'setlists'::regclass",
-      )
-    ).rowCount;
-  await expect.poll(countBlockedQueries, { timeout: 10_000 }).toBeGreaterThan(0);
+  await waitForBlockedQueries('setlists', 1);
 
   const exitCode = server.stop('SIGTERM');
   const isListening = () =>

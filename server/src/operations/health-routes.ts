@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { getServerCatalog } from '../catalog/server-catalog';
 import type { ServerDependencies } from '../dependencies';
 
 export function createHealthRouter({ database }: ServerDependencies): Router {
@@ -7,7 +8,8 @@ export function createHealthRouter({ database }: ServerDependencies): Router {
       response.json({ status: 'ok' });
     })
     .get('/ready', async (_request, response) => {
-      await database.query('SELECT 1');
+      // Queries PostgreSQL, and keeps a load balancer away until searches no longer have to wait.
+      await getServerCatalog(database).updateIndex();
       response.json({ status: 'ok' });
     });
 }
