@@ -1,4 +1,3 @@
-import { createSongAlias } from '@stuti/core/sync/song-alias';
 import type { SongAlias } from '@stuti/types';
 import type { MemoryDatabase } from './memory-database';
 import { createNotFoundError } from './memory-errors';
@@ -10,5 +9,5 @@ export function listMemorySongAliases(database: MemoryDatabase, songId: string):
   return [...database.mergedSongIds.keys()]
     .filter((id) => findMemorySong(database, id) === song)
     .sort()
-    .map((id) => createSongAlias(database.songs.get(id)!, song));
+    .map((id) => ({ id }));
 }

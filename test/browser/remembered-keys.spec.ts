@@ -1,5 +1,6 @@
 import { SAMPLE_SONGS } from '../../dev/samples/sample-songs';
 import { createTestEmail } from '../support/sign-in';
+import { createTestSongRecord } from '../support/test-song';
 import { expect, test } from './fixtures';
 import { getButton } from './locators';
 import { completeSignInForm } from './sign-in';
@@ -29,5 +30,19 @@ test("a guest's key stays after signing in", async ({ page, stack }) => {
   await getButton(page, 'Add to setlist').click();
   await completeSignInForm(page, stack, createTestEmail());
   await closeSheet(page);
+  await expect(getButton(page, 'Key A')).toBeVisible();
+});
+
+test("a remembered key stays after a correction changes the song's own key", async ({
+  page,
+  stack,
+}) => {
+  const song = createTestSongRecord({ originalKey: 'G', body: '[G]First wording' });
+  await stack.addSongs([song]);
+  await page.goto(`/song/${song.id}`);
+  await raiseKey(page, 'A');
+  await stack.addSongs([{ ...song, originalKey: 'D', body: '[D]Corrected wording' }]);
+  await page.reload();
+  await expect(page.getByText('Corrected')).toBeVisible();
   await expect(getButton(page, 'Key A')).toBeVisible();
 });

@@ -88,11 +88,8 @@ describeContract('favorites and history', (getBackend) => {
   test("a guest gets a merged duplicate as the kept song's alias", async () => {
     const { chordVersion, lyricVersion } = createTestHymn();
     const { curation } = (await getBackend().signIn('editor')).api;
-    await importRecords(curation, [
-      { ...chordVersion, originalKey: 'G' },
-      { ...lyricVersion, originalKey: 'A' },
-    ]);
+    await importRecords(curation, [chordVersion, lyricVersion]);
     const { items } = await getBackend().guestApi.userData.listSongAliases(chordVersion.id);
-    expect(items).toEqual([{ id: lyricVersion.id, keyOffset: 2 }]);
+    expect(items).toEqual([{ id: lyricVersion.id }]);
   });
 });

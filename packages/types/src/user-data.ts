@@ -20,6 +20,4 @@ export type HistoryEntryInput = Pick<HistoryEntry, 'kind'> & Partial<HistoryEntr
 /** The id of a song that was merged into another. A user's records may still name it. */
 export interface SongAlias {
   id: string;
-  /** The semitones from the kept song's original key to this song's. */
-  keyOffset: number;
 }

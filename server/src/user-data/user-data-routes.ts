@@ -70,7 +70,7 @@ export function createUserDataRouter(dependencies: ServerDependencies): Router {
   router.get('/songs/:id/aliases', async (request, response) => {
     const song = await findSong(database, getIdParameter(request));
     if (!song) throw createNotFoundError('Song');
-    response.json(createSinglePage(await listSongAliases(database, song)));
+    response.json(createSinglePage(await listSongAliases(database, song.id)));
   });
 
   return router;

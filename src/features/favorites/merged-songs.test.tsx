@@ -75,7 +75,7 @@ test('removing a history entry removes it under both ids', async () => {
 });
 
 test('the kept song opens in the key that was chosen for its duplicate', async () => {
-  await renderWithSettings({ [DUPLICATE.id]: { semitones: 2 } });
+  await renderWithSettings({ [DUPLICATE.id]: { semitones: 2, originalKey: 'G' } });
   expect(await screen.findAllByText('A')).not.toHaveLength(0);
 });
 

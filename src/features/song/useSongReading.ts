@@ -41,7 +41,6 @@ interface ReadingOptions {
 }
 
 export function useSongReading(song: Song, { key: givenKey }: ReadingOptions = {}): SongReading {
-  const { updateSettings, ...settings } = useSongSettings(song.id);
   const preference = usePreferences((preferences) => preferences.accidentalPref);
   const isNashville = useReaderSettings((state) => state.isNashville);
   const [unsavedSemitones, setUnsavedSemitones] = useState<number | null>(null);
@@ -53,6 +52,7 @@ export function useSongReading(song: Song, { key: givenKey }: ReadingOptions = {
       originalKey: getOriginalKey(song, chart),
     };
   }, [song]);
+  const { updateSettings, ...settings } = useSongSettings(song.id, parsedSong.originalKey);
 
   const remembersKey = givenKey === undefined;
   const baseKey = parsedSong.originalKey ?? givenKey ?? null;

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { replaceAliases, resolveSongId } from './song-aliases';
 
-const ALIASES = [{ id: 'duplicate', keyOffset: 0 }];
+const ALIASES = [{ id: 'duplicate' }];
 const RECORDS = replaceAliases({}, 'kept', ALIASES);
 
 test.each(['kept', 'duplicate'])('loading the %s song reveals an undone merge', (songId) => {
@@ -9,7 +9,7 @@ test.each(['kept', 'duplicate'])('loading the %s song reveals an undone merge', 
 });
 
 test("another song's aliases leave a merge in place", () => {
-  const records = replaceAliases(RECORDS, 'other', [{ id: 'other-duplicate', keyOffset: 0 }]);
+  const records = replaceAliases(RECORDS, 'other', [{ id: 'other-duplicate' }]);
   expect(resolveSongId(records, 'duplicate')).toBe('kept');
 });
 

@@ -1,10 +1,7 @@
 import type { SetlistItem, Song } from '@stuti/types';
-import { isMinorKey } from '../music/key';
-import { transposeKey } from '../music/transpose';
+import { convertToMode } from '../music/transpose';
 import type { SongMerge } from './plan-merges';
 import { mapSectionOrder } from './section-matching';
-
-const RELATIVE_MAJOR_SEMITONES = 3;
 
 export type Arrangement = Pick<SetlistItem, 'keyOverride' | 'order'>;
 
@@ -13,14 +10,6 @@ export interface SongReplacement {
   songId: string;
   before: Song;
   after: Song;
-}
-
-/** @example convertToMode('Em', 'C') // 'G', the major key with the same chords */
-export function convertToMode(key: string, modeKey: string): string {
-  if (isMinorKey(key) === isMinorKey(modeKey)) return key;
-  return isMinorKey(key)
-    ? transposeKey(key.slice(0, -1), RELATIVE_MAJOR_SEMITONES)
-    : transposeKey(`${key}m`, -RELATIVE_MAJOR_SEMITONES);
 }
 
 /** Keeps an item in the key, and on the stanzas, that its owner planned. */

@@ -4,7 +4,13 @@ import { parseChart } from '../chart/parse-chart';
 import { parseChord } from './chord';
 import { getKeyName } from './key';
 import { countSemitones, toPitchClass } from './pitch';
-import { getSemitoneOffset, transposeChart, transposeChord, transposeKey } from './transpose';
+import {
+  getSemitoneOffset,
+  rebaseSemitones,
+  transposeChart,
+  transposeChord,
+  transposeKey,
+} from './transpose';
 
 function transposeLine(line, key, semitones, preference) {
   const chart = transposeChart(parseChart(line), key, semitones, preference);
@@ -80,4 +86,13 @@ test('any chord in any key moves by the offset and keeps its quality', () => {
     expect(countSemitones(bass, chord.bass)).toBe(toPitchClass(semitones));
   });
   fc.assert(property, { numRuns: 2000 });
+});
+
+test.each([
+  [9, 'G', 'G', 9],
+  [2, 'G', 'D', -5],
+  [2, 'G', 'A', 0],
+  [2, 'Em', 'G', 2],
+])('%i semitones from %s, rebased on %s, are %i', (semitones, oldKey, newKey, expected) => {
+  expect(rebaseSemitones(semitones, oldKey, newKey)).toBe(expected);
 });

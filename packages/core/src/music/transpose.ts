@@ -12,6 +12,7 @@ import {
 import { spellChord, spellKey } from './spelling';
 
 export const MAX_TRANSPOSE_SEMITONES = 11;
+const RELATIVE_MAJOR_SEMITONES = 3;
 
 /** @example transposeKey('E', 6, 'sharp') // 'Bb' */
 export function transposeKey(
@@ -58,4 +59,18 @@ export function transposeChart(
 ): Chart {
   const targetKey = transposeKey(key, semitones, preference);
   return mapChords(chart, (symbol) => transposeChord(symbol, key, targetKey, preference));
+}
+
+/** @example convertToMode('Em', 'C') // 'G', the major key with the same chords */
+export function convertToMode(key: string, modeKey: string): string {
+  if (isMinorKey(key) === isMinorKey(modeKey)) return key;
+  return isMinorKey(key)
+    ? transposeKey(key.slice(0, -1), RELATIVE_MAJOR_SEMITONES)
+    : transposeKey(`${key}m`, -RELATIVE_MAJOR_SEMITONES);
+}
+
+/** The shift from `newKey` that sounds the same as `semitones` from `oldKey`. */
+export function rebaseSemitones(semitones: number, oldKey: string, newKey: string): number {
+  if (oldKey === newKey) return semitones;
+  return getSemitoneOffset(newKey, convertToMode(transposeKey(oldKey, semitones), newKey));
 }
