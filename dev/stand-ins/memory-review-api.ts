@@ -1,6 +1,6 @@
 import { planApproval } from '@stuti/core/submissions/plan-approval';
 import { createReviewPage, getSubmissionFilter } from '@stuti/core/submissions/review-page';
-import { isOpenSubmission } from '@stuti/core/submissions/submission-rules';
+import { getReviewErrorCode } from '@stuti/core/submissions/submission-rules';
 import {
   approvalSchema,
   rejectionSchema,
@@ -34,7 +34,8 @@ export function createMemoryReviewApi({ database, requireEditor }: MemoryContext
 
   function getOpenSubmission(id: string): Submission {
     const submission = getSubmission(id);
-    if (!isOpenSubmission(submission)) throw createApiError('already_reviewed');
+    const errorCode = getReviewErrorCode(submission);
+    if (errorCode) throw createApiError(errorCode);
     return submission;
   }
 

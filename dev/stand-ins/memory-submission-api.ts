@@ -1,4 +1,8 @@
-import { createContributionContent, DAILY_LIMITS } from '@stuti/core/submissions/submission-rules';
+import {
+  canWithdrawSubmission,
+  createContributionContent,
+  DAILY_LIMITS,
+} from '@stuti/core/submissions/submission-rules';
 import {
   contributionSchema,
   lookupQuerySchema,
@@ -87,6 +91,16 @@ export function createMemorySubmissionApi(context: MemoryContext): SubmissionApi
       );
       if (submission?.kind !== 'contribution') throw createNotFoundError('Contribution');
       return submission;
+    },
+
+    async withdrawSubmission(id) {
+      const user = await requireMember();
+      const submission = submissions.get(id);
+      if (submission?.userId !== user.id) throw createNotFoundError('Submission');
+      if (!canWithdrawSubmission(submission)) throw createApiError('already_reviewed');
+      const withdrawnSubmission: Submission = { ...submission, status: 'withdrawn' };
+      submissions.set(id, withdrawnSubmission);
+      return withdrawnSubmission;
     },
   };
 }

@@ -9,7 +9,7 @@ CREATE TABLE submissions (
   -- A SuggestionContent or a ContributionContent. It never changes.
   content jsonb NOT NULL,
   status text NOT NULL DEFAULT 'pending'
-    CHECK (status IN ('pending', 'accepted', 'added', 'approved', 'rejected')),
+    CHECK (status IN ('pending', 'accepted', 'added', 'approved', 'rejected', 'withdrawn')),
   reason text,
   song_id uuid REFERENCES songs (id) ON DELETE SET NULL,
   created_at timestamptz NOT NULL DEFAULT clock_timestamp()

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createTestSongRecord } from '../support/test-song';
 import { createTestDraft } from '../support/test-submission';
 import { describeContract } from './backends';
@@ -167,6 +167,66 @@ describeContract('submissions', (getBackend) => {
       const input = { songDraft: createTestDraft(), targetSongId: randomUUID() };
       await expect((await signIn()).createContribution(input)).rejects.toMatchObject({
         status: 404,
+      });
+    });
+  });
+
+  describe('withdrawal', () => {
+    let submissions, review;
+    beforeEach(async () => {
+      submissions = await signIn();
+      ({ review } = (await getBackend().signIn('editor')).api);
+    });
+
+    const sendContribution = () => submissions.createContribution({ songDraft: createTestDraft() });
+
+    test('a withdrawn submission leaves the review queue', async () => {
+      const { total } = await review.listItems();
+      await submissions.withdrawSubmission((await sendContribution()).id);
+      expect((await review.listItems()).total).toBe(total);
+    });
+
+    test('a withdrawn contribution keeps its text for the member', async () => {
+      const contribution = await sendContribution();
+      await submissions.withdrawSubmission(contribution.id);
+      expect(await submissions.getContribution(contribution.id)).toEqual({
+        ...contribution,
+        status: 'withdrawn',
+      });
+    });
+
+    test('a repeated withdrawal succeeds', async () => {
+      const { id } = await submissions.createSuggestion({ title: 'Mine' });
+      await submissions.withdrawSubmission(id);
+      expect(await submissions.withdrawSubmission(id)).toMatchObject({ status: 'withdrawn' });
+    });
+
+    test('a withdrawn suggestion still counts towards the daily limit', async () => {
+      const [{ id }] = await Promise.all(sendSuggestions(submissions, 10));
+      await submissions.withdrawSubmission(id);
+      await expect(submissions.createSuggestion({ title: 'Eleventh' })).rejects.toMatchObject({
+        code: 'daily_limit',
+      });
+    });
+
+    test("another member's submission is not found", async () => {
+      const { id } = await sendContribution();
+      await expect((await signIn()).withdrawSubmission(id)).rejects.toMatchObject({ status: 404 });
+    });
+
+    test('an accepted suggestion cannot be withdrawn', async () => {
+      const { id } = await submissions.createSuggestion({ title: 'Mine' });
+      await review.approveSubmission(id);
+      await expect(submissions.withdrawSubmission(id)).rejects.toMatchObject({
+        code: 'already_reviewed',
+      });
+    });
+
+    test('a withdrawn contribution cannot be approved', async () => {
+      const { id } = await sendContribution();
+      await submissions.withdrawSubmission(id);
+      await expect(review.approveSubmission(id)).rejects.toMatchObject({
+        code: 'submission_withdrawn',
       });
     });
   });

@@ -76,12 +76,12 @@ interface SubmissionRecord {
 export interface Suggestion extends SubmissionRecord, SuggestionContent {
   kind: 'suggestion';
   /** "accepted": the editors intend to add the song. "added": it is in the catalog. */
-  status: 'pending' | 'accepted' | 'rejected' | 'added';
+  status: 'pending' | 'accepted' | 'rejected' | 'added' | 'withdrawn';
 }
 
 export interface Contribution extends SubmissionRecord, ContributionContent {
   kind: 'contribution';
-  status: 'pending' | 'approved' | 'rejected';
+  status: 'pending' | 'approved' | 'rejected' | 'withdrawn';
 }
 
 export type Submission = Suggestion | Contribution;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { planApproval } from '@stuti/core/submissions/plan-approval';
-import { isOpenSubmission } from '@stuti/core/submissions/submission-rules';
+import { getReviewErrorCode } from '@stuti/core/submissions/submission-rules';
 import type { Approval, Submission } from '@stuti/types';
 import { findSong } from '../catalog/song-queries';
 import { runCatalogTransaction } from '../curation/catalog-transaction';
@@ -8,7 +8,7 @@ import { writeSong } from '../curation/write-song';
 import { runTransaction, type Database, type Queryable } from '../database/pool';
 import { createHttpError, createNotFoundError } from '../http/http-error';
 import { findTargetSong } from './review-queue';
-import { findSubmission } from './submission-queries';
+import { lockSubmission } from './submission-queries';
 
 type Decision = Pick<Submission, 'status' | 'reason' | 'songId'>;
 
@@ -18,12 +18,11 @@ interface ApprovalRequest {
   editorId: string;
 }
 
-/** Of two editors who act at once, the second waits here and then finds the submission closed. */
 async function lockOpenSubmission(client: Queryable, id: string): Promise<Submission> {
-  await client.query('SELECT FROM submissions WHERE id = $1 FOR UPDATE', [id]);
-  const submission = await findSubmission(client, id);
+  const submission = await lockSubmission(client, id);
   if (!submission) throw createNotFoundError('Submission');
-  if (!isOpenSubmission(submission)) throw createHttpError('already_reviewed');
+  const errorCode = getReviewErrorCode(submission);
+  if (errorCode) throw createHttpError(errorCode);
   return submission;
 }
 

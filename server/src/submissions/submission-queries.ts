@@ -27,6 +27,12 @@ export async function findSubmission(database: Queryable, id: string): Promise<S
   return rows[0]?.submission ?? null;
 }
 
+/** Of two simultaneous status changes, the second waits here and then reads the first one's status. */
+export async function lockSubmission(client: Queryable, id: string): Promise<Submission | null> {
+  await client.query('SELECT FROM submissions WHERE id = $1 FOR UPDATE', [id]);
+  return findSubmission(client, id);
+}
+
 export async function listSubmissions(
   database: Database,
   { userId, kind, status }: SubmissionFilter,

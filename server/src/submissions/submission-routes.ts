@@ -16,6 +16,7 @@ import { createNotFoundError } from '../http/http-error';
 import { getIdParameter, parseInput } from '../http/validation';
 import { createSubmission } from './create-submission';
 import { findSubmission, listSubmissions } from './submission-queries';
+import { withdrawSubmission } from './withdraw-submission';
 
 export function createSubmissionRouter(dependencies: ServerDependencies): Router {
   const { database } = dependencies;
@@ -72,6 +73,11 @@ export function createSubmissionRouter(dependencies: ServerDependencies): Router
       throw createNotFoundError('Contribution');
     }
     response.json(submission);
+  });
+
+  router.post('/submissions/:id/withdraw', requireMember, async (request, response) => {
+    const { userId } = getCaller(response);
+    response.json(await withdrawSubmission(database, getIdParameter(request), userId));
   });
 
   return router;

@@ -1,4 +1,4 @@
-import { isOpenSubmission } from '@stuti/core/submissions/submission-rules';
+import { getReviewErrorCode } from '@stuti/core/submissions/submission-rules';
 import type { ReviewDetail } from '@stuti/types';
 import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
@@ -27,14 +27,15 @@ export function ReviewDetailBoundary({ children }: ReviewDetailBoundaryProps): R
     // Other editors work on the same queue.
     staleTime: 0,
   });
-  if (query.data && isOpenSubmission(query.data.submission)) return children(query.data);
+  const errorCode = query.data && getReviewErrorCode(query.data.submission);
+  if (query.data && !errorCode) return children(query.data);
 
   return (
     <Screen title={t('review.title')} backHref="/review">
       <QueryBoundary query={query}>
         {({ submission }) => (
           <>
-            <Banner message={t('errors.already_reviewed')} />
+            {errorCode && <Banner message={t(`errors.${errorCode}`)} />}
             <Card>
               <SubmissionSummary submission={submission} isForEditor />
             </Card>

@@ -57,6 +57,15 @@ describe('a submission', () => {
     expect(await submitDecision(api, 'Approve')).toMatchObject({ status: 'approved' });
   });
 
+  test('says so when its sender has withdrawn it', async () => {
+    const api = await renderReview(<ReviewSubmissionScreen />, sendSong);
+    const approveButton = await screen.findByText('Approve');
+    await api.submissions.withdrawSubmission(ID);
+    fireEvent.press(approveButton);
+    await screen.findByText('Withdrawn');
+    expect(screen.getByText('The sender has withdrawn this.')).toBeOnTheScreen();
+  });
+
   test('shows the decision of an editor who acted first', async () => {
     const api = await renderReview(<ReviewSubmissionScreen />, sendSong);
     const approveButton = await screen.findByText('Approve');

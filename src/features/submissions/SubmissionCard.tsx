@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { SubmissionSummary } from './SubmissionSummary';
+import { WithdrawButton } from './WithdrawButton';
 
 export function SubmissionCard({ submission }: { submission: Submission }): ReactElement {
   const { t } = useTranslation('submissions');
@@ -33,7 +34,8 @@ export function SubmissionCard({ submission }: { submission: Submission }): Reac
           onPress={() => router.push(`/song/${songId}`)}
         />
       ) : null}
-      {kind === 'contribution' && status === 'rejected' && (
+      <WithdrawButton key={id} submission={submission} />
+      {kind === 'contribution' && (status === 'rejected' || status === 'withdrawn') && (
         <Button
           variant="tonal"
           label={t('list.resend')}

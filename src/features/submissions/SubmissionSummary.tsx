@@ -20,6 +20,7 @@ const STATUS_STYLES = {
   added: { icon: 'check', tone: 'success' },
   approved: { icon: 'check', tone: 'success' },
   rejected: { icon: 'close', tone: 'error' },
+  withdrawn: { icon: 'undo', tone: 'neutral' },
 } as const;
 
 interface SubmissionSummaryProps {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { renderScreen } from '../../../test/native/render-screen';
+import { pressButton } from '../../../test/native/user-actions';
 import { SubmissionsScreen } from './SubmissionsScreen';
 
 test('a guest is invited to sign in', async () => {
@@ -39,4 +40,37 @@ test('an approved contribution opens its song', async () => {
   });
   fireEvent.press(await screen.findByText('Open the song'));
   expect(screen).toHavePathname(`/song/${songId}`);
+});
+
+describe('withdrawing a pending contribution', () => {
+  let api, id;
+  beforeEach(async () => {
+    await renderScreen(<SubmissionsScreen />, {
+      role: 'editor',
+      async prepare({ services }) {
+        const songDraft = { title: 'Valley Bells', language: 'en', body: 'Bells ring' };
+        ({ api } = services);
+        ({ id } = await api.submissions.createContribution({ songDraft }));
+      },
+    });
+    await pressButton('Withdraw');
+  });
+
+  const confirmWithdrawal = () => fireEvent.press(screen.getAllByText('Withdraw').at(-1));
+
+  test('waits for a confirmation', async () => {
+    await pressButton('Cancel');
+    expect(await api.submissions.getContribution(id)).toMatchObject({ status: 'pending' });
+  });
+
+  test('leaves it in the list, to be sent again', async () => {
+    confirmWithdrawal();
+    expect(await screen.findByText('Edit and send again')).toBeOnTheScreen();
+  });
+
+  test('shows the error when an editor has decided first', async () => {
+    await api.review.approveSubmission(id);
+    confirmWithdrawal();
+    expect(await screen.findByText('An editor has already reviewed this.')).toBeOnTheScreen();
+  });
 });

@@ -17,4 +17,5 @@ export interface SubmissionApi {
   listSubmissions(page?: number): Promise<Page<Submission>>;
   listSuggestions(page?: number): Promise<Page<Suggestion>>;
   getContribution(id: string): Promise<Contribution>;
+  withdrawSubmission(id: string): Promise<Submission>;
 }

@@ -9,5 +9,7 @@ export function createSubmissionClient(http: HttpClient): SubmissionApi {
     listSubmissions: (page) => http.request('GET', '/submissions', { query: { page } }),
     listSuggestions: (page) => http.request('GET', '/suggestions', { query: { page } }),
     getContribution: (id) => http.request('GET', `/contributions/${encodeURIComponent(id)}`),
+    withdrawSubmission: (id) =>
+      http.request('POST', `/submissions/${encodeURIComponent(id)}/withdraw`),
   };
 }

@@ -38,6 +38,11 @@ export const rows: AccessRow[] = [
   { route: 'GET /suggestions', statuses: allowMembers(200) },
   { route: 'GET /contributions', statuses: allowMembers(200) },
   { route: 'GET /contributions/:id', statuses: allowOwner(200), prepare: prepareContribution },
+  {
+    route: 'POST /submissions/:id/withdraw',
+    statuses: allowOwner(200),
+    prepare: prepareContribution,
+  },
   { route: 'GET /review', statuses: allowEditors(200) },
   { route: 'GET /review/:id', statuses: allowEditors(200), prepare: prepareContribution },
   { route: 'POST /review/:id/approve', statuses: allowEditors(200), prepare: prepareContribution },

@@ -24,6 +24,7 @@ export const API_ERRORS = {
     `A member may send ${DAILY_LIMITS.contribution.maxCount} contributions a day.`,
   ],
   already_reviewed: [409, 'The submission has already been reviewed.'],
+  submission_withdrawn: [409, 'The member has withdrawn the submission.'],
   stale_correction: [
     409,
     'The song has changed. Send its current updatedAt as targetUpdatedAt, with a songDraft if the edits conflict.',

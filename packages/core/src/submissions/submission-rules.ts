@@ -7,9 +7,17 @@ export const DAILY_LIMITS = {
   contribution: { maxCount: 50, errorCode: 'contribution_limit' },
 } as const;
 
-/** An accepted suggestion stays open until its song is added. */
-export function isOpenSubmission({ status }: Submission): boolean {
-  return status === 'pending' || status === 'accepted';
+/** Null while an editor can decide. An accepted suggestion stays open until its song is added. */
+export function getReviewErrorCode({
+  status,
+}: Submission): 'already_reviewed' | 'submission_withdrawn' | null {
+  if (status === 'pending' || status === 'accepted') return null;
+  return status === 'withdrawn' ? 'submission_withdrawn' : 'already_reviewed';
+}
+
+/** True for a withdrawn submission too, so that a repeated request succeeds. */
+export function canWithdrawSubmission({ status }: Submission): boolean {
+  return status === 'pending' || status === 'withdrawn';
 }
 
 export function createContributionContent(
