@@ -1,12 +1,31 @@
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { importRecords } from '../support/test-hymn';
 import { createTestSongRecord } from '../support/test-song';
+import { sendCorrection } from '../support/test-submission';
 import { describeContract } from './backends';
 
+const OPTIONAL_FIELDS = {
+  altTitles: ['Bells, Ring'],
+  artists: ['Hill Choir'],
+  songwriters: ['Ray Field, Jr.'],
+  year: 1900,
+  originalKey: 'Bb',
+  capo: 3,
+  timeSignature: '6/8',
+  tempoBpm: 72,
+  topics: ['Morning and Evening'],
+  order: ['verse 1', 'verse 1'],
+  books: [{ name: 'Hill Songs', number: '7' }],
+  variantLines: ['Bells across the valley'],
+  source: 'Hill Chapel',
+  copyright: 'Hill Music',
+};
+
 describeContract('song editing', (getBackend) => {
-  let curation, catalog, song, base;
+  let api, curation, catalog, song, base;
   beforeAll(async () => {
-    ({ curation, catalog } = (await getBackend().signIn('editor')).api);
+    ({ api } = await getBackend().signIn('editor'));
+    ({ curation, catalog } = api);
   });
   beforeEach(() => importSong());
 
@@ -22,11 +41,26 @@ describeContract('song editing', (getBackend) => {
     return { baseUpdatedAt: edited.song.updatedAt };
   }
 
-  test('an edit changes only the fields that it names', async () => {
-    await editSong({ year: 1901 });
+  test.each([{ year: 1901 }, { originalKey: 'Gm' }, { capo: 1 }, { capo: null }])(
+    'the edit %j changes no other field',
+    async (songDraft) => {
+      await importSong(OPTIONAL_FIELDS);
+      await editSong(songDraft);
+      expect(await catalog.getSong(song.id)).toEqual({
+        ...song,
+        ...songDraft,
+        updatedAt: expect.any(String),
+      });
+    },
+  );
+
+  test('an approved correction of the body changes no other field', async () => {
+    await importSong(OPTIONAL_FIELDS);
+    const body = `${song.body}\nAmen`;
+    await api.review.approveSubmission((await sendCorrection(api, song, song.body, body)).id);
     expect(await catalog.getSong(song.id)).toEqual({
       ...song,
-      year: 1901,
+      body,
       updatedAt: expect.any(String),
     });
   });

@@ -10,6 +10,7 @@ export const SONG_DRAFT_FIELDS = [
   'songwriters',
   'year',
   'originalKey',
+  'capo',
   'timeSignature',
   'tempoBpm',
   'topics',

@@ -109,6 +109,12 @@ export function DetailFields({ form }: { form: SongForm }): ReactElement {
         <KeyField form={form} />
         <TimeSignatureField form={form} />
       </FieldRow>
+      <TextField
+        {...form.bindText('capo')}
+        label={t('fields.capo')}
+        hint={t('form.capoHint')}
+        inputMode="numeric"
+      />
       <TextField {...form.bindText('year')} label={t('fields.year')} inputMode="numeric" />
       <TagsField
         topics={form.values.topics}

@@ -21,6 +21,7 @@ export interface SongFormValues extends Pick<
   artists: string;
   songwriters: string;
   year: string;
+  capo: string;
   tempoBpm: string;
   orderText: string;
   copyright: string;
@@ -51,6 +52,7 @@ export function toSongFormValues(song: Partial<SongDraft>): SongFormValues {
     artists: draft.artists.join(', '),
     songwriters: draft.songwriters.join(', '),
     year: String(draft.year ?? ''),
+    capo: String(draft.capo ?? ''),
     tempoBpm: String(draft.tempoBpm ?? ''),
     orderText: formatOrder(order),
     copyright: draft.copyright ?? '',
@@ -74,6 +76,7 @@ function parseFormValues(values: SongFormValues): object {
     artists: parseNames(values.artists, initialDraft.artists),
     songwriters: parseNames(values.songwriters, initialDraft.songwriters),
     year: values.year.trim() || null,
+    capo: values.capo.trim() || null,
     tempoBpm: values.tempoBpm.trim() || null,
     copyright: values.copyright.trim() || null,
     order: isOrderEdited

@@ -20,9 +20,6 @@ export function unmergeSong(
     songs.reduce((kept, duplicate) => mergeSongs(kept, duplicate), original);
   const unmerged = replayMerges(duplicates.filter(({ id }) => id !== duplicateId));
   const { draft } = mergeSongDrafts({ base: replayMerges(duplicates), edited: unmerged, current });
-  const { books, capo, originalKey, source, rights, variantLines } = unmerged;
-  return applySongDraft(
-    { ...current, books, capo, originalKey, source, rights, variantLines },
-    draft,
-  );
+  const { books, source, rights, variantLines } = unmerged;
+  return applySongDraft({ ...current, books, source, rights, variantLines }, draft);
 }

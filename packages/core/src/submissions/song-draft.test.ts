@@ -18,14 +18,13 @@ test('adding chords to a song gives it a key', () => {
   });
 });
 
-test('an edit that keeps the key keeps the capo', () => {
-  const song = { ...SONG, originalKey: 'Bb', capo: 3 };
-  expect(applySongDraft(song, { title: 'Dawn' }).capo).toBe(3);
+test.each([2, null])('an edit sets the capo to %s', (capo) => {
+  expect(applySongDraft({ ...SONG, capo: 3 }, { capo }).capo).toBe(capo);
 });
 
-test('an edit that changes the key clears the capo', () => {
+test('an edit that corrects the key keeps the capo', () => {
   const song = { ...SONG, originalKey: 'Bb', capo: 3 };
-  expect(applySongDraft(song, { originalKey: 'G' }).capo).toBeNull();
+  expect(applySongDraft(song, { originalKey: 'Gm' }).capo).toBe(3);
 });
 
 test('null clears a field', () => {

@@ -16,6 +16,7 @@ const EMPTY_DRAFT: SongDraft = {
   songwriters: [],
   year: null,
   originalKey: null,
+  capo: null,
   timeSignature: null,
   tempoBpm: null,
   topics: [],
@@ -36,9 +37,7 @@ export function createSongDraft(source: Partial<SongDraft>, fallback = EMPTY_DRA
 /** Writes the fields of `changes` over a song. A hidden song stays hidden. */
 export function applySongDraft(song: Song, changes: Partial<SongDraft>): Song {
   const editedSong = createSong({ ...song, ...createSongDraft(changes, song) });
-  // In another key, the fret no longer gives the shapes that it was chosen for.
-  const capo = editedSong.originalKey === song.originalKey ? song.capo : null;
-  return { ...editedSong, capo, status: song.status };
+  return { ...editedSong, status: song.status };
 }
 
 export function listChangedFields(before: SongDraft, after: SongDraft): SongDraftField[] {

@@ -37,6 +37,12 @@ test.each([
   expect(screen.getByLabelText('Lyrics and chords').props.value).toBe(expected);
 });
 
+test('a pasted chart keeps its capo', async () => {
+  await renderScreen(<ContributeScreen />);
+  await typeText('Lyrics and chords', 'Capo: 2\n\nG     C    G\nBells ring again');
+  expect(screen.getByLabelText('Capo fret')).toHaveDisplayValue('2');
+});
+
 test('the verse button adds the next numbered marker', async () => {
   await renderScreen(<ContributeScreen />);
   await typeText('Lyrics and chords', '{verse 1}\nBells');
@@ -82,6 +88,13 @@ test('adding a tag changes no other field of the song', async () => {
   await pressButton('Done');
   const draft = createSongDraft(database.songs.get(SONG.id));
   expect(await sendDraft(services)).toEqual({ ...draft, topics: [...draft.topics, 'easter'] });
+});
+
+test('a correction can change only the capo', async () => {
+  const { database, services } = await renderCorrection('correction');
+  await typeText('Capo fret', '4');
+  const draft = createSongDraft(database.songs.get(SONG.id));
+  expect(await sendDraft(services)).toEqual({ ...draft, capo: 4 });
 });
 
 test('a tapped syllable takes a typed chord', async () => {
