@@ -26,11 +26,13 @@ CREATE TABLE import_entries (
   title text,
   language text,
   candidates text[],
+  has_unknown_rights boolean NOT NULL,
   problem json,
   record json,
   outcome text,
   song_id uuid,
-  -- The digest that the import gave the song. A song with another one has changed since.
+  -- The digest that the import gave the song, or NULL when it wrote nothing. A song with another
+  -- digest has changed since.
   import_hash text,
   -- The version that the import replaced.
   previous_song json,

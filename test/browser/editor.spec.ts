@@ -39,7 +39,7 @@ test('a zip is previewed, given a language, imported and undone', async ({ page 
   await getButton(page, 'Marathi').click();
   await expect(getButton(page, 'Marathi')).toHaveAttribute('aria-pressed', 'true');
   await importWithPermission(page);
-  await expect(page.getByText('Added · Marathi')).toBeVisible();
+  await expect(page.getByText('Published · Marathi')).toBeVisible();
   const listTitles = async () =>
     (await api.catalog.listSongs({ lang: ['mr'] })).items.map(({ title }) => title);
   expect(await listTitles()).toContain('जय जय');
@@ -59,7 +59,7 @@ test('a directory that takes several requests is imported whole', async ({ page 
   }
   await chooseFiles(page, 'Choose a folder', directory);
   await importWithPermission(page);
-  await expect(page.getByRole('group', { name: 'Added: 250' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Published: 250' })).toBeVisible();
 });
 
 test('a favorite opens the kept song after an editor merges it', async ({ page }) => {

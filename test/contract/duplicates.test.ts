@@ -128,6 +128,11 @@ describeContract('duplicates', (getBackend) => {
       expect(song).toMatchObject({ ...chordVersion, status: 'hidden' });
     });
 
+    test('is reported as hidden, and so is its copy', async () => {
+      const batch = await importRecords(curation, [lyricVersion, chordVersion]);
+      expect(batch.outcomeCounts).toEqual({ hidden_by_editor: 2 });
+    });
+
     test('keeps that copy hidden when its file changes', async () => {
       await importRecords(curation, [chordVersion]);
       await importRecords(curation, [{ ...chordVersion, year: 1901 }]);
@@ -185,6 +190,12 @@ describeContract('duplicates', (getBackend) => {
       const batch = await importRecords(curation, [chordVersion, lyricVersion]);
       expect(batch.outcomeCounts).toEqual({ unchanged: 2 });
       expect(await catalog.getSong(chordVersion.id)).toEqual(song);
+    });
+
+    test('is reported as hidden under its old id once an editor hides it', async () => {
+      await hideSong(lyricVersion);
+      const batch = await importRecords(curation, [chordVersion]);
+      expect(batch.outcomeCounts).toEqual({ hidden_by_editor: 1 });
     });
 
     test('can be separated into the two songs', async () => {

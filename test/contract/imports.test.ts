@@ -69,6 +69,41 @@ describeContract('imports', (getBackend) => {
     expect((await curation.getSong(record.id)).song.status).toBe('hidden');
   });
 
+  test('a preview marks the songs of unknown rights', async () => {
+    const { id } = await previewRecords(curation, [
+      record,
+      createTestSongRecord({ rights: undefined }),
+    ]);
+    expect((await curation.listEntries(id)).items).toMatchObject([
+      { hasUnknownRights: false },
+      { hasUnknownRights: true },
+    ]);
+  });
+
+  test('hidden songs are counted apart from published ones', async () => {
+    const batch = await importRecords(curation, [
+      record,
+      createTestSongRecord({ rights: 'unknown' }),
+    ]);
+    expect(batch.outcomeCounts).toEqual({ added: 1, needs_permission: 1 });
+  });
+
+  test('hidden songs can be listed alone', async () => {
+    const { id } = await importRecords(curation, [
+      record,
+      createTestSongRecord({ rights: 'unknown' }),
+    ]);
+    expect((await curation.listEntries(id, { filter: 'hidden' })).items).toMatchObject([
+      { index: 1 },
+    ]);
+  });
+
+  test('a hidden song is still reported as hidden when its import is repeated', async () => {
+    const records = [{ ...record, rights: 'unknown' }];
+    await importRecords(curation, records);
+    expect((await importRecords(curation, records)).outcomeCounts).toEqual({ needs_permission: 1 });
+  });
+
   test('past batches are listed, newest first', async () => {
     const { id } = await importRecords(curation, [record], 'The author');
     expect((await curation.listBatches()).items[0]).toMatchObject({
@@ -99,6 +134,19 @@ describeContract('imports', (getBackend) => {
         outcomeCounts: { undone: 2 },
       });
       await expectMissing(curation.getSong(lyricVersion.id));
+    });
+
+    test('removes a song that it imported hidden', async () => {
+      const { id } = await importRecords(curation, [{ ...record, rights: 'unknown' }]);
+      await curation.runUndoStep(id);
+      await expectMissing(curation.getSong(record.id));
+    });
+
+    test('keeps a hidden song that an earlier batch added', async () => {
+      const records = [{ ...record, rights: 'unknown' }];
+      await importRecords(curation, records);
+      await curation.runUndoStep((await importRecords(curation, records)).id);
+      expect((await curation.getSong(record.id)).song).toMatchObject(records[0]);
     });
 
     test('restores a song that it updated', async () => {

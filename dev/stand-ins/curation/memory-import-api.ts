@@ -11,12 +11,13 @@ import {
   UNDOABLE_STATUSES,
   type EntryCounts,
 } from '@stuti/core/curation/import-entries';
-import type {
-  ImportBatch,
-  ImportBatchDetail,
-  ImportEntryFilter,
-  ImportStatus,
-  LanguageQuestion,
+import {
+  HIDDEN_OUTCOMES,
+  type ImportBatch,
+  type ImportBatchDetail,
+  type ImportEntryFilter,
+  type ImportStatus,
+  type LanguageQuestion,
 } from '@stuti/types';
 import type { ImportApi } from '@/services/api/curation-api';
 import { type MemoryContext } from '../memory-context';
@@ -33,6 +34,7 @@ const ENTRY_FILTERS: Record<ImportEntryFilter, (entry: MemoryEntry) => boolean> 
   all: () => true,
   problems: ({ problem }) => problem !== null,
   ambiguous: ({ candidates }) => candidates !== null,
+  hidden: (entry) => HIDDEN_OUTCOMES.some((outcome) => outcome === entry.outcome),
   merged: ({ outcome }) => outcome === 'merged',
   retained: ({ outcome }) => outcome === 'retained',
 };

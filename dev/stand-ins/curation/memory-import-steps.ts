@@ -1,9 +1,10 @@
 import { createSong } from '@stuti/core/catalog/create-song';
-import { UNDOABLE_OUTCOMES } from '@stuti/core/curation/import-entries';
+import { getEntryOutcome } from '@stuti/core/curation/import-entries';
 import { listChangedFields } from '@stuti/core/submissions/song-draft';
 import type { ImportEntryDetail, Song } from '@stuti/types';
 import type { MemoryDatabase } from '../memory-database';
 import { getRevisionTables } from '../memory-song-revisions';
+import { findMemorySong } from '../memory-songs';
 import { listMemorySetlists } from '../memory-user-data';
 import {
   isMemorySongEdited,
@@ -12,7 +13,7 @@ import {
   undoMemoryMerge,
 } from './memory-merges';
 
-export type MemoryEntry = ImportEntryDetail & { previousSong?: Song };
+export type MemoryEntry = ImportEntryDetail & { previousSong?: Song; isUndoable?: boolean };
 
 function importEntry(database: MemoryDatabase, entry: MemoryEntry, batchPermission?: string): void {
   const record = { ...entry.record!, language: entry.language! };
@@ -49,6 +50,11 @@ export function importMemoryEntries(
   mergeMemorySongs(database, writtenEntries.map(getSongId), newEntries.map(getSongId));
   for (const entry of writtenEntries) {
     if (database.mergedSongIds.has(entry.songId!)) entry.outcome = 'merged';
+    entry.isUndoable = true;
+  }
+  for (const entry of pendingEntries) {
+    const song = findMemorySong(database, entry.songId!, { includeHidden: true })!;
+    entry.outcome = getEntryOutcome(entry.outcome!, song);
   }
 }
 
@@ -65,8 +71,9 @@ function isSongNeeded(database: MemoryDatabase, songId: string): boolean {
 
 export function undoMemoryEntries(database: MemoryDatabase, entries: MemoryEntry[]): void {
   for (const entry of [...entries].reverse()) {
-    const { songId, outcome, previousSong } = entry;
-    if (!songId || !outcome || !UNDOABLE_OUTCOMES.includes(outcome)) continue;
+    const { songId, isUndoable, previousSong } = entry;
+    if (!songId || !isUndoable) continue;
+    entry.isUndoable = false;
     if (isSongNeeded(database, songId)) {
       entry.outcome = 'retained';
       continue;

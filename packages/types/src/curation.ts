@@ -79,9 +79,20 @@ export interface UploadedFile {
 
 export type ImportStatus = 'preview' | 'importing' | 'imported' | 'undoing' | 'undone';
 
-/** "undone" and "retained" replace "added", "merged" and "updated" when a batch is undone. */
-export type ImportEntryOutcome =
-  'added' | 'merged' | 'updated' | 'unchanged' | 'undone' | 'retained';
+/** The outcomes of the entries whose songs are hidden after the import, whatever it wrote. */
+export const HIDDEN_OUTCOMES = ['needs_permission', 'hidden_by_editor'] as const;
+
+/** When a batch is undone, each entry that wrote a song becomes "undone" or "retained". */
+export const IMPORT_ENTRY_OUTCOMES = [
+  'added',
+  'merged',
+  'updated',
+  'unchanged',
+  ...HIDDEN_OUTCOMES,
+  'undone',
+  'retained',
+] as const;
+export type ImportEntryOutcome = (typeof IMPORT_ENTRY_OUTCOMES)[number];
 
 /** The songs of a batch whose text fits the same languages. */
 export interface LanguageQuestion {
@@ -128,6 +139,7 @@ export interface ImportEntry {
   language: string | null;
   /** Not null when the file leaves the song's language open. */
   candidates: string[] | null;
+  hasUnknownRights: boolean;
   problem: FileProblem | null;
   outcome: ImportEntryOutcome | null;
   songId: string | null;
@@ -138,7 +150,14 @@ export interface ImportEntryDetail extends ImportEntry {
   record: Omit<SongRecord, 'language'> | null;
 }
 
-export const IMPORT_ENTRY_FILTERS = ['all', 'problems', 'ambiguous', 'merged', 'retained'] as const;
+export const IMPORT_ENTRY_FILTERS = [
+  'all',
+  'problems',
+  'ambiguous',
+  'hidden',
+  'merged',
+  'retained',
+] as const;
 export type ImportEntryFilter = (typeof IMPORT_ENTRY_FILTERS)[number];
 
 export interface ImportEntryQuery {

@@ -3,6 +3,7 @@ import type {
   ImportEntryDetail,
   ImportEntryOutcome,
   ImportStatus,
+  Song,
   SongRecord,
 } from '@stuti/types';
 
@@ -22,15 +23,19 @@ export interface EntryCounts {
   unknownRightsCount: number;
 }
 
+function hasUnknownRights({ rights = 'unknown' }: Pick<SongRecord, 'rights'>): boolean {
+  return rights === 'unknown';
+}
+
 /**
  * The id of a song that a catalog published and exported, and so has compared with its other
  * songs. A hidden song was never compared, and is exported with unknown rights.
  */
 export function getExportedId(
   { isExport }: FileReport,
-  { id, rights = 'unknown' }: Pick<SongRecord, 'id' | 'rights'>,
+  record: Pick<SongRecord, 'id' | 'rights'>,
 ): string | undefined {
-  return isExport && rights !== 'unknown' ? id : undefined;
+  return isExport && !hasUnknownRights(record) ? record.id : undefined;
 }
 
 export function createImportEntries(report: FileReport): NewImportEntry[] {
@@ -40,18 +45,21 @@ export function createImportEntries(report: FileReport): NewImportEntry[] {
     ...[...report.errors, ...report.skips].map((problem) => ({
       ...entry,
       title: problem.title ?? null,
+      hasUnknownRights: false,
       problem,
     })),
     ...report.ambiguousSongs.map(({ song, candidates }) => ({
       ...entry,
       title: song.title,
       candidates: [...candidates].sort(),
+      hasUnknownRights: hasUnknownRights(song),
       record: song,
     })),
     ...report.songs.map(({ language, ...record }) => ({
       ...entry,
       title: record.title,
       language,
+      hasUnknownRights: hasUnknownRights(record),
       record,
       exportedId: getExportedId(report, record),
     })),
@@ -63,11 +71,16 @@ export function countEntries(entries: NewImportEntry[]): EntryCounts {
   return {
     songCount: records.length,
     problemCount: entries.length - records.length,
-    unknownRightsCount: records.filter(({ rights = 'unknown' }) => rights === 'unknown').length,
+    unknownRightsCount: records.filter(hasUnknownRights).length,
   };
+}
+
+/** `song` is the song that the entry's id opens after the import. */
+export function getEntryOutcome(writeOutcome: ImportEntryOutcome, song: Song): ImportEntryOutcome {
+  if (song.status === 'published') return writeOutcome;
+  return hasUnknownRights(song) ? 'needs_permission' : 'hidden_by_editor';
 }
 
 /** A finished batch accepts the request too, so that a repeated last step succeeds. */
 export const IMPORTABLE_STATUSES: ImportStatus[] = ['preview', 'importing', 'imported'];
 export const UNDOABLE_STATUSES: ImportStatus[] = ['importing', 'imported', 'undoing', 'undone'];
-export const UNDOABLE_OUTCOMES: ImportEntryOutcome[] = ['added', 'merged', 'updated'];

@@ -16,13 +16,15 @@ import { queryPage } from '../../database/query-page';
 import { createHttpError, createNotFoundError } from '../../http/http-error';
 import { lockBatch } from './batch-queries';
 
-const ENTRY_COLUMNS =
-  'index, path, format, title, language, candidates, problem, outcome, song_id AS "songId"';
+const ENTRY_COLUMNS = `
+  index, path, format, title, language, candidates, has_unknown_rights AS "hasUnknownRights",
+  problem, outcome, song_id AS "songId"`;
 
 const FILTER_CONDITIONS: Record<ImportEntryFilter, string> = {
   all: 'true',
   problems: 'problem IS NOT NULL',
   ambiguous: 'candidates IS NOT NULL',
+  hidden: "outcome IN ('needs_permission', 'hidden_by_editor')",
   merged: "outcome = 'merged'",
   retained: "outcome = 'retained'",
 };
@@ -43,11 +45,13 @@ export async function addEntries(
     throw createHttpError('import_too_large');
   const rows = entries.map((entry, offset) => ({ ...entry, index: entryCount + offset }));
   await client.query(
-    `INSERT INTO import_entries
-       (batch_id, index, path, format, exported_id, title, language, candidates, problem, record)
+    `INSERT INTO import_entries (
+       batch_id, index, path, format, exported_id, title, language,
+       candidates, has_unknown_rights, problem, record
+     )
      SELECT $1, * FROM json_to_recordset($2) AS entry (
        index integer, path text, format text, "exportedId" uuid, title text, language text,
-       candidates text[], problem json, record json
+       candidates text[], "hasUnknownRights" boolean, problem json, record json
      )`,
     [batchId, JSON.stringify(rows, replaceInvalidText)],
   );

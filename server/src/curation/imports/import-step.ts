@@ -1,8 +1,13 @@
 import { getSongId } from '@stuti/core/catalog/create-song';
-import { IMPORT_STEP_SIZE, IMPORTABLE_STATUSES } from '@stuti/core/curation/import-entries';
+import {
+  getEntryOutcome,
+  IMPORT_STEP_SIZE,
+  IMPORTABLE_STATUSES,
+} from '@stuti/core/curation/import-entries';
 import type { SongRecord } from '@stuti/types';
 import { importSongBatch } from '../../catalog/import-songs';
 import { lockCatalog } from '../../catalog/save-songs';
+import { findSong } from '../../catalog/song-queries';
 import type { Queryable } from '../../database/pool';
 import { createHttpError } from '../../http/http-error';
 import { mergeImportedSongs } from '../duplicates/automatic-merges';
@@ -37,21 +42,32 @@ async function importEntries(
   permission: string | null,
 ): Promise<void> {
   const records = entries.map(({ record, language }) => ({ ...record, language }));
-  const previousSongs = await findStoredSongs(client, records.map(getSongId));
+  const songIds = records.map(getSongId);
+  const previousSongs = await findStoredSongs(client, songIds);
   const songs = await importSongBatch(client, records, { permission: permission ?? undefined });
   const exportedIds = await listExportedIds(client, batchId);
   const { keptIds } = await mergeImportedSongs(client, songs, exportedIds);
-  const results = songs.map(({ id, outcome }, position) => ({
-    index: entries[position].index,
-    id,
-    outcome: outcome !== 'unchanged' && keptIds.has(id) ? 'merged' : outcome,
-    previous: outcome === 'updated' ? previousSongs.get(id) : null,
-  }));
+  const storedSongs = await findStoredSongs(client, songIds);
+  const results = [];
+  for (const [position, { id, outcome }] of songs.entries()) {
+    const { song, importHash, mergedIntoId } = storedSongs.get(id)!;
+    const keptSong = mergedIntoId
+      ? await findSong(client, mergedIntoId, { includeHidden: true })
+      : null;
+    const isWritten = outcome !== 'unchanged';
+    results.push({
+      index: entries[position].index,
+      id,
+      outcome: getEntryOutcome(isWritten && keptIds.has(id) ? 'merged' : outcome, keptSong ?? song),
+      hash: isWritten ? importHash : null,
+      previous: outcome === 'updated' ? previousSongs.get(id) : null,
+    });
+  }
   await client.query(
     `UPDATE import_entries SET record = NULL, outcome = result.outcome, song_id = result.id,
-       previous_song = result.previous,
-       import_hash = (SELECT import_hash FROM songs WHERE id = result.id)
-     FROM json_to_recordset($2) AS result (index integer, id uuid, outcome text, previous json)
+       previous_song = result.previous, import_hash = result.hash
+     FROM json_to_recordset($2)
+       AS result (index integer, id uuid, outcome text, hash text, previous json)
      WHERE batch_id = $1 AND import_entries.index = result.index`,
     [batchId, JSON.stringify(results)],
   );

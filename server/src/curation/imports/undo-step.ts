@@ -1,8 +1,4 @@
-import {
-  IMPORT_STEP_SIZE,
-  UNDOABLE_OUTCOMES,
-  UNDOABLE_STATUSES,
-} from '@stuti/core/curation/import-entries';
+import { IMPORT_STEP_SIZE, UNDOABLE_STATUSES } from '@stuti/core/curation/import-entries';
 import type { ImportEntryOutcome } from '@stuti/types';
 import { lockCatalog } from '../../catalog/save-songs';
 import type { Queryable } from '../../database/pool';
@@ -104,8 +100,10 @@ export async function runUndoStep(client: Queryable, batchId: string): Promise<v
   const { rows: entries } = await client.query<ImportedEntry>(
     `SELECT batch_id AS "batchId", index, outcome, song_id AS "songId", import_hash AS "importHash",
        previous_song AS previous
-     FROM import_entries WHERE batch_id = $1 AND outcome = ANY ($2) ORDER BY index DESC LIMIT $3`,
-    [batchId, UNDOABLE_OUTCOMES, IMPORT_STEP_SIZE],
+     FROM import_entries
+     WHERE batch_id = $1 AND import_hash IS NOT NULL AND outcome NOT IN ('undone', 'retained')
+     ORDER BY index DESC LIMIT $2`,
+    [batchId, IMPORT_STEP_SIZE],
   );
   for (const entry of entries) {
     const stored = await findStoredSong(client, entry.songId);

@@ -1,19 +1,11 @@
-import type { ImportBatchDetail, ImportEntryOutcome } from '@stuti/types';
+import { HIDDEN_OUTCOMES, IMPORT_ENTRY_OUTCOMES, type ImportBatchDetail } from '@stuti/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
-
-const OUTCOMES: ImportEntryOutcome[] = [
-  'added',
-  'merged',
-  'updated',
-  'unchanged',
-  'undone',
-  'retained',
-];
 
 function Statistic({ label, count = 0 }: { label: string; count?: number }): ReactElement | null {
   const { t } = useTranslation('curation');
@@ -32,9 +24,7 @@ function useBatchNote(batch: ImportBatchDetail): string | null {
   const { t } = useTranslation('curation');
   if (batch.status === 'preview') return t('batch.previewNote');
   if (batch.outcomeCounts.retained) return t('batch.retainedNote');
-  if (batch.permission) return `${t('permission.label')}: ${batch.permission}`;
-  const hasHiddenSongs = batch.unknownRightsCount > 0 && batch.outcomeCounts.added;
-  return hasHiddenSongs ? t('batch.hiddenNote') : null;
+  return batch.permission && `${t('permission.label')}: ${batch.permission}`;
 }
 
 export function BatchSummary({ batch }: { batch: ImportBatchDetail }): ReactElement {
@@ -51,7 +41,7 @@ export function BatchSummary({ batch }: { batch: ImportBatchDetail }): ReactElem
         {batch.status === 'preview' && (
           <Statistic label={t('batch.songs')} count={batch.songCount} />
         )}
-        {OUTCOMES.map((outcome) => (
+        {IMPORT_ENTRY_OUTCOMES.map((outcome) => (
           <Statistic
             key={outcome}
             label={t(`outcomes.${outcome}`)}
@@ -60,6 +50,12 @@ export function BatchSummary({ batch }: { batch: ImportBatchDetail }): ReactElem
         ))}
         <Statistic label={t('filters.problems')} count={batch.problemCount} />
       </View>
+      {batch.status === 'preview' && batch.unknownRightsCount > 0 && (
+        <Banner message={t('batch.permissionMessage', { count: batch.unknownRightsCount })} />
+      )}
+      {HIDDEN_OUTCOMES.filter((outcome) => outcome in batch.outcomeCounts).map((outcome) => (
+        <Banner key={outcome} message={t(`outcomeNotes.${outcome}`)} />
+      ))}
       {note ? (
         <Text variant="small" color="muted">
           {note}

@@ -1,4 +1,9 @@
-import { IMPORT_ENTRY_FILTERS, type ImportBatchDetail, type ImportEntryFilter } from '@stuti/types';
+import {
+  HIDDEN_OUTCOMES,
+  IMPORT_ENTRY_FILTERS,
+  type ImportBatchDetail,
+  type ImportEntryFilter,
+} from '@stuti/types';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +23,7 @@ export function EntryFilters({ batch, value, onChange }: EntryFiltersProps): Rea
     all: true,
     problems: batch.problemCount > 0,
     ambiguous: batch.status === 'preview' && batch.languageQuestions.length > 0,
+    hidden: HIDDEN_OUTCOMES.some((outcome) => outcome in batch.outcomeCounts),
     merged: 'merged' in batch.outcomeCounts,
     retained: 'retained' in batch.outcomeCounts,
   };

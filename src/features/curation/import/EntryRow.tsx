@@ -14,11 +14,14 @@ const OUTCOME_ICONS: Record<ImportEntryOutcome, IconName> = {
   merged: 'call-merge',
   updated: 'update',
   unchanged: 'check',
+  needs_permission: 'visibility-off',
+  hidden_by_editor: 'visibility-off',
   undone: 'undo',
   retained: 'bookmark-outline',
 };
 
-function useEntryDescription({ problem, outcome, language }: ImportEntry): string {
+function useEntryDescription(entry: ImportEntry): string {
+  const { problem, outcome, language, hasUnknownRights } = entry;
   const { t } = useTranslation('curation');
   const getLanguageName = useLanguageName();
 
@@ -29,7 +32,11 @@ function useEntryDescription({ problem, outcome, language }: ImportEntry): strin
 
   if (problem) return describeProblem(problem);
   if (!language) return t('filters.ambiguous');
-  return joinDetails([outcome && t(`outcomes.${outcome}`), getLanguageName(language)]);
+  return joinDetails([
+    outcome && t(`outcomes.${outcome}`),
+    getLanguageName(language),
+    !outcome && hasUnknownRights && t('rights.unknown'),
+  ]);
 }
 
 function getEntryIcon({ problem, outcome, language }: ImportEntry): IconName {

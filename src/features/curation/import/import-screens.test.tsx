@@ -46,8 +46,24 @@ test('a chosen file is published with the recorded permission', async () => {
   await pressButton('Import 1 song');
   fireEvent.changeText(await screen.findByLabelText('Permission'), 'The author');
   await pressButton('Import and publish');
-  await screen.findByText('Added · English');
+  await screen.findByText('Published · English');
   expect([...database.songs.values()].at(-1)).toMatchObject({ title: 'Lamp', status: 'published' });
+});
+
+test('a preview says which songs would stay hidden', async () => {
+  await renderImportScreen();
+  await chooseFiles('lamp.cho');
+  expect(await screen.findByText('English · Rights unknown')).toBeOnTheScreen();
+  expect(screen.getByText(/Without a permission it stays hidden/)).toBeOnTheScreen();
+});
+
+test('a song imported without a permission is reported as hidden, with the way to publish it', async () => {
+  await renderImportScreen();
+  await chooseFiles('lamp.cho');
+  await pressButton('Import 1 song');
+  await pressButton('Import as hidden');
+  expect(await screen.findByText('Hidden, no permission · English')).toBeOnTheScreen();
+  expect(screen.getByText(/Import the same files again with a permission/)).toBeOnTheScreen();
 });
 
 test('a directory is read with its subdirectories', async () => {
