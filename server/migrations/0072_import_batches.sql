@@ -30,6 +30,7 @@ CREATE TABLE import_entries (
   problem json,
   record json,
   outcome text,
+  conflict text,
   song_id uuid,
   -- The digest that the import gave the song, or NULL when it wrote nothing. A song with another
   -- digest has changed since.

@@ -35,6 +35,7 @@ const ENTRY_FILTERS: Record<ImportEntryFilter, (entry: MemoryEntry) => boolean> 
   problems: ({ problem }) => problem !== null,
   ambiguous: ({ candidates }) => candidates !== null,
   hidden: (entry) => HIDDEN_OUTCOMES.some((outcome) => outcome === entry.outcome),
+  conflict: ({ outcome }) => outcome === 'conflict',
   merged: ({ outcome }) => outcome === 'merged',
   retained: ({ outcome }) => outcome === 'retained',
 };
@@ -111,7 +112,13 @@ export function createMemoryImportApi({ database, requireEditor }: MemoryContext
     async addFiles(batchId, files) {
       const batch = await findBatch(batchId, ['preview']);
       for (const entry of files.map(readMemoryFile).flatMap(createImportEntries)) {
-        batch.entries.push({ ...entry, index: batch.entries.length, outcome: null, songId: null });
+        batch.entries.push({
+          ...entry,
+          index: batch.entries.length,
+          outcome: null,
+          conflict: null,
+          songId: null,
+        });
       }
       batch.fileCount += files.length;
       return createBatchDetail(Object.assign(batch, countEntries(batch.entries)));

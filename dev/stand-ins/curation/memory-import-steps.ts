@@ -1,6 +1,5 @@
 import { createSong } from '@stuti/core/catalog/create-song';
 import { getEntryOutcome } from '@stuti/core/curation/import-entries';
-import { listChangedFields } from '@stuti/core/submissions/song-draft';
 import type { ImportEntryDetail, Song } from '@stuti/types';
 import type { MemoryDatabase } from '../memory-database';
 import { getRevisionTables } from '../memory-song-revisions';
@@ -11,9 +10,19 @@ import {
   listMemoryMerges,
   mergeMemorySongs,
   undoMemoryMerge,
+  updateMemoryDuplicate,
 } from './memory-merges';
 
-export type MemoryEntry = ImportEntryDetail & { previousSong?: Song; isUndoable?: boolean };
+export type MemoryEntry = ImportEntryDetail & {
+  previousSong?: Song;
+  isUndoable?: boolean;
+  /** The song was a merged duplicate before the import. */
+  wasMerged?: boolean;
+};
+
+function serializeContent(song: Song): string {
+  return JSON.stringify({ ...song, status: undefined, updatedAt: undefined });
+}
 
 function importEntry(database: MemoryDatabase, entry: MemoryEntry, batchPermission?: string): void {
   const record = { ...entry.record!, language: entry.language! };
@@ -22,16 +31,15 @@ function importEntry(database: MemoryDatabase, entry: MemoryEntry, batchPermissi
   const permission = permissionsBySongId.get(id) ?? batchPermission;
   const song = createSong(record, { permission });
   const storedSong = database.songs.get(id);
-  const isCurated =
-    isMemorySongEdited(database, id) ||
-    database.mergedSongIds.has(id) ||
-    listMemoryMerges(database, id).length > 0;
-  const isSame =
-    storedSong?.rights === song.rights && listChangedFields(storedSong, song).length === 0;
+  const isCurated = isMemorySongEdited(database, id) || listMemoryMerges(database, id).length > 0;
+  const isSame = storedSong && serializeContent(storedSong) === serializeContent(song);
   Object.assign(entry, { songId: id, record: null, outcome: 'unchanged' });
   if (isCurated || isSame) return;
+  entry.wasMerged = database.mergedSongIds.has(id);
+  if (entry.wasMerged) entry.conflict = updateMemoryDuplicate(database, song);
+  else database.songs.set(id, song);
+  if (entry.conflict) return;
   Object.assign(entry, { outcome: storedSong ? 'updated' : 'added', previousSong: storedSong });
-  database.songs.set(id, song);
   if (permission && song.rights === 'permission') permissionsBySongId.set(id, permission);
 }
 
@@ -49,12 +57,12 @@ export function importMemoryEntries(
   const getSongId = ({ songId }: MemoryEntry): string => songId!;
   mergeMemorySongs(database, writtenEntries.map(getSongId), newEntries.map(getSongId));
   for (const entry of writtenEntries) {
-    if (database.mergedSongIds.has(entry.songId!)) entry.outcome = 'merged';
+    if (!entry.wasMerged && database.mergedSongIds.has(entry.songId!)) entry.outcome = 'merged';
     entry.isUndoable = true;
   }
   for (const entry of pendingEntries) {
     const song = findMemorySong(database, entry.songId!, { includeHidden: true })!;
-    entry.outcome = getEntryOutcome(entry.outcome!, song);
+    entry.outcome = entry.conflict ? 'conflict' : getEntryOutcome(entry.outcome!, song);
   }
 }
 
@@ -69,18 +77,30 @@ function isSongNeeded(database: MemoryDatabase, songId: string): boolean {
   );
 }
 
+/** Returns false, and writes nothing, when the song must be retained. */
+function undoEntry(
+  database: MemoryDatabase,
+  songId: string,
+  { previousSong, wasMerged }: MemoryEntry,
+): boolean {
+  const isMerged = database.mergedSongIds.has(songId);
+  if (wasMerged) return isMerged && updateMemoryDuplicate(database, previousSong!) === null;
+  if (isSongNeeded(database, songId)) return false;
+  if (isMerged) undoMemoryMerge(database, songId, null);
+  if (previousSong) database.songs.set(songId, previousSong);
+  else database.songs.delete(songId);
+  return true;
+}
+
 export function undoMemoryEntries(database: MemoryDatabase, entries: MemoryEntry[]): void {
   for (const entry of [...entries].reverse()) {
     const { songId, isUndoable, previousSong } = entry;
     if (!songId || !isUndoable) continue;
     entry.isUndoable = false;
-    if (isSongNeeded(database, songId)) {
+    if (!undoEntry(database, songId, entry)) {
       entry.outcome = 'retained';
       continue;
     }
-    if (database.mergedSongIds.has(songId)) undoMemoryMerge(database, songId, null);
-    if (previousSong) database.songs.set(songId, previousSong);
-    else database.songs.delete(songId);
     if (previousSong?.rights !== 'permission')
       getRevisionTables(database).permissionsBySongId.delete(songId);
     Object.assign(entry, { outcome: 'undone', songId: null });

@@ -2,8 +2,12 @@ import { findCandidateIds } from '@stuti/core/curation/find-candidates';
 import { createFingerprint } from '@stuti/core/curation/fingerprint';
 import { planMerges, type SongMerge } from '@stuti/core/curation/plan-merges';
 import { SongProfile } from '@stuti/core/curation/song-profile';
-import { unmergeSong } from '@stuti/core/curation/unmerge-song';
-import type { DoubtReason, Song } from '@stuti/types';
+import {
+  planDuplicateUpdate,
+  unmergeSong,
+  type MergeHistory,
+} from '@stuti/core/curation/merge-history';
+import type { DoubtReason, Song, UpdateConflict } from '@stuti/types';
 import type { MemoryDatabase } from '../memory-database';
 import { createMemoryId } from '../memory-id';
 import { getRevisionTables, writeMemorySong } from '../memory-song-revisions';
@@ -57,6 +61,11 @@ export function listMemoryMerges(database: MemoryDatabase, keptId: string): Memo
   return [...merges].filter(({ kept }) => kept.id === keptId);
 }
 
+function getMergeHistory(database: MemoryDatabase, keptId: string): MergeHistory {
+  const merges = listMemoryMerges(database, keptId);
+  return { original: merges[0].original, duplicates: merges.map(({ duplicate }) => duplicate) };
+}
+
 export function isMemorySongEdited(database: MemoryDatabase, songId: string): boolean {
   const { revisions } = getRevisionTables(database);
   return revisions.some(({ song, editorId }) => song.id === songId && editorId !== null);
@@ -88,12 +97,29 @@ export function undoMemoryMerge(
   const { mergesByDuplicateId } = getMergeTables(database);
   const { original, duplicate } = mergesByDuplicateId.get(duplicateId)!;
   const kept = database.songs.get(original.id)!;
-  const duplicates = listMemoryMerges(database, kept.id).map((merge) => merge.duplicate);
-  const unmerged = unmergeSong(kept, { original, duplicates }, duplicateId);
+  const unmerged = unmergeSong(kept, getMergeHistory(database, kept.id), duplicateId);
   writeMemorySong(database, unmerged, { kind: 'unmerge', editorId });
   mergesByDuplicateId.delete(duplicateId);
   database.mergedSongIds.delete(duplicateId);
   database.songs.set(duplicateId, { ...duplicate, status: kept.status });
+}
+
+/** Saves a new version of a merged duplicate, and updates the kept song. A conflict writes nothing. */
+export function updateMemoryDuplicate(
+  database: MemoryDatabase,
+  duplicate: Song,
+): UpdateConflict | null {
+  const merge = getMergeTables(database).mergesByDuplicateId.get(duplicate.id)!;
+  const kept = database.songs.get(merge.kept.id)!;
+  if (database.mergedSongIds.has(kept.id)) return 'edited';
+  const history = getMergeHistory(database, kept.id);
+  const isEdited = isMemorySongEdited(database, kept.id);
+  const plan = planDuplicateUpdate({ kept, isEdited, history, duplicate });
+  if ('conflict' in plan) return plan.conflict;
+  writeMemorySong(database, plan.song, { kind: 'merge', editorId: null });
+  merge.duplicate = duplicate;
+  database.songs.set(duplicate.id, { ...duplicate, status: 'hidden' });
+  return null;
 }
 
 /** Compares newly written songs with the catalog, and applies the resulting plan. */

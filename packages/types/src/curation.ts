@@ -63,6 +63,9 @@ export type HiddenSong = SongSummary & Pick<Song, 'rights'>;
 export type DoubtReason =
   'partial_match' | 'language' | 'title' | 'chorus' | 'chords' | 'book' | 'edited' | 'size';
 
+/** Why the changed file of a merged duplicate was not applied to the kept song. */
+export type UpdateConflict = DoubtReason | 'rights';
+
 export interface DuplicatePair {
   id: string;
   reason: DoubtReason;
@@ -89,6 +92,7 @@ export const IMPORT_ENTRY_OUTCOMES = [
   'updated',
   'unchanged',
   ...HIDDEN_OUTCOMES,
+  'conflict',
   'undone',
   'retained',
 ] as const;
@@ -142,6 +146,8 @@ export interface ImportEntry {
   hasUnknownRights: boolean;
   problem: FileProblem | null;
   outcome: ImportEntryOutcome | null;
+  /** Not null when the outcome is "conflict". */
+  conflict: UpdateConflict | null;
   songId: string | null;
 }
 
@@ -155,6 +161,7 @@ export const IMPORT_ENTRY_FILTERS = [
   'problems',
   'ambiguous',
   'hidden',
+  'conflict',
   'merged',
   'retained',
 ] as const;

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createSong, getSongId } from '@stuti/core/catalog/create-song';
-import type { Song, SongRecord } from '@stuti/types';
+import type { Song, SongRecord, UpdateConflict } from '@stuti/types';
 import { runTransaction, type Database, type Queryable } from '../database/pool';
 import { lockCatalog, saveSongs, type SongWrite } from './save-songs';
 
@@ -15,10 +15,14 @@ export interface ImportedSong {
   id: string;
   outcome: ImportOutcome;
   needsPermission: boolean;
-  /** The song as it was written. Absent when the outcome is "unchanged". */
+  /** The song as it was written. Absent when the outcome is "unchanged", and for a merged duplicate. */
   song?: Song;
   /** True when the outcome is "updated" and the replaced version was published. */
   wasPublished?: boolean;
+  /** The changed record of a merged duplicate, which is left to the caller's merge step. */
+  duplicateChange?: { keptId: string; duplicate: SongWrite };
+  /** Why the merge step did not apply `duplicateChange`. */
+  conflict?: UpdateConflict;
 }
 
 export interface ImportOptions {
@@ -26,8 +30,8 @@ export interface ImportOptions {
   permission?: string;
   /** Called while the database writes a batch's songs, for work that can overlap with it. */
   onWrite?(songs: Song[]): void;
-  /** Awaited inside each batch's transaction, after its songs are written. */
-  afterBatch?(client: Queryable, songs: ImportedSong[]): Promise<void>;
+  /** Awaited inside each batch's transaction, after its songs are written. Gives the final outcomes. */
+  afterBatch?(client: Queryable, songs: ImportedSong[]): Promise<ImportedSong[]>;
   /** Called after each committed batch, with the totals so far. */
   onProgress?(counts: ImportCounts): void;
 }
@@ -45,7 +49,8 @@ interface ImportState {
   importHash: string | null;
   /** The digest of the song after its latest merge. */
   mergedHash: string | null;
-  /** An editor changed, hid or merged the song. */
+  mergedIntoId: string | null;
+  /** An editor changed or hid the song. */
   isCurated: boolean;
 }
 
@@ -57,8 +62,9 @@ async function loadImportStates(
     `SELECT id, status, permission, import_hash AS "importHash",
        (SELECT result_hash FROM song_merges WHERE kept_id = id ORDER BY sequence DESC LIMIT 1)
          AS "mergedHash",
-       import_hash IS NULL OR merged_into_id IS NOT NULL
-         OR (status = 'hidden') <> (rights = 'unknown') AS "isCurated"
+       merged_into_id AS "mergedIntoId",
+       import_hash IS NULL
+         OR (merged_into_id IS NULL AND (status = 'hidden') <> (rights = 'unknown')) AS "isCurated"
      FROM songs WHERE id = ANY ($1)`,
     [ids],
   );
@@ -100,6 +106,10 @@ export async function importSongBatch(
     if (stored?.importHash === write.importHash || stored?.mergedHash === write.importHash) {
       return { id, outcome: 'unchanged', needsPermission };
     }
+    if (stored?.mergedIntoId) {
+      const duplicateChange = { keptId: stored.mergedIntoId, duplicate: write };
+      return { id, outcome: 'unchanged', needsPermission: false, duplicateChange };
+    }
     writes.push(write);
     const outcome = stored ? 'updated' : 'added';
     const wasPublished = stored?.status === 'published';
@@ -134,8 +144,7 @@ export async function importSongs(
   for await (const batch of readBatches(records)) {
     const songs = await runTransaction(database, async (client) => {
       const importedSongs = await importSongBatch(client, batch, { permission, onWrite, seenIds });
-      await afterBatch?.(client, importedSongs);
-      return importedSongs;
+      return afterBatch ? afterBatch(client, importedSongs) : importedSongs;
     });
     for (const { outcome, needsPermission } of songs) {
       counts[outcome]++;

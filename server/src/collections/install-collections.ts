@@ -1,5 +1,5 @@
 import type { ImportCounts, ImportOptions } from '../catalog/import-songs';
-import { importAndMergeSongs, type MergeCounts } from '../curation/duplicates/import-and-merge';
+import { importAndMergeSongs, type MergeSummary } from '../curation/duplicates/import-and-merge';
 import type { Database } from '../database/pool';
 import { formatCount } from '../song-files/report-messages';
 import type { Collection } from './collection';
@@ -7,7 +7,7 @@ import { selectCollections } from './collections';
 import { downloadCollection, type DownloadedCollection } from './download-collection';
 import type { DownloadOptions } from './github-repository';
 
-type InstallResult = ImportCounts & MergeCounts & Pick<DownloadedCollection, 'exclusions'>;
+type InstallResult = ImportCounts & MergeSummary & Pick<DownloadedCollection, 'exclusions'>;
 
 /** Nothing is imported unless every file was downloaded. Repeating an install adds no songs. */
 export async function installCollection(

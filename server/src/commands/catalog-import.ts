@@ -6,7 +6,7 @@ import {
   formatImportCounts,
   formatReadSummary,
   getExitCode,
-  printMergeCounts,
+  printMergeSummary,
   printProblems,
   printProgress,
   resolveTypedPath,
@@ -25,7 +25,7 @@ export function runImport(
     clearProgress();
     console.log(formatReadSummary(summary));
     console.log(`Catalog: ${formatImportCounts(summary)}.`);
-    printMergeCounts(summary);
+    printMergeSummary(summary);
     if (summary.hidden > 0) {
       console.log(
         `${formatCount(summary.hidden, 'song')} hidden from the app, because the rights are unknown.`,

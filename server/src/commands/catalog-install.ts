@@ -6,7 +6,7 @@ import { runWithDatabase } from './run-with-database';
 import {
   clearProgress,
   formatImportCounts,
-  printMergeCounts,
+  printMergeSummary,
   printProgress,
 } from './catalog-terminal';
 
@@ -40,5 +40,5 @@ async function installAndReport(
   clearProgress();
   for (const { path, reason } of exclusions) console.error(`${name}: left out ${path}: ${reason}`);
   console.log(`${name}: ${formatImportCounts(counts)}, ${exclusions.length} left out.`);
-  printMergeCounts(counts);
+  printMergeSummary(counts);
 }

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import type { FileReport } from '@stuti/types';
 import type { ImportCounts } from '../catalog/import-songs';
-import type { MergeCounts } from '../curation/duplicates/import-and-merge';
+import type { MergeSummary } from '../curation/duplicates/import-and-merge';
 import type { ReadSummary } from '../song-files/read-summary';
-import { formatCount, formatProblems } from '../song-files/report-messages';
+import { formatConflict, formatCount, formatProblems } from '../song-files/report-messages';
 
 const ERASE_LINE = '\r\x1b[K';
 const LOG_INTERVAL_MS = 2000;
@@ -50,8 +50,10 @@ export function formatImportCounts({ added, updated, unchanged }: ImportCounts):
     .join(', ');
 }
 
-export function printMergeCounts(counts: MergeCounts): void {
-  const { mergedCount, hiddenCopyCount, pendingPairCount } = counts;
+export function printMergeSummary(summary: MergeSummary): void {
+  const { mergedCount, hiddenCopyCount, pendingPairCount, conflicts } = summary;
+  for (const { id, title, conflict } of conflicts)
+    console.error(formatConflict(id, title, conflict));
   if (mergedCount > 0) {
     console.log(`Merged ${formatCount(mergedCount, 'duplicate')}. Their ids open the kept songs.`);
   }

@@ -8,8 +8,10 @@ import { SAMPLE_REPOSITORIES } from '../../../test/support/sample-collections';
 import { SAMPLE_BODY, SAMPLE_FILES } from '../../../test/support/song-file-samples';
 import { createTemporaryDirectory } from '../../../test/support/temporary-directory';
 import { createTestDatabase } from '../../../test/support/test-database';
+import { createTestHymn } from '../../../test/support/test-hymn';
 import { importSongs } from '../catalog/import-songs';
 import { SONG_COLUMNS } from '../catalog/song-queries';
+import { importAndMergeSongs } from '../curation/duplicates/import-and-merge';
 import { importSongPaths } from '../song-files/import-song-paths';
 
 const SONG_ID = '7b1c5c1e-3a52-4f0e-9d55-0c1a4d6b2f10';
@@ -69,6 +71,16 @@ describe('catalog import', () => {
     await importSongPaths(testDatabase.database, [directory]);
     await runCatalog('import', directory, '--permission', 'Letter from Hill Music');
     expect(await listSongs()).toMatchObject([{ status: 'published', rights: 'permission' }]);
+  });
+
+  it('names a changed duplicate that it cannot apply, with the cause', async () => {
+    const { title, lyricVersion, chordVersion } = createTestHymn();
+    await importAndMergeSongs(testDatabase.database, [lyricVersion, chordVersion]);
+    const directory = createTemporaryDirectory({
+      'songs.jsonl': JSON.stringify({ ...chordVersion, language: 'hi' }),
+    });
+    const { stderr } = await runCatalog('import', directory);
+    expect(stderr).toMatch(new RegExp(`skipped: "${title}".*another language`));
   });
 
   it('names a bad row, imports the rest, and exits with 1', async () => {

@@ -5,7 +5,7 @@ import type { ReadOptions } from '@stuti/formats/file-report';
 import { readSongPaths } from '@stuti/formats/read-song-paths';
 import type { FileReport, SongRecord } from '@stuti/types';
 import type { ImportCounts, ImportOptions } from '../catalog/import-songs';
-import { importAndMergeSongs, type MergeCounts } from '../curation/duplicates/import-and-merge';
+import { importAndMergeSongs, type MergeSummary } from '../curation/duplicates/import-and-merge';
 import type { Database } from '../database/pool';
 import { streamSongs, type ReadSummary } from './read-summary';
 
@@ -32,7 +32,7 @@ export async function importSongPaths(
   database: Database,
   paths: string[],
   options: ImportPathOptions = {},
-): Promise<ImportCounts & MergeCounts & ReadSummary> {
+): Promise<ImportCounts & MergeSummary & ReadSummary> {
   const exportedIds = new Set<string>();
   const { songs, summary } = streamSongs(readSongPaths(paths, options), (report) => {
     for (const song of report.songs) {

@@ -12,7 +12,10 @@ export const MAX_IMPORT_ENTRY_COUNT = 50_000;
 /** The songs that one request imports or undoes, in one transaction. */
 export const IMPORT_STEP_SIZE = 200;
 
-export type NewImportEntry = Omit<ImportEntryDetail, 'index' | 'outcome' | 'songId'> & {
+export type NewImportEntry = Omit<
+  ImportEntryDetail,
+  'index' | 'outcome' | 'conflict' | 'songId'
+> & {
   /** See `getExportedId`. */
   exportedId?: string;
 };

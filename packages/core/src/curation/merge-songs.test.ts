@@ -8,7 +8,7 @@ import { getReadingOrder, resolveSectionOrder } from '../chart/section-order';
 import { createSongDraft } from '../submissions/song-draft';
 import { adjustArrangement } from './adjust-setlist-item';
 import { mergeSongs } from './merge-songs';
-import { unmergeSong } from './unmerge-song';
+import { unmergeSong } from './merge-history';
 import { compactText } from './variant-lines';
 
 const { stanzas, createVersion, lyricVersion, chordVersion } = createTestHymn();

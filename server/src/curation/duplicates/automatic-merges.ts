@@ -9,6 +9,7 @@ import { adjustSetlists } from './adjust-setlists';
 import { findDuplicates } from './find-duplicates';
 import { saveDoubtfulPairs } from './pair-queries';
 import { saveMerges, unlinkDuplicates } from './save-merges';
+import { updateImportedDuplicates } from './update-duplicates';
 
 /** An update replaces all that a song's duplicates added, so they are merged again. */
 async function releaseDuplicates(client: Queryable, keptSongs: Song[]): Promise<Song[]> {
@@ -40,21 +41,22 @@ async function applyMergePlan(
 
 /**
  * Merges the songs of one import transaction into their duplicates, queues doubtful pairs, and
- * hides the copies of songs that an editor hid.
+ * hides the copies of songs that an editor hid. `songs` holds the final outcomes.
  */
 export async function mergeImportedSongs(
   client: Queryable,
   importedSongs: ImportedSong[],
   exportedIds: ReadonlySet<string>,
-): Promise<Pick<MergePlan, 'keptIds' | 'hiddenCopies'>> {
+): Promise<Pick<MergePlan, 'keptIds' | 'hiddenCopies'> & { songs: ImportedSong[] }> {
+  const songs = await updateImportedDuplicates(client, importedSongs);
   const writtenSongs = importedSongs.flatMap(({ song }) => song ?? []);
-  if (writtenSongs.length === 0) return { keptIds: new Map(), hiddenCopies: [] };
+  if (writtenSongs.length === 0) return { songs, keptIds: new Map(), hiddenCopies: [] };
   const releasedSongs = await releaseDuplicates(client, writtenSongs);
   const newSongs = importedSongs.filter(({ song, wasPublished }) => song && !wasPublished);
   const options = { exportedIds, hideableIds: new Set(newSongs.map(({ id }) => id)) };
   const plan = await findDuplicates(client, [...writtenSongs, ...releasedSongs], options);
   await applyMergePlan(client, plan, releasedSongs);
-  return plan;
+  return { ...plan, songs };
 }
 
 /** A hidden song is never merged, so it is compared with the catalog when an editor restores it. */

@@ -2,7 +2,7 @@ import { writeSongFile } from '@stuti/formats/write-song-file';
 import { EXPORT_FORMATS } from '@stuti/types';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createTemporaryDirectory } from '../../../../test/support/temporary-directory';
-import { createTestHymn, findPendingPair } from '../../../../test/support/test-hymn';
+import { createTestHymn, findPendingPair, importRecords } from '../../../../test/support/test-hymn';
 import { createTestMember } from '../../../../test/support/test-member';
 import { startTestServer } from '../../../../test/support/test-server';
 import { importSongPaths } from '../../song-files/import-song-paths';
@@ -78,6 +78,49 @@ test('a kept song follows its updated file, and keeps what its duplicate added',
     year: 1901,
     hasChords: true,
   });
+});
+
+test('a kept song and its duplicate can both change in one import', async () => {
+  await importVersions(hymn.lyricVersion, hymn.chordVersion);
+  await importVersions(
+    { ...hymn.lyricVersion, year: 1901 },
+    { ...hymn.chordVersion, tempoBpm: 72 },
+  );
+  expect(await api.catalog.getSong(hymn.chordVersion.id)).toMatchObject({
+    year: 1901,
+    tempoBpm: 72,
+  });
+});
+
+test('an undo takes back the changes of both a kept song and its duplicate', async () => {
+  await importVersions(hymn.lyricVersion, hymn.chordVersion);
+  const { id } = await importRecords(api.curation, [
+    { ...hymn.chordVersion, tempoBpm: 72 },
+    { ...hymn.lyricVersion, year: 1901, source: 'Reprint' },
+  ]);
+  await api.curation.runUndoStep(id);
+  expect(await api.catalog.getSong(hymn.chordVersion.id)).toMatchObject({
+    id: hymn.lyricVersion.id,
+    year: null,
+    source: null,
+    tempoBpm: null,
+  });
+});
+
+test("a setlist item keeps its key when a duplicate's file moves to another key", async () => {
+  await importVersions(hymn.lyricVersion, hymn.chordVersion);
+  const getItem = await createSetlistItem({ songId: hymn.lyricVersion.id });
+  const { body } = hymn.createVersion([0, 2], { chords: ['A', 'D', 'E', 'A'] });
+  await importVersions({ ...hymn.chordVersion, body, originalKey: 'A' });
+  expect((await getItem()).keyOverride).toBe('G');
+});
+
+test('a changed duplicate is reported once an editor has merged its kept song into another', async () => {
+  const other = hymn.createVersion([0, 3]);
+  await importVersions(hymn.lyricVersion, hymn.chordVersion, other);
+  await api.curation.mergePair((await findPendingPair(api.curation, other.id)).id, other.id);
+  const { conflicts } = await importVersions({ ...hymn.chordVersion, year: 1901 });
+  expect(conflicts).toMatchObject([{ id: hymn.chordVersion.id, conflict: 'edited' }]);
 });
 
 test('separating one of two duplicates keeps what the other added', async () => {

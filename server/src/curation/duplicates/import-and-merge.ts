@@ -1,17 +1,19 @@
-import type { SongRecord } from '@stuti/types';
+import type { SongRecord, UpdateConflict } from '@stuti/types';
 import { importSongs, type ImportCounts, type ImportOptions } from '../../catalog/import-songs';
 import type { Database } from '../../database/pool';
 import { mergeImportedSongs } from './automatic-merges';
 import { analyzeSongs } from './find-duplicates';
 import { countPendingPairs } from './pair-queries';
 
-export interface MergeCounts {
+export interface MergeSummary {
   /** The added and updated songs that became part of another song. */
   mergedCount: number;
   /** The songs that were imported hidden, because an editor hid a song with their words. */
   hiddenCopyCount: number;
   /** The pairs of the whole catalog that await an editor. */
   pendingPairCount: number;
+  /** The merged duplicates whose changed records were not applied. */
+  conflicts: { id: string; title: string; conflict: UpdateConflict }[];
 }
 
 /** Imports records, and merges the duplicates of each batch in that batch's transaction. */
@@ -20,20 +22,30 @@ export async function importAndMergeSongs(
   records: Iterable<SongRecord> | AsyncIterable<SongRecord>,
   options: ImportOptions = {},
   exportedIds = new Set<string>(),
-): Promise<ImportCounts & MergeCounts> {
+): Promise<ImportCounts & MergeSummary> {
   let mergedCount = 0;
   let hiddenCopyCount = 0;
+  const conflicts: MergeSummary['conflicts'] = [];
   const counts = await importSongs(database, records, {
     ...options,
     onWrite: analyzeSongs,
-    async afterBatch(client, songs) {
-      const { keptIds, hiddenCopies } = await mergeImportedSongs(client, songs, exportedIds);
+    async afterBatch(client, importedSongs) {
+      const { songs, keptIds, hiddenCopies } = await mergeImportedSongs(
+        client,
+        importedSongs,
+        exportedIds,
+      );
       hiddenCopyCount += hiddenCopies.length;
       mergedCount += songs.filter(
         ({ id, outcome }) => outcome !== 'unchanged' && keptIds.has(id),
       ).length;
+      for (const { id, duplicateChange, conflict } of songs) {
+        if (duplicateChange && conflict)
+          conflicts.push({ id, title: duplicateChange.duplicate.title, conflict });
+      }
+      return songs;
     },
   });
   const pendingPairCount = await countPendingPairs(database);
-  return { ...counts, mergedCount, hiddenCopyCount, pendingPairCount };
+  return { ...counts, mergedCount, hiddenCopyCount, pendingPairCount, conflicts };
 }

@@ -1,4 +1,4 @@
-import { unmergeSong, type MergeHistory } from '@stuti/core/curation/unmerge-song';
+import { unmergeSong, type MergeHistory } from '@stuti/core/curation/merge-history';
 import type { Song } from '@stuti/types';
 import type { Queryable } from '../../database/pool';
 import { findStoredSong, findStoredSongs, getRevisionSong } from '../editor-song-queries';
@@ -8,7 +8,7 @@ import { adjustSetlists } from './adjust-setlists';
 import { saveDistinctPair } from './pair-queries';
 import { getImportHash, unlinkDuplicates } from './save-merges';
 
-async function getMergeHistory(client: Queryable, keptId: string): Promise<MergeHistory> {
+export async function getMergeHistory(client: Queryable, keptId: string): Promise<MergeHistory> {
   const { rows } = await client.query<{ id: string; originalUpdatedAt: Date }>(
     `SELECT duplicate_id AS id, original_updated_at AS "originalUpdatedAt"
      FROM song_merges WHERE kept_id = $1 ORDER BY sequence`,

@@ -18,13 +18,14 @@ import { lockBatch } from './batch-queries';
 
 const ENTRY_COLUMNS = `
   index, path, format, title, language, candidates, has_unknown_rights AS "hasUnknownRights",
-  problem, outcome, song_id AS "songId"`;
+  problem, outcome, conflict, song_id AS "songId"`;
 
 const FILTER_CONDITIONS: Record<ImportEntryFilter, string> = {
   all: 'true',
   problems: 'problem IS NOT NULL',
   ambiguous: 'candidates IS NOT NULL',
   hidden: "outcome IN ('needs_permission', 'hidden_by_editor')",
+  conflict: "outcome = 'conflict'",
   merged: "outcome = 'merged'",
   retained: "outcome = 'retained'",
 };

@@ -13,6 +13,7 @@ import { createHttpError } from '../../http/http-error';
 import { mergeImportedSongs } from '../duplicates/automatic-merges';
 import { findStoredSongs } from '../editor-song-queries';
 import { getBatch, lockBatch, updateBatch } from './batch-queries';
+import { findPreviousSongs } from './previous-songs';
 
 interface PendingEntry {
   index: number;
@@ -43,31 +44,35 @@ async function importEntries(
 ): Promise<void> {
   const records = entries.map(({ record, language }) => ({ ...record, language }));
   const songIds = records.map(getSongId);
-  const previousSongs = await findStoredSongs(client, songIds);
-  const songs = await importSongBatch(client, records, { permission: permission ?? undefined });
+  const previousSongs = await findPreviousSongs(client, songIds);
+  const importedSongs = await importSongBatch(client, records, {
+    permission: permission ?? undefined,
+  });
   const exportedIds = await listExportedIds(client, batchId);
-  const { keptIds } = await mergeImportedSongs(client, songs, exportedIds);
+  const { songs, keptIds } = await mergeImportedSongs(client, importedSongs, exportedIds);
   const storedSongs = await findStoredSongs(client, songIds);
   const results = [];
-  for (const [position, { id, outcome }] of songs.entries()) {
+  for (const [position, { id, outcome, conflict }] of songs.entries()) {
     const { song, importHash, mergedIntoId } = storedSongs.get(id)!;
     const keptSong = mergedIntoId
       ? await findSong(client, mergedIntoId, { includeHidden: true })
       : null;
     const isWritten = outcome !== 'unchanged';
+    const writeOutcome = isWritten && keptIds.has(id) ? 'merged' : outcome;
     results.push({
       index: entries[position].index,
       id,
-      outcome: getEntryOutcome(isWritten && keptIds.has(id) ? 'merged' : outcome, keptSong ?? song),
+      outcome: conflict ? 'conflict' : getEntryOutcome(writeOutcome, keptSong ?? song),
+      conflict,
       hash: isWritten ? importHash : null,
       previous: outcome === 'updated' ? previousSongs.get(id) : null,
     });
   }
   await client.query(
     `UPDATE import_entries SET record = NULL, outcome = result.outcome, song_id = result.id,
-       previous_song = result.previous, import_hash = result.hash
+       conflict = result.conflict, previous_song = result.previous, import_hash = result.hash
      FROM json_to_recordset($2)
-       AS result (index integer, id uuid, outcome text, hash text, previous json)
+       AS result (index integer, id uuid, outcome text, conflict text, hash text, previous json)
      WHERE batch_id = $1 AND import_entries.index = result.index`,
     [batchId, JSON.stringify(results)],
   );

@@ -1,12 +1,14 @@
 import { IMPORT_STEP_SIZE, UNDOABLE_STATUSES } from '@stuti/core/curation/import-entries';
 import type { ImportEntryOutcome } from '@stuti/types';
-import { lockCatalog } from '../../catalog/save-songs';
+import { lockCatalog, type SongWrite } from '../../catalog/save-songs';
 import type { Queryable } from '../../database/pool';
 import { undoMerge } from '../duplicates/undo-merge';
+import { updateDuplicate } from '../duplicates/update-duplicates';
 import { findStoredSong, type StoredSong } from '../editor-song-queries';
 import { deleteFingerprint, getFingerprint } from '../fingerprint-queries';
 import { saveSongRevisions } from '../write-song';
 import { lockBatch, updateBatch } from './batch-queries';
+import { restoreImportState, type PreviousSong } from './previous-songs';
 
 interface ImportedEntry {
   batchId: string;
@@ -14,7 +16,7 @@ interface ImportedEntry {
   outcome: ImportEntryOutcome;
   songId: string;
   importHash: string;
-  previous: StoredSong | null;
+  previous: PreviousSong | null;
 }
 
 async function isSongUsed(client: Queryable, songId: string): Promise<boolean> {
@@ -65,32 +67,48 @@ async function canUndoEntry(
 ): Promise<boolean> {
   const { songId, previous } = entry;
   const isMerged = stored.mergedIntoId !== null;
-  if (stored.importHash !== entry.importHash || isMerged !== (entry.outcome === 'merged'))
-    return false;
+  if (isMerged !== (entry.outcome === 'merged')) return false;
   if (stored.mergedIntoId && (await isMergeNeeded(client, entry, stored.mergedIntoId)))
     return false;
   if (previous?.song.status === 'published') return true;
   return !(await isSongUsed(client, songId)) && !(await isSongReferenced(client, songId));
 }
 
+function toSongWrite({ song, importHash }: StoredSong): SongWrite {
+  return { ...song, importHash: importHash ?? undefined };
+}
+
+/** Gives a song that was already merged its previous version. The merge itself stays. */
+async function restoreDuplicate(
+  client: Queryable,
+  { mergedIntoId }: StoredSong,
+  previous: PreviousSong,
+): Promise<boolean> {
+  if (!mergedIntoId) return false;
+  const conflict = await updateDuplicate(client, mergedIntoId, toSongWrite(previous));
+  if (!conflict) await restoreImportState(client, previous);
+  return !conflict;
+}
+
+/** Returns false, and writes nothing, when the song must be retained. */
 async function undoEntry(
   client: Queryable,
   entry: ImportedEntry,
   stored: StoredSong,
-): Promise<void> {
+): Promise<boolean> {
   const { songId, previous } = entry;
+  if (stored.importHash !== entry.importHash) return false;
+  if (previous?.mergedIntoId) return restoreDuplicate(client, stored, previous);
+  if (!(await canUndoEntry(client, entry, stored))) return false;
   if (stored.mergedIntoId) await undoMerge(client, stored.mergedIntoId, songId, null);
   if (previous) {
-    const write = { ...previous.song, importHash: previous.importHash ?? undefined };
-    await saveSongRevisions(client, [write], { kind: 'revert', editorId: null });
-    await client.query('UPDATE songs SET permission = $2 WHERE id = $1', [
-      songId,
-      previous.permission,
-    ]);
+    await saveSongRevisions(client, [toSongWrite(previous)], { kind: 'revert', editorId: null });
+    await restoreImportState(client, previous);
   } else {
     await deleteFingerprint(client, getFingerprint(stored.song));
     await client.query('DELETE FROM songs WHERE id = $1', [songId]);
   }
+  return true;
 }
 
 /** Undoes the latest songs of a batch. A song that has since been changed or used is retained. */
@@ -107,8 +125,7 @@ export async function runUndoStep(client: Queryable, batchId: string): Promise<v
   );
   for (const entry of entries) {
     const stored = await findStoredSong(client, entry.songId);
-    const isRetained = stored && !(await canUndoEntry(client, entry, stored));
-    if (stored && !isRetained) await undoEntry(client, entry, stored);
+    const isRetained = stored && !(await undoEntry(client, entry, stored));
     await client.query(
       'UPDATE import_entries SET outcome = $3, song_id = $4 WHERE batch_id = $1 AND index = $2',
       [batchId, entry.index, isRetained ? 'retained' : 'undone', isRetained ? entry.songId : null],

@@ -7,6 +7,8 @@ import { Card } from '@/components/Card';
 import { Tag } from '@/components/Tag';
 import { Text } from '@/components/Text';
 
+const EXPLAINED_OUTCOMES = [...HIDDEN_OUTCOMES, 'conflict'] as const;
+
 function Statistic({ label, count = 0 }: { label: string; count?: number }): ReactElement | null {
   const { t } = useTranslation('curation');
   if (count === 0) return null;
@@ -53,7 +55,7 @@ export function BatchSummary({ batch }: { batch: ImportBatchDetail }): ReactElem
       {batch.status === 'preview' && batch.unknownRightsCount > 0 && (
         <Banner message={t('batch.permissionMessage', { count: batch.unknownRightsCount })} />
       )}
-      {HIDDEN_OUTCOMES.filter((outcome) => outcome in batch.outcomeCounts).map((outcome) => (
+      {EXPLAINED_OUTCOMES.filter((outcome) => outcome in batch.outcomeCounts).map((outcome) => (
         <Banner key={outcome} message={t(`outcomeNotes.${outcome}`)} />
       ))}
       {note ? (

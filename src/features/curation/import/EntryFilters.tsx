@@ -24,6 +24,7 @@ export function EntryFilters({ batch, value, onChange }: EntryFiltersProps): Rea
     problems: batch.problemCount > 0,
     ambiguous: batch.status === 'preview' && batch.languageQuestions.length > 0,
     hidden: HIDDEN_OUTCOMES.some((outcome) => outcome in batch.outcomeCounts),
+    conflict: 'conflict' in batch.outcomeCounts,
     merged: 'merged' in batch.outcomeCounts,
     retained: 'retained' in batch.outcomeCounts,
   };
@@ -37,7 +38,7 @@ export function EntryFilters({ batch, value, onChange }: EntryFiltersProps): Rea
             <Chip
               key={filter}
               label={t(
-                filter === 'merged' || filter === 'retained'
+                filter === 'conflict' || filter === 'merged' || filter === 'retained'
                   ? `outcomes.${filter}`
                   : `filters.${filter}`,
               )}

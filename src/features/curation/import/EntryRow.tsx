@@ -16,12 +16,13 @@ const OUTCOME_ICONS: Record<ImportEntryOutcome, IconName> = {
   unchanged: 'check',
   needs_permission: 'visibility-off',
   hidden_by_editor: 'visibility-off',
+  conflict: 'call-split',
   undone: 'undo',
   retained: 'bookmark-outline',
 };
 
 function useEntryDescription(entry: ImportEntry): string {
-  const { problem, outcome, language, hasUnknownRights } = entry;
+  const { problem, outcome, conflict, language, hasUnknownRights } = entry;
   const { t } = useTranslation('curation');
   const getLanguageName = useLanguageName();
 
@@ -31,6 +32,10 @@ function useEntryDescription(entry: ImportEntry): string {
   }
 
   if (problem) return describeProblem(problem);
+  if (conflict) {
+    const cause = t(conflict === 'rights' ? 'rights.unknown' : `duplicates.reasons.${conflict}`);
+    return joinDetails([t('outcomes.conflict'), cause]);
+  }
   if (!language) return t('filters.ambiguous');
   return joinDetails([
     outcome && t(`outcomes.${outcome}`),
@@ -53,7 +58,7 @@ export function EntryRow({
   onPress?: () => void;
 }): ReactElement {
   const description = useEntryDescription(entry);
-  const needsAttention = entry.language === null;
+  const needsAttention = entry.language === null || entry.conflict !== null;
   return (
     <Card className="flex-row items-center gap-4" onPress={onPress}>
       <Icon name={getEntryIcon(entry)} color={needsAttention ? 'error' : 'primary'} />
