@@ -20,6 +20,9 @@ describe('the language of a song', () => {
     ['hi', 'मैं तेरे लिए गाता हूँ और तू मेरा है'],
     ['mr', 'मी तुला गातो आणि तू माझा आहेस'],
     ['ne', 'म तपाईंको लागि गाउँछु र तपाईं मेरो हुनुहुन्छ'],
+    ['hi', 'राजाओं का राजा आएगा, हम गाएँगे'],
+    ['mr', 'कृपेची वाट दावितो, प्रेमाने तारितो'],
+    ['ne', 'प्रभुको घरमा गाउँदै जाऔं'],
     ['es', 'Yo canto con el sol y la luz del Señor'],
   ])('is read as %s from the words', async (language, lyrics) => {
     expect((await readReport(lyrics)).songs).toMatchObject([{ language }]);
@@ -39,6 +42,11 @@ describe('the language of a song', () => {
       songs: [],
       ambiguousSongs: [{ song: { title: 'Song' }, candidates: ['hi', 'mr', 'ne'] }],
     });
+  });
+
+  it('is left open for a song with its translation in another script', async () => {
+    const { ambiguousSongs } = await readReport('ఉదయ కాంతిలో పాడెదము\nகாலை ஒளியில் பாடுவோம்');
+    expect(ambiguousSongs).toMatchObject([{ candidates: ['ta', 'te'] }]);
   });
 
   it('is left open for an Indian language in Latin letters', async () => {

@@ -51,14 +51,31 @@ const NOT_ENGLISH_PATTERN =
 
 export function detectLanguage(lyrics: string): LanguageEvidence {
   const words = lyrics.toLowerCase().match(/[\p{L}\p{M}]+/gu) ?? [];
-  const nonLatinWords = words.filter((word) => word.charCodeAt(0) > 0x2ff);
+  const scriptEvidence = listScriptEvidence(words);
+  if (scriptEvidence.length <= 1) return scriptEvidence[0] ?? detectLatinLanguage(words);
+  // The text holds a song and its translation.
+  return {
+    candidates: scriptEvidence.flatMap(({ candidates }) => candidates),
+    certainty: 'ambiguous',
+  };
+}
+
+/** One result for each script other than Latin that a large share of `words` is written in. */
+function listScriptEvidence(words: string[]): LanguageEvidence[] {
+  const evidence: LanguageEvidence[] = [];
+  let remainingWords = words.filter((word) => word.charCodeAt(0) > 0x2ff);
   for (const { pattern, languages } of SCRIPTS) {
-    const scriptWords = nonLatinWords.filter((word) => pattern.test(word));
+    const scriptWords = remainingWords.filter((word) => pattern.test(word));
     if (scriptWords.length <= words.length * MIN_SCRIPT_SHARE) continue;
-    if (typeof languages === 'string') return { candidates: [languages], certainty: 'certain' };
-    return rankLanguages(scriptWords, languages, MIN_OTHER_LEAD);
+    evidence.push(
+      typeof languages === 'string'
+        ? { candidates: [languages], certainty: 'certain' }
+        : rankLanguages(scriptWords, languages, MIN_OTHER_LEAD),
+    );
+    // A Japanese word mixes Hiragana and Han, and counts once.
+    remainingWords = remainingWords.filter((word) => !pattern.test(word));
   }
-  return detectLatinLanguage(words);
+  return evidence;
 }
 
 function detectLatinLanguage(words: string[]): LanguageEvidence {
