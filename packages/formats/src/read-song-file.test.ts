@@ -167,6 +167,7 @@ describe('problems', () => {
     ['README.txt', 'These are our songs.\nAsk before you copy them.'],
     ['settings.json', '{"theme": "dark"}'],
     ['song.rtf', '{\\rtf1 Sing now}'],
+    ['song.pdf', '%PDF-1.4\n1 0 obj\n(Sing now) Tj\nendobj'],
     ['page.html', '<html><p>Sing now</html>'],
   ])('skips %s, which is not a song file', async (name, content) => {
     expect(await readReports(name, content)).toMatchObject([

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
-import { createSong, getSongId } from '@stuti/core/catalog/create-song';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { createSong } from '@stuti/core/catalog/create-song';
 import type { Song, SongRecord, UpdateConflict } from '@stuti/types';
 import { runTransaction, type Database, type Queryable } from '../database/pool';
 import { lockCatalog, saveSongs, type SongWrite } from './save-songs';
@@ -36,9 +38,15 @@ export interface ImportOptions {
   onProgress?(counts: ImportCounts): void;
 }
 
-interface BatchOptions extends Pick<ImportOptions, 'permission' | 'onWrite'> {
+interface BatchOptions extends Pick<ImportOptions, 'onWrite'> {
   /** Of several records with one id, the first is imported. This set carries that across batches. */
   seenIds?: Set<string>;
+}
+
+interface PreparedRecord {
+  record: SongRecord;
+  /** What is saved, unless the stored song has a permission of its own. */
+  write: SongWrite;
 }
 
 /** What an import needs to know about a stored song. */
@@ -85,13 +93,26 @@ function createSongWrite(record: SongRecord, permission?: string): SongWrite {
   };
 }
 
+export function prepareRecord(record: SongRecord, permission?: string): PreparedRecord {
+  return { record, write: createSongWrite(record, permission) };
+}
+
+function applyStoredPermission(
+  { record, write }: PreparedRecord,
+  permission?: string | null,
+): SongWrite {
+  return permission && permission !== write.permission
+    ? createSongWrite(record, permission)
+    : write;
+}
+
 /** Imports records inside the caller's transaction, and returns one result per record. */
 export async function importSongBatch(
   client: Queryable,
-  records: SongRecord[],
-  { permission, onWrite, seenIds = new Set() }: BatchOptions,
+  records: PreparedRecord[],
+  { onWrite, seenIds = new Set() }: BatchOptions,
 ): Promise<ImportedSong[]> {
-  const ids = records.map(getSongId);
+  const ids = records.map(({ write }) => write.id);
   await lockCatalog(client);
   const statesById = await loadImportStates(client, ids);
   const writes: SongWrite[] = [];
@@ -101,7 +122,7 @@ export async function importSongBatch(
       return { id, outcome: 'unchanged', needsPermission: false };
     }
     seenIds.add(id);
-    const write = createSongWrite({ ...records[index], id }, stored?.permission ?? permission);
+    const write = applyStoredPermission(records[index], stored?.permission);
     const needsPermission = write.status === 'hidden';
     if (stored?.importHash === write.importHash || stored?.mergedHash === write.importHash) {
       return { id, outcome: 'unchanged', needsPermission };
@@ -120,12 +141,15 @@ export async function importSongBatch(
   return results;
 }
 
-async function* readBatches<Item>(
-  items: Iterable<Item> | AsyncIterable<Item>,
-): AsyncGenerator<Item[]> {
-  let batch: Item[] = [];
-  for await (const item of items) {
-    batch.push(item);
+async function* prepareBatches(
+  records: Iterable<SongRecord> | AsyncIterable<SongRecord>,
+  permission?: string,
+): AsyncGenerator<PreparedRecord[]> {
+  let batch: PreparedRecord[] = [];
+  for await (const record of records) {
+    batch.push(prepareRecord(record, permission));
+    // Reading and preparing are synchronous, and would hold up the database's replies.
+    await setImmediate();
     if (batch.length < BATCH_SIZE) continue;
     yield batch;
     batch = [];
@@ -141,9 +165,11 @@ export async function importSongs(
 ): Promise<ImportCounts> {
   const counts: ImportCounts = { added: 0, updated: 0, unchanged: 0, hidden: 0 };
   const seenIds = new Set<string>();
-  for await (const batch of readBatches(records)) {
+  // The stream prepares the next batch while PostgreSQL writes the current one.
+  const batches = Readable.from(prepareBatches(records, permission), { highWaterMark: 1 });
+  for await (const batch of batches) {
     const songs = await runTransaction(database, async (client) => {
-      const importedSongs = await importSongBatch(client, batch, { permission, onWrite, seenIds });
+      const importedSongs = await importSongBatch(client, batch, { onWrite, seenIds });
       return afterBatch ? afterBatch(client, importedSongs) : importedSongs;
     });
     for (const { outcome, needsPermission } of songs) {

@@ -1,9 +1,7 @@
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import { getExportedId } from '@stuti/core/curation/import-entries';
 import type { ReadOptions } from '@stuti/formats/file-report';
 import { readSongPaths } from '@stuti/formats/read-song-paths';
-import type { FileReport, SongRecord } from '@stuti/types';
+import type { FileReport } from '@stuti/types';
 import type { ImportCounts, ImportOptions } from '../catalog/import-songs';
 import { importAndMergeSongs, type MergeSummary } from '../curation/duplicates/import-and-merge';
 import type { Database } from '../database/pool';
@@ -11,20 +9,6 @@ import { streamSongs, type ReadSummary } from './read-summary';
 
 interface ImportPathOptions extends ImportOptions, ReadOptions {
   onReport?(report: FileReport): void;
-}
-
-const READ_AHEAD_SONG_COUNT = 500;
-
-/** Parses the next batch while PostgreSQL writes the current one. */
-function readAhead(songs: AsyncIterable<SongRecord>): AsyncIterable<SongRecord> {
-  async function* interleaveSongs(): AsyncGenerator<SongRecord> {
-    for await (const song of songs) {
-      // Parsing is synchronous, and would hold up the database's replies.
-      await setImmediate();
-      yield song;
-    }
-  }
-  return Readable.from(interleaveSongs(), { highWaterMark: READ_AHEAD_SONG_COUNT });
 }
 
 /** Imports files, directories and zips. A bad file or row is reported, and the rest go on. */
@@ -41,6 +25,6 @@ export async function importSongPaths(
     }
     options.onReport?.(report);
   });
-  const counts = await importAndMergeSongs(database, readAhead(songs), options, exportedIds);
+  const counts = await importAndMergeSongs(database, songs, options, exportedIds);
   return { ...counts, ...summary };
 }

@@ -1,7 +1,6 @@
 import type { BookEntry, Song, SongRecord } from '@stuti/types';
 import { v5 as createNameUuid } from 'uuid';
-import { hasChord } from '../chart/chart-chords';
-import { parseChart } from '../chart/parse-chart';
+import { containsChords, parseChart } from '../chart/parse-chart';
 import { inferKey, normalizeKey } from '../music/key';
 import { foldDigits } from '../search/fold-text';
 import { mapTopicsToFacets } from './facets';
@@ -31,13 +30,12 @@ export function getSongId(record: SongRecord): string {
   const book = record.books?.find((entry) => entry.number);
   const identity = book ? [book.name, book.number] : [record.body];
   const name = JSON.stringify([record.language, record.source ?? '', record.title, ...identity]);
-  return createNameUuid(name, SONG_ID_NAMESPACE);
+  return createNameUuid(new TextEncoder().encode(name), SONG_ID_NAMESPACE);
 }
 
 /** Fills in the defaults and the derived fields of a valid record. */
 export function createSong(record: SongRecord, { permission }: CreateSongOptions = {}): Song {
-  const chart = record.body.includes('[') ? parseChart(record.body) : { sections: [] };
-  const hasChords = chart.sections.some((section) => section.lines.some(hasChord));
+  const hasChords = containsChords(record.body);
   const statedRights = record.rights ?? 'unknown';
   const rights = statedRights === 'unknown' && permission?.trim() ? 'permission' : statedRights;
   const topics = removeDuplicates(record.topics);
@@ -49,7 +47,9 @@ export function createSong(record: SongRecord, { permission }: CreateSongOptions
     artists: removeDuplicates(record.artists),
     songwriters: removeDuplicates(record.songwriters),
     year: record.year ?? null,
-    originalKey: normalizeKey(record.originalKey ?? '') ?? (hasChords ? inferKey(chart) : null),
+    originalKey:
+      normalizeKey(record.originalKey ?? '') ??
+      (hasChords ? inferKey(parseChart(record.body)) : null),
     timeSignature: normalizeTimeSignature(record.timeSignature ?? ''),
     tempoBpm: record.tempoBpm ?? null,
     capo: record.capo ?? null,

@@ -65,13 +65,18 @@ export function findFacet(idOrSlug: string): Facet | undefined {
   return FACETS.find((facet) => facet.slug === value || facet.id === value);
 }
 
+const TOPIC_PATTERNS = FACET_ROWS.map(([, , , , pattern]) => pattern);
+const FACETS_BY_NAME = new Map(
+  FACETS.flatMap((facet) =>
+    [facet.id, facet.slug, facet.name.toLowerCase()].map((name) => [name, facet] as const),
+  ),
+);
+
 function mapTopicToFacets(topic: string): Facet[] {
   const text = topic.trim().toLowerCase();
-  const namedFacet = findFacet(text) ?? FACETS.find(({ name }) => name.toLowerCase() === text);
+  const namedFacet = FACETS_BY_NAME.get(text);
   if (namedFacet) return [namedFacet];
-  return FACET_ROWS.flatMap(([, , , , pattern], index) =>
-    pattern.test(text) ? FACETS[index] : [],
-  );
+  return FACETS.filter((_facet, index) => TOPIC_PATTERNS[index].test(text));
 }
 
 /** Maps free-text topics to facets. A facet's own id, slug or name gives that facet alone. */

@@ -1,6 +1,6 @@
 import { SONG_RIGHTS, type Song, type SongRecord, type SongRights } from '@stuti/types';
 import { array, object, string, type ObjectSchema, type Schema } from 'yup';
-import { getLyricLines } from '../chart/lyrics';
+import { hasLyrics } from '../chart/lyrics';
 import { idSchema } from '../text/id-schema';
 import { createTextSchema } from '../text/text-schema';
 import {
@@ -41,11 +41,7 @@ export const songRecordSchema: ObjectSchema<SongRecord> = object({
     .required(),
   body: createTextSchema({ max: MAX_BODY_LENGTH })
     .required()
-    .test(
-      'lyrics',
-      '${path} must contain lyrics',
-      (body) => !body || getLyricLines(body).length > 0,
-    ),
+    .test('lyrics', '${path} must contain lyrics', (body) => !body || hasLyrics(body)),
   variantLines: array(createTextSchema({ max: MAX_LINE_LENGTH }).defined()).max(
     MAX_VARIANT_LINE_COUNT,
   ),

@@ -24,6 +24,11 @@ export function readSectionMarker(line: string): SectionMarker | null {
   return isLyric || remainder.startsWith('{') ? null : { name, remainder };
 }
 
+export function removeSectionMarker(rawLine: string): string {
+  const line = rawLine.trim();
+  return readSectionMarker(line)?.remainder ?? line;
+}
+
 export function collapseSpaces(text: string): string {
   return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { getChordSymbols } from './chart-chords';
 import { formatChart } from './format-chart';
 import { getLineText, getLyricLines } from './lyrics';
-import { parseChart, parseChartLine } from './parse-chart';
+import { containsChords, parseChart, parseChartLine } from './parse-chart';
 import { parseSectionName } from './section-name';
 
 const BODY_TOKENS = ['[G]', '[ D/F# ]', '[N.C.]', '{chorus}', '{Verse 2}', '{tag}', 'sing', 'స్తుతి'];
@@ -84,6 +85,13 @@ describe('lyrics', () => {
     });
     fc.assert(property, { numRuns: 2000 });
   });
+});
+
+test('containsChords agrees with the parsed chart for any body', () => {
+  const property = fc.property(bodyArbitrary, (body) => {
+    expect(containsChords(body)).toBe(getChordSymbols(parseChart(body)).length > 0);
+  });
+  fc.assert(property, { numRuns: 2000 });
 });
 
 test('writing a chart and reading it back gives the same chart', () => {

@@ -1,6 +1,12 @@
 import type { Chart, ChartLine, ChartSection, ChartSegment } from '@stuti/types';
 import { isChord } from '../music/chord';
-import { BRACKET_PATTERN, LINE_BREAK_PATTERN, readSectionMarker } from './chart-syntax';
+import { hasChord } from './chart-chords';
+import {
+  BRACKET_PATTERN,
+  LINE_BREAK_PATTERN,
+  readSectionMarker,
+  removeSectionMarker,
+} from './chart-syntax';
 import { parseSectionName } from './section-name';
 
 /**
@@ -35,6 +41,14 @@ export function parseChart(body: string): Chart {
     }
   }
   return { sections };
+}
+
+/** Whether the chart of `body` has a chord. It parses only as far as the first one. */
+export function containsChords(body: string): boolean {
+  if (!body.includes('[')) return false;
+  return body
+    .split(LINE_BREAK_PATTERN)
+    .some((line) => hasChord(parseChartLine(removeSectionMarker(line))));
 }
 
 export function parseChartLine(line: string): ChartLine {

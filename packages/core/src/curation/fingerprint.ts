@@ -16,12 +16,18 @@ function hashSymbols(symbols: Uint8Array, start: number, end: number): number {
   return hash | 0;
 }
 
+/** The `count` smallest distinct hashes, in ascending order. */
 function selectSmallest(hashes: Int32Array, count: number): number[] {
   const smallest: number[] = [];
-  for (const hash of hashes) {
-    if (hash >= smallest[count - 1] || smallest.includes(hash)) continue;
-    smallest.push(hash);
-    smallest.sort((left, right) => left - right).splice(count);
+  let previousHash = -Infinity;
+  while (smallest.length < count) {
+    let nextHash = Infinity;
+    for (let index = 0; index < hashes.length; index++) {
+      if (hashes[index] < nextHash && hashes[index] > previousHash) nextHash = hashes[index];
+    }
+    if (nextHash === Infinity) break;
+    smallest.push(nextHash);
+    previousHash = nextHash;
   }
   return smallest;
 }

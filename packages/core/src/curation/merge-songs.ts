@@ -1,4 +1,4 @@
-import type { BookEntry, Song } from '@stuti/types';
+import type { BookEntry, Chart, Song } from '@stuti/types';
 import { createSong } from '../catalog/create-song';
 import { hasChord } from '../chart/chart-chords';
 import { formatChart } from '../chart/format-chart';
@@ -14,16 +14,25 @@ import { compactText, findVariantLines } from './variant-lines';
 const FULLER_RATIO = 1.1;
 const CREDIT_SEPARATOR = '; ';
 
+type ParsedSong = Song & { chart: Chart };
+
+function parseSong(song: Song): ParsedSong {
+  return { ...song, chart: parseChart(song.body) };
+}
+
 function removeDuplicatesBy<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
   const keys = items.map(getKey);
   return items.filter((_item, index) => keys.indexOf(keys[index]) === index);
 }
 
 /** The version with more words under chords or, when neither has chords, with more words. */
-function sortByFullness(kept: Song, duplicate: Song): [base: Song, other: Song] {
+function sortByFullness(
+  kept: ParsedSong,
+  duplicate: ParsedSong,
+): [base: ParsedSong, other: ParsedSong] {
   const hasChords = kept.hasChords || duplicate.hasChords;
-  const measureWords = ({ body }: Song): number => {
-    const lines = parseChart(body).sections.flatMap((section) => section.lines);
+  const measureWords = ({ chart }: ParsedSong): number => {
+    const lines = chart.sections.flatMap((section) => section.lines);
     const texts = new Set((hasChords ? lines.filter(hasChord) : lines).map(getLineText));
     return compactText([...texts].join('')).length;
   };
@@ -34,9 +43,9 @@ function sortByFullness(kept: Song, duplicate: Song): [base: Song, other: Song] 
   return isDuplicateFuller ? [duplicate, kept] : [kept, duplicate];
 }
 
-function mergeBodies(base: Song, other: Song): Pick<Song, 'body' | 'order'> {
-  const baseChart = parseChart(base.body);
-  let otherChart = parseChart(other.body);
+function mergeBodies(base: ParsedSong, other: ParsedSong): Pick<Song, 'body' | 'order'> {
+  const baseChart = base.chart;
+  let otherChart = other.chart;
   if (other.hasChords && other.originalKey && base.originalKey) {
     const targetKey = convertToMode(base.originalKey, other.originalKey);
     const offset = getSemitoneOffset(other.originalKey, targetKey);
@@ -75,7 +84,7 @@ function getBookKey({ name, number }: BookEntry): string {
 
 /** Combines two published versions of a song under the id and the title of `kept`. */
 export function mergeSongs(kept: Song, duplicate: Song): Song {
-  const [base, other] = sortByFullness(kept, duplicate);
+  const [base, other] = sortByFullness(parseSong(kept), parseSong(duplicate));
   const { body, order } = mergeBodies(base, other);
   const titles = removeDuplicatesBy([kept, duplicate].flatMap(listTitles), compactText);
   const lines = [kept, duplicate].flatMap((song) => [

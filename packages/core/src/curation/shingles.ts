@@ -11,15 +11,11 @@ const SHINGLE_LENGTH = 7;
  */
 export type Shingles = Int32Array;
 
-const symbolsByCharacterCode = new Map<number, number[]>();
+/** Indexed by UTF-16 code unit, and filled on first use. */
+const symbolsByCharacterCode = new Array<number[] | undefined>(0x10000);
 
 function getCharacterSymbols(code: number): number[] {
-  let symbols = symbolsByCharacterCode.get(code);
-  if (!symbols) {
-    symbols = getKeySymbols(encodeSounds(String.fromCharCode(code)));
-    symbolsByCharacterCode.set(code, symbols);
-  }
-  return symbols;
+  return (symbolsByCharacterCode[code] ??= getKeySymbols(encodeSounds(String.fromCharCode(code))));
 }
 
 /**
@@ -30,7 +26,9 @@ export function getTextSymbols(text: string): Uint8Array {
   const symbols: number[] = [];
   let previousSymbol = 0;
   for (let index = 0; index < text.length; index++) {
-    for (const symbol of getCharacterSymbols(text.charCodeAt(index))) {
+    const characterSymbols = getCharacterSymbols(text.charCodeAt(index));
+    for (let offset = 0; offset < characterSymbols.length; offset++) {
+      const symbol = characterSymbols[offset];
       if (symbol !== previousSymbol) symbols.push(symbol);
       previousSymbol = symbol;
     }

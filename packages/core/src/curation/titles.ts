@@ -18,6 +18,7 @@ export function listTitles({ title, altTitles }: SongText): string[] {
 }
 
 export function haveSameTitle(left: SongText, right: SongText): boolean {
+  if (left.title === right.title) return true;
   const leftKeys = listTitles(left).map(getTitleKey);
   return listTitles(right).some((title) => leftKeys.includes(getTitleKey(title)));
 }

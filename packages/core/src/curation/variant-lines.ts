@@ -14,9 +14,12 @@ export function compactText(text: string): string {
 
 /** The distinct `lines` that `body` lacks or words differently. Search reads them too. */
 export function findVariantLines(lines: string[], body: string): string[] {
-  let knownText = compactText(getLyricLines(body).join('\n'));
+  const bodyLines = getLyricLines(body);
+  const otherLines = lines.filter((line) => !bodyLines.includes(line));
+  if (otherLines.length === 0) return [];
+  let knownText = compactText(bodyLines.join('\n'));
   const variantLines: string[] = [];
-  for (const line of lines) {
+  for (const line of new Set(otherLines)) {
     const text = compactText(line);
     if (knownText.includes(text)) continue;
     knownText += `\n${text}`;

@@ -21,7 +21,7 @@ export function countCharacters(text: string): number {
 
 /** An optional string that is trimmed, normalized to NFC, and storable in PostgreSQL. */
 export function createTextSchema({ min = 0, max }: TextLimits): StringSchema<string | undefined> {
-  return string()
+  const schema = string()
     .transform((value) => (typeof value === 'string' ? normalizeText(value) : value))
     .test({
       name: 'characters',
@@ -29,16 +29,17 @@ export function createTextSchema({ min = 0, max }: TextLimits): StringSchema<str
       test: (value) => !value || !(value.includes(NUL) || LONE_SURROGATE_PATTERN.test(value)),
     })
     .test({
-      name: 'min',
-      params: { min },
-      message: '${path} must be at least ${min} characters',
-      skipAbsent: true,
-      test: (value = '') => min === 0 || countCharacters(value) >= min,
-    })
-    .test({
       name: 'max',
       params: { max },
       message: '${path} must be at most ${max} characters',
       test: (value) => !value || value.length <= max || countCharacters(value) <= max,
     });
+  if (min === 0) return schema;
+  return schema.test({
+    name: 'min',
+    params: { min },
+    message: '${path} must be at least ${min} characters',
+    skipAbsent: true,
+    test: (value = '') => countCharacters(value) >= min,
+  });
 }

@@ -19,7 +19,7 @@ export type Directive = Extract<Token, { type: 'directive' }>;
 const DIRECTIVE_PATTERN = /^\{ *([^\s:{}]+)(?:[ :](.*))?\}$/;
 const FIELD_PATTERN = /^([a-z][a-z/_ -]{0,24}):(.*)$/i;
 /** Fields that people write without a colon, by field name. */
-const BARE_FIELD_PATTERNS = {
+const BARE_FIELD_PATTERNS = Object.entries({
   capo: /^\(?capo[ :=–-]{0,3}(?:on )?(?:fret )?(\d{1,2})(?:st|nd|rd|th)?(?: fret)?\)?$/i,
   key: /^(?:key|scale)(?: of)?[ =–-]{1,3}([a-g][#b♯♭]?(?:m| major| minor)?)$/i,
   tempo: /^tempo[ =–-]{1,3}(\d{2,3})(?: ?bpm)?$/i,
@@ -28,7 +28,7 @@ const BARE_FIELD_PATTERNS = {
   ccli: /^(ccli[ -]\D{0,20}\d+|for use solely with the songselect)/i,
   copyright: /^((?:©|\(c\) \d|copyright (?:©|\(c\)|\d)).*)$/i,
   author: /^(?:words and music|words|music|written) by (.*)$/i,
-};
+});
 /** The raga, the tala or the tune, which Indian hymn books print under a title. */
 const TUNE_NOTE_PATTERN =
   /^(?:raa?ga?m?|th?aa?la?m?|राग|ताल|चाल|तर्ज़?|இ?ராகம்|தாளம்|రాగం|రాగము|తాళం|తాళము|ರಾಗ|ತಾಳ) ?:/i;
@@ -89,7 +89,7 @@ export function createLabelToken(name: string, { isRepeat = false } = {}): Token
 function readField(text: string): Token | null {
   const [, name, value] = FIELD_PATTERN.exec(text) ?? [];
   if (name && name.length > 2 && getFieldKind(name)) return { type: 'field', name, value, text };
-  for (const [bareName, pattern] of Object.entries(BARE_FIELD_PATTERNS)) {
+  for (const [bareName, pattern] of BARE_FIELD_PATTERNS) {
     const bareValue = pattern.exec(text)?.[1];
     if (bareValue) return { type: 'field', name: bareName, value: bareValue, text };
   }

@@ -1,11 +1,10 @@
-import { getSongId } from '@stuti/core/catalog/create-song';
 import {
   getEntryOutcome,
   IMPORT_STEP_SIZE,
   IMPORTABLE_STATUSES,
 } from '@stuti/core/curation/import-entries';
 import type { SongRecord } from '@stuti/types';
-import { importSongBatch } from '../../catalog/import-songs';
+import { importSongBatch, prepareRecord } from '../../catalog/import-songs';
 import { lockCatalog } from '../../catalog/save-songs';
 import { findSong } from '../../catalog/song-queries';
 import type { Queryable } from '../../database/pool';
@@ -42,12 +41,12 @@ async function importEntries(
   entries: PendingEntry[],
   permission: string | null,
 ): Promise<void> {
-  const records = entries.map(({ record, language }) => ({ ...record, language }));
-  const songIds = records.map(getSongId);
+  const records = entries.map(({ record, language }) =>
+    prepareRecord({ ...record, language }, permission ?? undefined),
+  );
+  const songIds = records.map(({ write }) => write.id);
   const previousSongs = await findPreviousSongs(client, songIds);
-  const importedSongs = await importSongBatch(client, records, {
-    permission: permission ?? undefined,
-  });
+  const importedSongs = await importSongBatch(client, records, {});
   const exportedIds = await listExportedIds(client, batchId);
   const { songs, keptIds } = await mergeImportedSongs(client, importedSongs, exportedIds);
   const storedSongs = await findStoredSongs(client, songIds);
