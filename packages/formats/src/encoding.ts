@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
 import { createUnsupportedError } from './song-file-error';
@@ -9,16 +8,7 @@ const DETECTION_OPTIONS = {
   detectEncodings: ['ascii', 'UTF-8', 'UTF-16', 'UTF-16LE', 'UTF-16BE', 'windows-1252'],
 };
 
-/** UTF-16 and binary files, whose bytes can be valid UTF-8 too. */
-const NOT_PLAIN_TEXT_PATTERN = /[\0-\x08\x0e-\x1f]|^%PDF-/;
-
-function isPlainUtf8(bytes: Uint8Array): boolean {
-  return isUtf8(bytes) && !NOT_PLAIN_TEXT_PATTERN.test(Buffer.from(bytes).toString('latin1'));
-}
-
 function getEncoding(bytes: Uint8Array): string {
-  // jschardet always scores the text's language too, which takes a fifth of an import's time.
-  if (isPlainUtf8(bytes)) return 'utf-8';
   const { encoding } = detect(bytes, DETECTION_OPTIONS);
   if (!encoding) throw createUnsupportedError();
   // Only the start of a large file is sampled, and UTF-8 is a superset of ASCII.
