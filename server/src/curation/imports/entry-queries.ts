@@ -3,14 +3,16 @@ import {
   MAX_IMPORT_ENTRY_COUNT,
   type NewImportEntry,
 } from '@stuti/core/curation/import-entries';
-import type {
-  ImportEntry,
-  ImportEntryDetail,
-  ImportEntryFilter,
-  ImportEntryQuery,
-  LanguageAnswer,
-  Page,
+import {
+  HIDDEN_OUTCOMES,
+  type ImportEntry,
+  type ImportEntryDetail,
+  type ImportEntryFilter,
+  type ImportEntryQuery,
+  type LanguageAnswer,
+  type Page,
 } from '@stuti/types';
+import pg from 'pg';
 import type { Database, Queryable } from '../../database/pool';
 import { queryPage } from '../../database/query-page';
 import { createHttpError, createNotFoundError } from '../../http/http-error';
@@ -24,7 +26,7 @@ const FILTER_CONDITIONS: Record<ImportEntryFilter, string> = {
   all: 'true',
   problems: 'problem IS NOT NULL',
   ambiguous: 'candidates IS NOT NULL',
-  hidden: "outcome IN ('needs_permission', 'hidden_by_editor')",
+  hidden: `outcome IN (${HIDDEN_OUTCOMES.map(pg.escapeLiteral).join(', ')})`,
   conflict: "outcome = 'conflict'",
   merged: "outcome = 'merged'",
   retained: "outcome = 'retained'",
