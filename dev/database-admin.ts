@@ -7,8 +7,12 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.toString();
 }
 
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
 function getQuotedDatabaseName(databaseUrl: string): string {
-  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
 async function runStatement(databaseUrl: string, statement: string): Promise<void> {
@@ -48,9 +52,15 @@ export function copyDatabase(templateUrl: string, databaseUrl: string): Promise<
   );
 }
 
-export function dropDatabase(databaseUrl: string): Promise<void> {
-  return runMaintenanceStatement(
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  // WITH (FORCE) fails for an ordinary role while an autovacuum worker is connected.
+  await runMaintenanceStatement(
     databaseUrl,
-    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = ${pg.escapeLiteral(getDatabaseName(databaseUrl))} AND usename = current_user`,
+  );
+  await runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${getQuotedDatabaseName(databaseUrl)}`,
   );
 }
